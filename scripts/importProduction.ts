@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { applyImport } from '../src/import/applyImport';
+import { describeProblem } from '../src/import/cellReader';
+import { readSpreadsheetFile } from '../src/import/importFile';
+import { guessInterpretation } from '../src/import/interpretation';
+import { assertStorable } from '../src/production/integrity';
+import { createProduction } from '../src/production/productions';
+import type { EditContext, Production } from '../src/production/schema';
+
+export const scriptContext: EditContext = { now: new Date().toISOString(), createId: () => randomUUID() };
+
+/** Imports a spreadsheet as the app does when every guess is accepted. Throws ValidationError. */
+export async function importProduction(
+  bytes: Uint8Array,
+  title: string,
+): Promise<{ production: Production; problems: string[] }> {
+  const { proposal } = guessInterpretation(await readSpreadsheetFile(bytes));
+  const production = applyImport(
+    createProduction({ title, venue: '' }, scriptContext),
+    proposal,
+    scriptContext,
+  );
+  assertStorable(production);
+  return { production, problems: proposal.problems.map(describeProblem) };
+}

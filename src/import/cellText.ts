@@ -1,0 +1,52 @@
+import { parseTimeText } from './timeText';
+
+const ARROW_PATTERN = /\s*(?:[-–—=]*>|[→⇒➔➜➝⟶➡]\uFE0F?)\s*/;
+
+export function hasArrow(text: string): boolean {
+  return ARROW_PATTERN.test(text);
+}
+
+/** Splits "From → To". Returns null unless `text` has exactly one separator. */
+export function splitLooks(text: string): { fromLook: string; toLook: string } | null {
+  for (const separator of [ARROW_PATTERN, /\s+(?:to|into)\s+/i, /\s+[-–—]\s+|\s*\/\s*/]) {
+    const parts = text.split(separator);
+    if (parts.length > 1) return parts.length === 2 ? { fromLook: parts[0], toLook: parts[1] } : null;
+  }
+  return null;
+}
+
+/** In the app's own CSV only ";" separates dressers, since a name may contain any other character. */
+export function splitDressers(text: string, isAppExport: boolean): string[] {
+  return text
+    .split(isAppExport ? ';' : /[;,/&+|\n]|\sand\s/i)
+    .map((name) => name.trim())
+    .filter(Boolean);
+}
+
+export type StepText = { description: string; durationText: string };
+
+/** Splits a cell that lists several steps, each with an optional time in parentheses: "Wig (8s); Shoes". */
+export function splitSteps(text: string): StepText[] {
+  return text
+    .split(/[;\n]/)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .map((line) => {
+      const match = /^(.+)\(([^()]+)\)$/.exec(line);
+      const isTimed = match !== null && parseTimeText(match[2], null) !== null;
+      return isTimed
+        ? { description: match[1].trim(), durationText: match[2] }
+        : { description: line, durationText: '' };
+    });
+}
+
+/** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */
+export function isPlaceholder(text: string): boolean {
+  return /^([-–—?"“”]+|n\/a|none|nobody|tb[acd]|same|ditto)$/i.test(text);
+}
+
+export function isSectionHeading(text: string): boolean {
+  return /^\W*(act|scene|part|interval|intermission|prologue|epilogue|(first|second|1st|2nd) (half|act))(?![a-z])/i.test(
+    text,
+  );
+}

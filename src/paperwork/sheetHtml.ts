@@ -1,0 +1,96 @@
+import { describeLooks } from '../production/looks';
+import { formatOptionalClock, formatStepDuration } from '../production/showClock';
+import { joinParts } from '../production/text';
+import { describeBuffer } from '../production/timing';
+import { buildHtml, type Html } from './html';
+import type { PageSetup } from './paper';
+import type { Sheet, SheetItem, SheetSection } from './sheet';
+import {
+  describeStation,
+  describeTeam,
+  describeTotals,
+  type NumberedStep,
+  type SheetEntry,
+} from './sheetEntry';
+import { SAFETY_REMINDER } from './sheetScope';
+import { buildStylesheet } from './sheetStyles';
+import type { Transition } from './transition';
+
+const CARD_LINE_LENGTH = 45;
+const MAX_HALF_WIDTH_CARD_LINE_COUNT = 24;
+
+function renderStep(step: NumberedStep): Html {
+  return buildHtml`<tr><td class="number">${step.number}.</td><td>${step.description}</td>
+<td class="time">${formatStepDuration(step.durationSec)}</td>
+<td class="time"><b>${formatOptionalClock(step.cumulativeSec, '')}</b></td></tr>`;
+}
+
+function renderPresets(presets: readonly string[]): Html {
+  const items = presets.map((line) => buildHtml`<li><span class="checkbox"></span>${line}</li>`);
+  return buildHtml`<ul class="presets"><li class="label">Preset</li>${items}</ul>`;
+}
+
+function renderTransition({ gapText, moveText }: Transition): Html {
+  return buildHtml`<p class="transition">${gapText} ${moveText && buildHtml`<b class="move">${moveText}</b>`}</p>`;
+}
+
+/** `stamp` is repeated in every block because WebKit has no running page headers. */
+function renderItem({ entry, transition }: SheetItem, stamp: Html, hasPresets: boolean): Html {
+  const { change, timing } = entry;
+  return buildHtml`<article>
+<div class="title"><h2>${change.cueLabel} <span>${formatOptionalClock(change.windowStartSec)}</span></h2>
+<p>${describeTotals(change)} · <b class="${timing.band}">Buffer ${describeBuffer(timing)}</b></p></div>
+<div class="columns"><div>
+<p class="performer"><b>${entry.performer || 'No performer'}</b></p>
+<p>${describeLooks(entry)}</p>
+<p><span class="label">Station</span> ${describeStation(entry)}</p>
+<p><span class="label">Dressers</span> ${describeTeam(entry.dressers)}</p>
+${hasPresets && entry.presets.length > 0 && renderPresets(entry.presets)}
+</div><div><table>${entry.steps.map(renderStep)}</table></div></div>
+${change.notes && buildHtml`<p class="notes"><span class="label">Notes</span> ${change.notes}</p>`}
+${entry.alerts.map((alert) => buildHtml`<p class="alert">${alert}</p>`)}
+${transition && renderTransition(transition)}
+${stamp}
+</article>`;
+}
+
+function isWideCard({ steps, alerts, change }: SheetEntry): boolean {
+  const paragraphs = [...steps.map((step) => step.description), ...alerts, ...change.notes.split('\n')];
+  const lineCount = paragraphs.reduce((count, text) => count + Math.ceil(text.length / CARD_LINE_LENGTH), 0);
+  return lineCount > MAX_HALF_WIDTH_CARD_LINE_COUNT;
+}
+
+/** Lays out cards two to a row. A card with too much text for half the width gets a row of its own. */
+function renderCardRows(items: readonly SheetItem[], blocks: readonly Html[]): Html[] {
+  const rows: { isWide: boolean; cards: Html[] }[] = [];
+  items.forEach(({ entry }, index) => {
+    const isWide = isWideCard(entry);
+    const lastRow = rows.at(-1);
+    if (!isWide && lastRow?.cards.length === 1 && !lastRow.isWide) lastRow.cards.push(blocks[index]);
+    else rows.push({ isWide, cards: [blocks[index]] });
+  });
+  return rows.map(({ isWide, cards }) => buildHtml`<div class="card-row ${isWide && 'wide'}">${cards}</div>`);
+}
+
+function renderSection(sheet: Sheet, section: SheetSection): Html {
+  const stamp = buildHtml`<p class="stamp">${joinParts([section.heading, sheet.productionTitle, sheet.printedText])}</p>`;
+  const items = section.changes.map((_, index) => sheet.getItem(section, index));
+  const blocks = items.map((item) => renderItem(item, stamp, sheet.type === 'stations'));
+  return buildHtml`<section><header>
+<h1>${section.heading || sheet.productionTitle}</h1>
+<p class="subheading">${section.subheading}</p>
+<p class="details">${joinParts([section.heading && sheet.productionTitle, sheet.description])}</p>
+<p class="details">${sheet.countsText} · ${sheet.printedText}</p>
+<p class="reminder">${SAFETY_REMINDER}</p>
+</header>${sheet.type === 'cards' ? renderCardRows(items, blocks) : blocks}</section>`;
+}
+
+export function renderSheetHtml(sheet: Sheet, pageSetup: PageSetup): string {
+  return buildHtml`<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${sheet.productionTitle} · ${sheet.description}</title>
+<style>${{ markup: buildStylesheet(pageSetup) }}</style></head>
+<body class="${sheet.type}">${sheet.sections.map((section) => renderSection(sheet, section))}</body></html>`
+    .markup;
+}

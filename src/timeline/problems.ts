@@ -1,0 +1,26 @@
+import { describeResource, getConflicts } from '../production/conflicts';
+import { getSchedule, type Interval, type ResourceType } from '../production/schedule';
+import type { Production } from '../production/schema';
+import { formatClock } from '../production/showClock';
+import { formatCount } from '../production/text';
+import { getActualEndSec } from './lanes';
+
+/** `laneType` is the lane type in which the problem is visible, or null if it is visible in all. */
+export type Problem = Interval & { laneType: ResourceType | null; description: string };
+
+/** Lists conflict groups and overruns in time order. */
+export function listProblems(production: Production): Problem[] {
+  const problems: Problem[] = getConflicts(production).groups.map((group) => ({
+    startSec: group.startSec,
+    endSec: group.endSec,
+    laneType: group.resourceType,
+    description: `${describeResource(production, group)} has ${formatCount(group.pairCount, 'conflict')}`,
+  }));
+  for (const booking of getSchedule(production).bookings) {
+    const endSec = getActualEndSec(booking);
+    if (endSec === booking.endSec) continue;
+    const description = `${booking.change.cueLabel} overruns by ${formatClock(endSec - booking.endSec)}`;
+    problems.push({ startSec: booking.startSec, endSec, laneType: null, description });
+  }
+  return problems.sort((first, second) => first.startSec - second.startSec);
+}
