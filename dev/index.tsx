@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { Platform, Vibration } from 'react-native';
+import { App } from '../src/App';
+import { createDeviceServices } from '../src/device/deviceServices';
+import type { Services } from '../src/services';
+import './browser.css';
+import { browserFileService } from './browserFileService';
+
+const WARNING_VIBRATION_MS = 40;
+
+const services: Services = {
+  ...createDeviceServices(),
+  // Neither Expo Go nor a browser has the native module of react-native-haptic-feedback.
+  triggerWarningHaptic: () => Vibration.vibrate(WARNING_VIBRATION_MS),
+  ...(Platform.OS === 'web' && { files: browserFileService }),
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/deviceServices';
+import { triggerWarningHaptic } from './src/device/haptics';
+import type { Services } from './src/services';
+
+const services: Services = { ...createDeviceServices(), triggerWarningHaptic };
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { copySteps } from '../../production/copying';
+import type { ChangeFormValues } from '../../production/forms';
+import { findChange, getRecordName } from '../../production/records';
+import type { Production, Step } from '../../production/schema';
+import { suggestSteps } from '../../production/stepSuggestions';
+import { formatList, joinParts } from '../../production/text';
+import { Button, ButtonRow } from '../../ui/Button';
+import { useDialogs } from '../../ui/useDialogs';
+import { useServices } from '../shared/useServices';
+import { SuggestionChips } from './SuggestionChips';
+
+export function AddStepControls({
+  production,
+  onAdd,
+}: {
+  production: Production;
+  onAdd: (steps: Step[]) => void;
+}): ReactElement {
+  const dialogs = useDialogs();
+  const { createId } = useServices();
+  const { control, getValues } = useFormContext<ChangeFormValues>();
+  const suggestions = useWatch({
+    control,
+    name: 'steps',
+    compute: (steps) =>
+      suggestSteps(
+        production,
+        '',
+        steps.map((step) => step.description),
+      ),
+  });
+
+  async function copyFromChange(): Promise<void> {
+    const changeId = getValues('id');
+    const options = production.changes
+      .filter((change) => change.steps.length > 0 && change.id !== changeId)
+      .map((change) => ({
+        id: change.id,
+        label: joinParts([change.cueLabel, getRecordName(production, 'performer', change.performerId)]),
+        detail: formatList(change.steps, (step) => step.description),
+      }));
+    const source = findChange(production, await dialogs.pickOption({ title: 'Copy steps from', options }));
+    if (source) onAdd(copySteps(source.steps, createId));
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          grows
+          icon="add"
+          label="Add step"
+          onPress={() => onAdd([{ id: createId(), description: '', durationSec: null }])}
+        />
+        <Button grows icon="copy-outline" label="Copy steps" onPress={copyFromChange} />
+      </ButtonRow>
+      <SuggestionChips
+        verb="Add"
+        suggestions={suggestions}
+        onSelect={({ description, durationSec }) => onAdd([{ id: createId(), description, durationSec }])}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FormProvider, useForm, type Resolver } from 'react-hook-form';
+import { createBlankChange } from '../../production/changes';
+import { copyChangeFields } from '../../production/copying';
+import { changeFormSchemas, toChangeFormValues, type ChangeFormValues } from '../../production/forms';
+import { findChange } from '../../production/records';
+import type { ChangeFields } from '../../production/schema';
+import { Button, ButtonRow, IconButton } from '../../ui/Button';
+import { Footer } from '../../ui/Footer';
+import type { RootParams, ScreenProps } from '../routes';
+import { STATUS_LABELS } from '../shared/changeParts';
+import { Screen } from '../shared/Screen';
+import { useProduction } from '../shared/storeHooks';
+import { useServices } from '../shared/useServices';
+import { ChangeFormBody } from './ChangeFormBody';
+import { LiveTotals } from './LiveTotals';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useEditorCommands } from './useEditorCommands';
+
+const resolveForm: Resolver<ChangeFormValues, unknown, ChangeFields> = (values, context, options) =>
+  valibotResolver<ChangeFormValues, unknown, ChangeFields>(
+    changeFormSchemas[values.isUntimed ? 'untimed' : 'timed'],
+  )(values, context, options);
+
+function ChangeEditor({ changeId, sourceId }: RootParams['ChangeEditor']): ReactElement {
+  const production = useProduction();
+  const { createId } = useServices();
+  const stored = findChange(production, changeId);
+  const [defaultValues] = useState((): ChangeFormValues => {
+    if (stored) return toChangeFormValues(stored);
+    const source = findChange(production, sourceId);
+    if (source)
+      return toChangeFormValues({ ...copyChangeFields(production, source, createId), id: changeId });
+    return { ...toChangeFormValues(createBlankChange(production, changeId)), isUntimed: false };
+  });
+  const form = useForm({ defaultValues, resolver: resolveForm });
+  const commands = useEditorCommands(form, production, stored);
+
+  // The stored change is replaced by a save that stays on this screen, and by "Use these times".
+  const shownChangeRef = useRef(stored);
+  useEffect(() => {
+    if (!stored || stored === shownChangeRef.current || commands.isClosing()) return;
+    shownChangeRef.current = stored;
+    form.reset(toChangeFormValues(stored), { keepFieldsRef: true });
+  });
+
+  return (
+    <FormProvider {...form}>
+      <UnsavedChangesGuard isClosing={commands.isClosing} />
+      <Screen
+        title={stored?.cueLabel ?? 'New change'}
+        subtitle={stored && STATUS_LABELS[stored.status]}
+        actions={
+          <>
+            <IconButton label="Rehearse" icon="stopwatch-outline" onPress={commands.rehearseChange} />
+            <IconButton label="Copy change" icon="copy-outline" onPress={commands.showCopyMenu} />
+            {stored && <IconButton label="Delete" icon="trash-outline" onPress={commands.deleteChange} />}
+          </>
+        }
+      >
+        <ChangeFormBody production={production} isNew={!stored} />
+        <Footer>
+          <LiveTotals />
+          <ButtonRow>
+            {stored?.status === 'approved' ? (
+              <Button grows label="Return to draft" onPress={commands.returnToDraft} />
+            ) : (
+              <Button grows label="Approve" onPress={commands.saveAndApprove} />
+            )}
+            <Button grows label="Save and next" onPress={commands.saveAndOpenNext} />
+            <Button grows variant="primary" label="Save" onPress={commands.saveAndClose} />
+          </ButtonRow>
+        </Footer>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export function ChangeEditorScreen({ route }: ScreenProps<'ChangeEditor'>): ReactElement {
+  return <ChangeEditor key={route.params.changeId} {...route.params} />;
+}

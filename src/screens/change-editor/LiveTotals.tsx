@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { parseTimeField, type ChangeFormValues } from '../../production/forms';
+import { formatClock, formatOptionalClock } from '../../production/showClock';
+import { describeBuffer, getTiming, type TimingInput } from '../../production/timing';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { BufferBadge } from '../shared/changeParts';
+import { StepBar } from '../shared/StepBar';
+
+function Figure({
+  label,
+  value,
+  children,
+}: {
+  label: string;
+  value: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Column accessible role="group" aria-label={`${label} ${value}`} gap="none" style={styles.figure}>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      {children ?? (
+        <Text variant="title" style={styles.value}>
+          {value}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function parseTimingInput({ windowLengthSec, steps }: ChangeFormValues): TimingInput {
+  return {
+    windowLengthSec: parseTimeField('windowLengthSec', windowLengthSec),
+    steps: steps.map((step) => ({ durationSec: parseTimeField('durationSec', step.durationSec) })),
+  };
+}
+
+export function LiveTotals(): ReactElement {
+  const change = useWatch({ compute: parseTimingInput });
+  const timing = getTiming(change);
+  return (
+    <Column>
+      <StepBar change={change} />
+      <Row wraps gap="none" style={styles.figures}>
+        <Figure label="Total" value={formatClock(timing.totalSec)} />
+        <Figure label="Window" value={formatOptionalClock(change.windowLengthSec, '–')} />
+        <Figure label="Buffer" value={describeBuffer(timing)}>
+          <BufferBadge isLarge timing={timing} />
+        </Figure>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  figure: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start' },
+  value: { paddingVertical: 2, paddingRight: 20 },
+});

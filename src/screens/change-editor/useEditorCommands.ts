@@ -1,0 +1,125 @@
+import { useRef } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { deleteChanges } from '../../production/changes';
+import { copyToPerformers } from '../../production/copying';
+import type { ChangeFormValues } from '../../production/forms';
+import { findChange } from '../../production/records';
+import type { ChangeFields, Production, QuickChange } from '../../production/schema';
+import { formatCount } from '../../production/text';
+import { useSetToast } from '../../ui/Toast';
+import { useDialogs } from '../../ui/useDialogs';
+import { useRootNavigation } from '../routes';
+import { listRecordOptions } from '../shared/pickerOptions';
+import { useCommitEdit } from '../shared/useCommitEdit';
+import { useServices } from '../shared/useServices';
+import { useSaveChange } from './useSaveChange';
+
+type CommandName =
+  | 'saveAndClose'
+  | 'saveAndApprove'
+  | 'saveAndOpenNext'
+  | 'returnToDraft'
+  | 'deleteChange'
+  | 'rehearseChange'
+  | 'showCopyMenu';
+
+/** `isClosing` is true once the editor is leaving after a save or deletion, which needs no confirmation. */
+type EditorCommands = Record<CommandName, () => void> & { isClosing: () => boolean };
+type OnSaved = (change: QuickChange, saved: Production) => unknown;
+
+export function useEditorCommands(
+  form: UseFormReturn<ChangeFormValues, unknown, ChangeFields>,
+  production: Production,
+  stored: QuickChange | undefined,
+): EditorCommands {
+  const navigation = useRootNavigation();
+  const dialogs = useDialogs();
+  const setToast = useSetToast();
+  const commitEdit = useCommitEdit();
+  const saveChange = useSaveChange(production);
+  const { createId } = useServices();
+  const isClosingRef = useRef(false);
+
+  function closeEditor(): void {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
+  function submitForm(onSaved: OnSaved | null, status?: QuickChange['status']): Promise<void> {
+    return form.handleSubmit(
+      async (fields) => {
+        const saved = await saveChange(fields, status);
+        const change = saved && findChange(saved, fields.id);
+        if (saved && change) await onSaved?.(change, saved);
+      },
+      // Text fields scroll into view by taking focus. A look picker cannot, so its error is repeated here.
+      (errors) => setToast(errors.toLookId?.message ? { text: errors.toLookId.message } : null),
+    )();
+  }
+
+  const openNext: OnSaved = (change, saved) => {
+    const next = stored && saved.changes.find((other) => other.cueOrder > change.cueOrder);
+    navigation.setParams({ changeId: next?.id ?? createId(), sourceId: undefined });
+  };
+
+  const openDuplicate: OnSaved = (change) =>
+    navigation.setParams({ changeId: createId(), sourceId: change.id });
+
+  const openStopwatch: OnSaved = (change) =>
+    change.steps.length > 0
+      ? navigation.navigate('Rehearse', { changeId: change.id })
+      : dialogs.alert('No steps', 'Add the steps first. The stopwatch times each one.');
+
+  const copyToEnsemble: OnSaved = async (change, saved) => {
+    const options = listRecordOptions(saved.performers, change.performerId);
+    const performerIds = await dialogs.pickOptions({
+      title: `Copy ${change.cueLabel} to`,
+      options,
+      multipleLabel: 'Copy',
+    });
+    if (!performerIds?.length) return;
+    const description = `Copied ${change.cueLabel} to ${formatCount(performerIds.length, 'performer')}`;
+    if (
+      commitEdit(
+        description,
+        (current, context) => copyToPerformers(current, change, performerIds, context),
+        { hasToast: true },
+      )
+    )
+      closeEditor();
+  };
+
+  return {
+    isClosing: () => isClosingRef.current,
+    saveAndClose: () => submitForm(closeEditor),
+    saveAndApprove: () => submitForm(closeEditor, 'approved'),
+    saveAndOpenNext: () => submitForm(openNext),
+    returnToDraft: () => submitForm(null, 'draft'),
+    rehearseChange: () => submitForm(openStopwatch),
+    showCopyMenu: () =>
+      dialogs.showMenu('Save and copy', [
+        { label: 'Duplicate', icon: 'copy-outline', onSelect: () => submitForm(openDuplicate) },
+        {
+          label: 'Copy to other performers',
+          icon: 'people-outline',
+          onSelect: () => submitForm(copyToEnsemble),
+        },
+      ]),
+    async deleteChange() {
+      if (
+        !stored ||
+        !(await dialogs.confirm({
+          title: `Delete ${stored.cueLabel}?`,
+          confirmLabel: 'Delete',
+          variant: 'danger',
+        }))
+      )
+        return;
+      commitEdit(`Deleted ${stored.cueLabel}`, (current) => deleteChanges(current, [stored.id]), {
+        hasToast: true,
+      });
+      closeEditor();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { describeApprovalBlock, isApprovable, isSamePlan, setStatus } from '../../production/approval';
+import { saveChange } from '../../production/changes';
+import { findCueOrderDuplicate } from '../../production/cueOrder';
+import { findChange } from '../../production/records';
+import type { ChangeFields, Edit, Production, QuickChange } from '../../production/schema';
+import { previewEdit } from '../../store/editThunks';
+import { useDialogs } from '../../ui/useDialogs';
+import { listApprovalDetails } from '../shared/approvalDetails';
+import { useAppDispatch } from '../shared/storeHooks';
+import { useCommitEdit } from '../shared/useCommitEdit';
+
+/** Saves `fields`, and sets `status` if given, as one edit. Resolves to null if it is cancelled or rejected. */
+type SaveChange = (fields: ChangeFields, status?: QuickChange['status']) => Promise<Production | null>;
+
+function describeSave(production: Production, fields: ChangeFields, status?: QuickChange['status']): string {
+  if (status)
+    return status === 'approved' ? `Approved ${fields.cueLabel}` : `Returned ${fields.cueLabel} to draft`;
+  const stored = findChange(production, fields.id);
+  if (!stored) return `Added ${fields.cueLabel}`;
+  return stored.status === 'approved' && !isSamePlan(stored, fields)
+    ? `Edited ${fields.cueLabel}, now a draft`
+    : `Edited ${fields.cueLabel}`;
+}
+
+export function useSaveChange(production: Production): SaveChange {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const commitEdit = useCommitEdit();
+
+  async function confirmCueOrder(fields: ChangeFields): Promise<boolean> {
+    const duplicate = findCueOrderDuplicate(production.changes, fields);
+    if (!duplicate) return true;
+    return dialogs.confirm({
+      title: `Cue order ${fields.cueOrder} is taken`,
+      message: `${duplicate.cueLabel} already has that number.`,
+      confirmLabel: 'Insert and shift later cues by 1',
+    });
+  }
+
+  async function confirmIssues(fields: ChangeFields, edit: Edit): Promise<boolean> {
+    const preview = dispatch(previewEdit(edit));
+    // Committing a rejected edit shows its error.
+    if (!preview.ok) return true;
+    const details = listApprovalDetails(
+      preview.value,
+      preview.value.changes.filter((change) => change.id === fields.id),
+    );
+    return (
+      details.length === 0 ||
+      dialogs.confirm({ title: 'Approve with these issues?', details, confirmLabel: 'Approve anyway' })
+    );
+  }
+
+  return async (fields, status) => {
+    const edit: Edit = (current, context) => {
+      const saved = saveChange(current, fields, context);
+      return status ? setStatus(saved, [fields.id], status, context) : saved;
+    };
+    if (status === 'approved' && !isApprovable(fields)) {
+      await dialogs.alert('Can’t approve yet', describeApprovalBlock(fields));
+      return null;
+    }
+    if (!(await confirmCueOrder(fields))) return null;
+    if (status === 'approved' && !(await confirmIssues(fields, edit))) return null;
+    return commitEdit(describeSave(production, fields, status), edit, { hasToast: true });
+  };
+}

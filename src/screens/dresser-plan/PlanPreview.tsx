@@ -1,0 +1,113 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { applyPlan, summarizePlan, type DresserPlan, type Reassignment } from '../../planning/dresserPlan';
+import { getRecordName } from '../../production/records';
+import type { Production } from '../../production/schema';
+import { formatOptionalClock } from '../../production/showClock';
+import { formatCount } from '../../production/text';
+import { previewEdit } from '../../store/editThunks';
+import { Badge } from '../../ui/Badge';
+import { Button, ButtonRow } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Footer } from '../../ui/Footer';
+import { Column, Row } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { CueListNotice } from '../shared/CueListNotice';
+import { ProblemDiff } from '../shared/ProblemDiff';
+import { useAppDispatch } from '../shared/storeHooks';
+import { useApplyPlan } from './useApplyPlan';
+
+export type PlanContext = { production: Production; absentId?: string; header?: ReactNode };
+
+function ReassignmentCard({
+  production,
+  change,
+  dresserIds,
+}: Reassignment & { production: Production }): ReactElement {
+  const formatTeam = (ids: readonly string[]): string =>
+    ids.map((id) => getRecordName(production, 'dresser', id)).join(', ') || 'nobody';
+  const lostCount = change.dresserIds.length - dresserIds.length;
+  return (
+    <Card>
+      <Row wraps spreads gap="xs">
+        <Text variant="heading">
+          {change.cueLabel}{' '}
+          <Text color="muted" style={{ fontWeight: '400' }}>
+            {' '}
+            {formatOptionalClock(change.windowStartSec)}
+          </Text>
+        </Text>
+        {dresserIds.length === 0 && <Badge tone="danger" text="No dresser" />}
+        {dresserIds.length > 0 && lostCount > 0 && <Badge tone="warning" text={`${lostCount} short`} />}
+      </Row>
+      <Text color="muted">
+        {formatTeam(change.dresserIds)} → <Text variant="strong">{formatTeam(dresserIds)}</Text>
+      </Text>
+    </Card>
+  );
+}
+
+export function PlanPreview({
+  production,
+  absentId,
+  header,
+  plan,
+}: PlanContext & { plan: DresserPlan }): ReactElement {
+  const dispatch = useAppDispatch();
+  const applyPlanTo = useApplyPlan(production, plan, absentId);
+  const preview = useMemo(
+    () => dispatch(previewEdit((current, context) => applyPlan(current, plan, context))),
+    [dispatch, plan],
+  );
+  const { unstaffed, shortHanded, unchecked } = summarizePlan(production, plan);
+  const isEmpty = plan.reassignments.length === 0;
+  return (
+    <>
+      <List
+        data={plan.reassignments}
+        keyExtractor={({ change }) => change.id}
+        renderItem={({ item }) => <ReassignmentCard production={production} {...item} />}
+        ListHeaderComponent={
+          <Column>
+            {header}
+            {plan.isCutShort && (
+              <Notice tone="warning" text="The search was cut short, so this plan may not be the best." />
+            )}
+            <CueListNotice
+              tone="danger"
+              title={`${formatCount(unstaffed.length, 'change')} left with nobody, which can’t be approved`}
+              changes={unstaffed}
+            />
+            <CueListNotice
+              tone="warning"
+              title={`${formatCount(shortHanded.length, 'change')} short-handed`}
+              changes={shortHanded}
+            />
+            <CueListNotice
+              tone="neutral"
+              title={`${formatCount(unchecked.length, 'change')} not timed, so unchecked`}
+              changes={unchecked}
+            />
+            {preview.ok && <ProblemDiff previous={production} next={preview.value} />}
+            <Text role="heading" variant="heading">
+              {formatCount(plan.reassignments.length, 'difference')}
+            </Text>
+          </Column>
+        }
+      />
+      <Footer>
+        <ButtonRow>
+          <Button grows label="Apply here" disabled={isEmpty} onPress={() => applyPlanTo('production')} />
+          <Button
+            grows
+            variant="primary"
+            label="Make a copy for tonight"
+            disabled={isEmpty}
+            onPress={() => applyPlanTo('copy')}
+          />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { format } from 'date-fns/format';
+import { applyPlan, summarizePlan, type DresserPlan } from '../../planning/dresserPlan';
+import { deleteRecord } from '../../production/peopleAndPlaces';
+import { duplicateProduction } from '../../production/productions';
+import type { Edit, EditContext, Production } from '../../production/schema';
+import { formatCount } from '../../production/text';
+import { useDialogs } from '../../ui/useDialogs';
+import { useRootNavigation } from '../routes';
+import { joinCueLabels } from '../shared/CueListNotice';
+import { useAddProduction } from '../shared/useAddProduction';
+import { useCommitEdit } from '../shared/useCommitEdit';
+import { useOfferReapproval } from '../shared/useOfferReapproval';
+
+export function useApplyPlan(
+  production: Production,
+  plan: DresserPlan,
+  absentId: string | undefined,
+): (target: 'production' | 'copy') => Promise<void> {
+  const navigation = useRootNavigation();
+  const dialogs = useDialogs();
+  const addProduction = useAddProduction();
+  const commitEdit = useCommitEdit();
+  const offerReapproval = useOfferReapproval();
+
+  /** The absent dresser is removed from the copy, so that no fix or picker offers them. */
+  function buildCopy(edit: Edit, context: EditContext): Production {
+    const planned = edit(production, context);
+    const withoutAbsent =
+      absentId === undefined ? planned : deleteRecord(planned, 'dresser', absentId, context);
+    return duplicateProduction(withoutAbsent, ` (${format(new Date(context.now), 'd MMM')})`, context);
+  }
+
+  return async (target) => {
+    const edit = await offerReapproval((current, context) => applyPlan(current, plan, context), {
+      includesOtherDrafts: true,
+    });
+    if (!edit || !navigation.isFocused()) return;
+    const result =
+      target === 'copy'
+        ? addProduction((context) => buildCopy(edit, context))
+        : commitEdit('Applied the dresser plan', edit, { hasToast: true });
+    if (!result) return;
+    navigation.popTo('Home');
+    const { unstaffed } = summarizePlan(production, plan);
+    if (unstaffed.length === 0) return;
+    const message = `${joinCueLabels(unstaffed)}\n\nThey stay in draft. Tracks, station sheets and the Wings view list them under “No dresser”.`;
+    await dialogs.alert(`${formatCount(unstaffed.length, 'change')} left with nobody`, message);
+  };
+}

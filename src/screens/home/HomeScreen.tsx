@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactElement } from 'react';
+import { flushWrites } from '../../store/editThunks';
+import { selectHasFailedWrite } from '../../store/selectors';
+import { useSetToast } from '../../ui/Toast';
+import { useDialogs } from '../../ui/useDialogs';
+import { ChangesTab } from '../changes/ChangesTab';
+import { ConflictsTab } from '../conflicts/ConflictsTab';
+import { RunSheetTab } from '../run-sheet/RunSheetTab';
+import { SetupTab } from '../setup/SetupTab';
+import { Screen } from '../shared/Screen';
+import { useAppDispatch, useAppSelector } from '../shared/storeHooks';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { HeaderActions } from './HeaderActions';
+import { RunThroughBanner } from './RunThroughBanner';
+import { TabBar, type TabName } from './TabBar';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+export function HomeScreen(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const setToast = useSetToast();
+  const productionId = useAppSelector((state) => state.openProduction.present?.id);
+  const title = useAppSelector((state) => state.openProduction.present?.title);
+
+  useLeaveGuard(useAppSelector(selectHasFailedWrite), async () => {
+    if (await dispatch(flushWrites())) return true;
+    return dialogs.confirm({
+      title: 'Leave without saving?',
+      message: 'Your latest work is not saved. It will be lost if the app closes before a retry succeeds.',
+      confirmLabel: 'Leave',
+      variant: 'danger',
+      dismissLabel: 'Stay',
+    });
+  });
+
+  useEffect(
+    () => () => {
+      void dispatch(flushWrites());
+      setToast(null);
+    },
+    [dispatch, setToast],
+  );
+
+  if (title === undefined) return null;
+  return (
+    <Screen title={title} actions={<HeaderActions />}>
+      <RunThroughBanner />
+      <Tabs.Navigator
+        key={productionId}
+        backBehavior="none"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Changes" component={ChangesTab} />
+        <Tabs.Screen name="Conflicts" component={ConflictsTab} />
+        <Tabs.Screen name="Run Sheet" component={RunSheetTab} />
+        <Tabs.Screen name="Setup" component={SetupTab} />
+      </Tabs.Navigator>
+    </Screen>
+  );
+}

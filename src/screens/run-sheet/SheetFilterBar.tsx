@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import type { SheetScope } from '../../paperwork/sheetScope';
+import { getRecords } from '../../production/records';
+import type { Production } from '../../production/schema';
+import { workspaceUpdated } from '../../store/openProductionSlice';
+import { Chip, ChipBar } from '../../ui/Chip';
+import { useDialogs } from '../../ui/useDialogs';
+import { listRecordOptions } from '../shared/pickerOptions';
+import { useAppDispatch } from '../shared/storeHooks';
+
+const FILTER_TYPES = ['dresser', 'performer'] as const;
+
+export function SheetFilterBar({
+  production,
+  scope,
+}: {
+  production: Production;
+  scope: SheetScope;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const { filter } = scope;
+
+  async function pickFilter(type: (typeof FILTER_TYPES)[number]): Promise<void> {
+    const id = await dialogs.pickOption({
+      title: `Which ${type}?`,
+      options: listRecordOptions(getRecords(production, type)),
+      selectedIds: filter ? [filter.id] : [],
+    });
+    if (id !== undefined) dispatch(workspaceUpdated({ sheetFilter: { type, id } }));
+  }
+
+  return (
+    <ChipBar label="Run sheet filter">
+      <Chip
+        label="All"
+        isSelected={filter === null}
+        onPress={() => dispatch(workspaceUpdated({ sheetFilter: null }))}
+      />
+      {FILTER_TYPES.map((type) => (
+        <Chip
+          key={type}
+          label={filter?.type === type ? scope.label : `By ${type}`}
+          isSelected={filter?.type === type}
+          onPress={() => pickFilter(type)}
+        />
+      ))}
+    </ChipBar>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
+import { timeTextSchemas } from '../../production/forms';
+import { findChange } from '../../production/records';
+import type { Production } from '../../production/schema';
+import { formatClock, formatOptionalClock } from '../../production/showClock';
+import { startRunThrough, type RunThrough } from '../../rehearsal/runThrough';
+import { Button } from '../../ui/Button';
+import { ClockField } from '../../ui/ClockField';
+import { Footer } from '../../ui/Footer';
+import { ScrollArea } from '../../ui/ScrollArea';
+import { SelectField } from '../../ui/SelectField';
+import { Text } from '../../ui/Text';
+import { listChangeOptions } from '../shared/pickerOptions';
+import { useServices } from '../shared/useServices';
+
+const TOP_OF_SHOW = { id: '', label: 'Top of the show' };
+
+export function RunSetup({
+  production,
+  onStart,
+}: {
+  production: Production;
+  onStart: (run: RunThrough) => void;
+}): ReactElement {
+  const { getNowMs } = useServices();
+  const [firstChangeId, setFirstChangeId] = useState(TOP_OF_SHOW.id);
+  const [clockText, setClockText] = useState(formatClock(0));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const clock = v.safeParse(timeTextSchemas.windowStartSec, clockText);
+
+  function selectFirstChange(changeId: string): void {
+    const change = findChange(production, changeId);
+    setFirstChangeId(changeId);
+    setClockText(formatOptionalClock(change ? change.windowStartSec : 0, ''));
+  }
+
+  function startClock(): void {
+    setIsSubmitted(true);
+    if (clock.success) onStart(startRunThrough(firstChangeId || null, clock.output, getNowMs()));
+  }
+
+  return (
+    <>
+      <ScrollArea>
+        <Text>
+          Start the show clock, then tap Exit and Entrance for each change. The plan stays as it is until you
+          choose what to apply at the end.
+        </Text>
+        <SelectField
+          label="Start from"
+          options={[TOP_OF_SHOW, ...listChangeOptions(production)]}
+          value={firstChangeId}
+          onChange={selectFirstChange}
+        />
+        <ClockField
+          label="Show clock starts at"
+          value={clockText}
+          onChangeText={setClockText}
+          error={isSubmitted ? clock.issues?.[0].message : undefined}
+        />
+      </ScrollArea>
+      <Footer>
+        <Button isLarge variant="primary" icon="play" label="Start the clock" onPress={startClock} />
+      </Footer>
+    </>
+  );
+}

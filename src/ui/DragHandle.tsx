@@ -1,0 +1,15 @@
+import { useMemo, type ReactElement } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { IconButton } from './Button';
+
+/** The pan gesture of a ReorderableList. It activates only vertically, which leaves swipe-back working. */
+export function useReorderGesture(): PanGesture {
+  return useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+}
+
+/** Starts dragging the enclosing row of a ReorderableList. */
+export function DragHandle({ label }: { label: string }): ReactElement {
+  const startDrag = useReorderableDrag();
+  return <IconButton label={label} icon="reorder-two" color="muted" onPressIn={startDrag} />;
+}

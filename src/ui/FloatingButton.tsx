@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { IconButton } from './Button';
+import { useGutter } from './layout';
+import { createStyleHook, SPACE } from './theme';
+
+const SIZE = 56;
+
+/** The bottom padding that lets a list's last row scroll clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = SIZE + 2 * SPACE.lg;
+
+export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <IconButton
+      label={label}
+      icon="add"
+      color="onAccent"
+      onPress={onPress}
+      style={[useStyles().button, { right: useGutter() }]}
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  button: {
+    position: 'absolute',
+    bottom: SPACE.lg,
+    width: SIZE,
+    height: SIZE,
+    borderRadius: SIZE / 2,
+    backgroundColor: colors.accentFill,
+    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.3)',
+  },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, useGutter } from './layout';
+import { createStyleHook, SPACE } from './theme';
+import { Toast } from './Toast';
+
+/** The bottom of a screen: the toast, the main actions if any, and the safe-area inset. */
+export function Footer({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const gutter = useGutter();
+  return (
+    <>
+      <Toast />
+      {children ? (
+        <Column style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: bottom + SPACE.md }]}>
+          {children}
+        </Column>
+      ) : (
+        <View style={{ height: bottom }} />
+      )}
+    </>
+  );
+}
+
+/** The main actions of a tab, directly above the tab bar. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  return <Column style={[useStyles().footer, { paddingHorizontal: useGutter() }]}>{children}</Column>;
+}
+
+const useStyles = createStyleHook((colors) => ({
+  footer: {
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
