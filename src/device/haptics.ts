@@ -1,6 +1,6 @@
 // This package throws on import where its native module is absent, so only the release entry point imports this file.
-import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import { trigger } from 'react-native-haptic-feedback';
 
 export function triggerWarningHaptic(): void {
-  trigger(HapticFeedbackTypes.notificationWarning);
+  trigger('notificationWarning');
 }

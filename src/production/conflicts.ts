@@ -11,6 +11,7 @@ import {
   type OverlapGroup,
 } from './schedule';
 import type { Production, QuickChange } from './schema';
+import { formatClock } from './showClock';
 import { formatList } from './text';
 
 export type ConflictResource = { resourceType: 'station' | 'dresser'; resourceId: string };
@@ -122,7 +123,7 @@ export function describeChangeConflicts(production: Production, change: QuickCha
     );
     const cues = formatList(
       others,
-      (other) => `${other.change.cueLabel} (${getOverlapSec(other, interval)} s)`,
+      (other) => `${other.change.cueLabel} for ${formatClock(getOverlapSec(other, interval))}`,
     );
     return `Conflict: ${resourceType} ${getRecordName(production, resourceType, resourceId)} is shared with ${cues}`;
   });

@@ -55,7 +55,7 @@ function hasConsistentIds({ dresserIds, steps, attempts }: QuickChange): boolean
   );
 }
 
-const productionSchema: v.GenericSchema<Production> = v.object({
+const productionSchema: v.GenericSchema<Production> = v.strictObject({
   ...productionHeaderSchema.entries,
   performers: defineRecordList(recordSchemas.performer),
   looks: defineRecordList(recordSchemas.look),

@@ -54,38 +54,38 @@ export const fieldSchemas = {
 };
 
 export const recordSchemas = {
-  performer: v.object({ id, name: fieldSchemas.name, role: defineOptionalText(MAX_LENGTH.role) }),
-  look: v.object({
+  performer: v.strictObject({ id, name: fieldSchemas.name, role: defineOptionalText(MAX_LENGTH.role) }),
+  look: v.strictObject({
     id,
     name: fieldSchemas.name,
     performerId: v.pipe(id, v.nonEmpty('Choose a performer')),
     garmentNotes: defineOptionalText(MAX_LENGTH.garmentNotes),
   }),
-  station: v.object({
+  station: v.strictObject({
     id,
     name: defineRequiredText(MAX_LENGTH.stationName, 'Enter a name'),
     locationNote: defineOptionalText(MAX_LENGTH.locationNote),
   }),
-  dresser: v.object({
+  dresser: v.strictObject({
     id,
     // The CSV export joins dresser names with a semicolon.
     name: v.pipe(fieldSchemas.name, v.excludes(';', 'A dresser’s name cannot contain ;')),
   }),
 };
 
-const stepSchema = v.object({
+const stepSchema = v.strictObject({
   id,
   description: fieldSchemas.stepDescription,
   durationSec: v.nullable(fieldSchemas.stepDurationSec),
 });
 
 /** One timed rehearsal (a "try" in the UI). It copies the plan it was measured against. */
-const attemptSchema = v.object({
+const attemptSchema = v.strictObject({
   recordedAt: timestamp,
   windowLengthSec: v.nullable(fieldSchemas.windowLengthSec),
   steps: v.pipe(
     v.array(
-      v.object({
+      v.strictObject({
         /** Null once the step has been deleted from the change. */
         stepId: v.nullable(id),
         description: fieldSchemas.stepDescription,
@@ -99,7 +99,7 @@ const attemptSchema = v.object({
   ),
 });
 
-export const changeSchema = v.object({
+export const changeSchema = v.strictObject({
   id,
   cueLabel: fieldSchemas.cueLabel,
   cueOrder: fieldSchemas.cueOrder,
@@ -118,7 +118,7 @@ export const changeSchema = v.object({
 });
 
 /** The scalar fields of a production. */
-export const productionHeaderSchema = v.object({
+export const productionHeaderSchema = v.strictObject({
   schemaVersion: v.literal(SCHEMA_VERSION),
   id,
   title: fieldSchemas.title,

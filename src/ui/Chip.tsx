@@ -24,7 +24,7 @@ export function Chip({ label, isSelected, icon, warning, ...props }: Props): Rea
       style={[styles.chip, isSelected && styles.selected]}
     >
       {iconName && <Icon name={iconName} color={color} size={16} />}
-      <Text color={color}>
+      <Text variant="chip" color={color}>
         {label}
         {warning ? (
           <Text variant="label" color={isSelected ? 'onAccent' : 'danger'}>
@@ -61,7 +61,7 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -6,14 +6,14 @@ import { Text } from './Text';
 import { SPACE, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = TouchableProps & { detail?: string; icon?: IconName; color?: ColorName };
+type Props = TouchableProps & { detail?: string; icon?: IconName; color?: ColorName; isHeading?: boolean };
 
-export function OptionRow({ label, detail, icon, color, style, ...props }: Props): ReactElement {
+export function OptionRow({ label, detail, icon, color, isHeading, style, ...props }: Props): ReactElement {
   return (
     <Touchable label={detail ? `${label}, ${detail}` : label} {...props} style={[styles.row, style]}>
       {icon && <Icon name={icon} color={color} size={24} />}
       <Column grows gap="none">
-        <Text variant="input" color={color}>
+        <Text variant={isHeading ? 'heading' : 'input'} color={color}>
           {label}
         </Text>
         {detail ? (

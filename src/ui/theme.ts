@@ -81,6 +81,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   input: { fontSize: 16 },
   body: { fontSize: 15 },
   strong: { fontSize: 15, fontWeight: '600' },
+  chip: { fontSize: 14, fontWeight: '500' },
   label: { fontSize: 13, fontWeight: '600' },
   caption: { fontSize: 13 },
   footnote: { fontSize: 12 },

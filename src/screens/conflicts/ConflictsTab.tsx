@@ -49,8 +49,8 @@ function Overview({ production, board }: { production: Production; board: Board 
           message={board.unchecked.count > 0 ? uncheckedText : undefined}
         />
       )}
-      {getSchedule(production).bookings.length > 0 && <TimelineCard production={production} />}
       <DresserPlanButtons production={production} />
+      {getSchedule(production).bookings.length > 0 && <TimelineCard production={production} />}
     </Column>
   );
 }

@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { readSpreadsheetFile, readSpreadsheetText } from '../../import/importFile';
+import { guessInterpretation, type Interpretation } from '../../import/interpretation';
 import type { Table } from '../../import/table';
 import { catchValidationError } from '../../production/validationError';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
+import { confirmDiscard } from '../../ui/FormDialog';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useDialogs } from '../../ui/useDialogs';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useReadFile } from '../shared/useReadFile';
-import { guessInterpretation, type Interpretation } from '../../import/interpretation';
 
 export type ImportSource = { fileName: string; tables: Table[]; guess: Interpretation };
 
@@ -22,6 +24,7 @@ export function SourcePicker({ onRead }: { onRead: (source: ImportSource) => voi
   const dialogs = useDialogs();
   const [pastedText, setPastedText] = useState('');
   const [error, setError] = useState<string>();
+  useLeaveGuard(pastedText !== '', () => confirmDiscard(dialogs));
 
   async function pickSpreadsheet(): Promise<void> {
     const file = await readFile(async (bytes) => interpretTables(await readSpreadsheetFile(bytes)));

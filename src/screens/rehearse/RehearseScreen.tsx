@@ -66,7 +66,12 @@ function Rehearse({ production, change }: { production: Production; change: Quic
             style={{ minHeight: height * STEP_BUTTON_HEIGHT_RATIO }}
           />
           <ButtonRow>
-            <Button grows label="Undo tap" onPress={rehearsal.undoTap} />
+            <Button
+              grows
+              label="Undo tap"
+              disabled={active.splitsMs.length === 0}
+              onPress={rehearsal.undoTap}
+            />
             <Button grows label={isPaused ? 'Resume' : 'Pause'} onPress={rehearsal.pauseOrResume} />
             <Button grows label="Stop" onPress={stopAttempt} />
           </ButtonRow>

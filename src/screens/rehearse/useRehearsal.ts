@@ -51,9 +51,7 @@ export function useRehearsal(change: QuickChange): Rehearsal {
     },
     undoTap() {
       if (active) {
-        setActive(
-          active.splitsMs.length === 0 ? null : { ...active, splitsMs: active.splitsMs.slice(0, -1) },
-        );
+        setActive({ ...active, splitsMs: active.splitsMs.slice(0, -1) });
       } else if (beforeLastTap) {
         commitEdit(`Removed a try of ${change.cueLabel}`, (production) =>
           setAttempts(production, change.id, beforeLastTap.attempts),

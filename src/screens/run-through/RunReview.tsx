@@ -48,9 +48,9 @@ function MeasuredWindowCard({
   return (
     <Card>
       {isSelectable(measured) ? (
-        <CheckboxRow label={change.cueLabel} isChecked={isChecked} onPress={onToggle} />
+        <CheckboxRow isHeading label={change.cueLabel} isChecked={isChecked} onPress={onToggle} />
       ) : (
-        <Text variant="input">{change.cueLabel}</Text>
+        <Text variant="heading">{change.cueLabel}</Text>
       )}
       <Row wraps spreads>
         <Text variant="strong">Measured: {formatWindow(startSec, lengthSec)}</Text>

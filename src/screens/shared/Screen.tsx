@@ -9,6 +9,8 @@ import { ColorSchemeContext, createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '
 import { useRootNavigation } from '../routes';
 import { NotSavedBanner } from './NotSavedBanner';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 type Props = { title: string; subtitle?: string; actions?: ReactNode; isRoot?: boolean; children: ReactNode };
 
 /** The frame of every screen. Its last child should be a Footer or the tab bar, which pad the bottom inset. */
@@ -18,6 +20,7 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
   const gutter = useGutter();
   const navigation = useRootNavigation();
   const colorScheme = useContext(ColorSchemeContext);
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -33,8 +36,8 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
         <Column grows gap="none" style={isRoot && styles.rootTitle}>
           <Text
             role="heading"
-            variant={isRoot ? 'display' : 'title'}
-            numberOfLines={1}
+            variant={isRoot ? 'display' : titleVariant}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

@@ -12,8 +12,8 @@ import { useOpenChange } from '../shared/useOpenChange';
 import { formatRectangle, type PlotScale } from './plotScale';
 
 const MAX_ROW_COUNT = 12;
-const OVERVIEW_ROW_HEIGHT = 7;
-const OVERVIEW_MIN_BLOCK_WIDTH = 2;
+const OVERVIEW_ROW_HEIGHT = 8;
+const OVERVIEW_MIN_BLOCK_WIDTH = 3;
 const STACKED_ROW_HEIGHT = 28;
 
 export function describeBlock({ change, startSec, endSec, actualEndSec, isOverlapping }: Block): string {

@@ -10,7 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { OptionRow } from '../../ui/OptionRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { SPACE, useColors } from '../../ui/theme';
 import type { Timeline } from './useTimeline';
 
 const LANE_TYPE_LABELS: Record<ResourceType, string> = {
@@ -30,10 +30,11 @@ export function BusiestMoment({ timeline }: Props): ReactElement | null {
   return (
     <OptionRow
       icon="caret-down"
+      isHeading
       color={peak.dresserCount > crewCount ? 'danger' : 'text'}
       onPress={() => timeline.focusOn(peak, 'dresser')}
       label={`Busiest moment: ${formatClock(peak.startSec)}`}
-      detail={`Needs ${formatCount(peak.dresserCount, 'dresser')}; you have ${crewCount}. Tap to zoom in.`}
+      detail={`Needs ${formatCount(peak.dresserCount, 'dresser')}; you have ${crewCount}`}
     />
   );
 }
@@ -52,7 +53,7 @@ export function LaneTypeControl({ timeline }: Props): ReactElement {
 export function ViewportControls({ timeline }: Props): ReactElement {
   return (
     <Column gap="none">
-      <Row wraps spreads gap="none">
+      <Row wraps spreads gap="none" style={styles.controls}>
         <IconButton label="Earlier" icon="chevron-back" onPress={() => timeline.panBy(-PAN_STEP)} />
         <IconButton label="Later" icon="chevron-forward" onPress={() => timeline.panBy(PAN_STEP)} />
         <IconButton
@@ -104,5 +105,6 @@ export function Legend({ isDetailed }: { isDetailed: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, marginLeft: 4, borderRadius: 3, overflow: 'hidden' },
+  controls: { maxWidth: 'auto', marginHorizontal: -SPACE.sm },
   problemButton: { paddingHorizontal: 0 },
 });

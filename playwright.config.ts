@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './scripts/chromium';
+
+const PORT = 4173;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    launchOptions: getLaunchOptions(),
+  },
+  webServer: { command: `sirv dev/dist --port ${PORT} --quiet`, port: PORT },
+});
