@@ -55,7 +55,8 @@ export class CellReader {
 
   readTime(cell: Cell, range: TimeRange, bareNumberUnit: BareNumberUnit): number | null {
     if (cell.text === '') return null;
-    const seconds = parseTimeText(cell.text, bareNumberUnit);
+    const isHoursAndMinutes = /^\d+:\d\d$/.test(cell.text) && /h:mm(?!:)/i.test(cell.heading);
+    const seconds = parseTimeText(isHoursAndMinutes ? `${cell.text}:00` : cell.text, bareNumberUnit);
     if (seconds !== null && isInRange(seconds, range)) return seconds;
     const reason =
       seconds === null

@@ -50,3 +50,8 @@ export function isSectionHeading(text: string): boolean {
     text,
   );
 }
+
+/** True for a row that holds only units, such as "(s)" or "mm:ss". */
+export function isUnitsRow(cells: readonly string[]): boolean {
+  return cells.every((cell) => /^(|-|\(.*\)|\[.*\]|s|secs?|seconds|mins?|minutes|(h+:)?m+:ss)$/i.test(cell));
+}

@@ -1,6 +1,8 @@
 import { colToLetter } from 'hucre';
 import { appendToGroup } from '../production/schedule';
-import type { ColumnField } from './headers';
+import { joinParts } from '../production/text';
+import { isUnitsRow } from './cellText';
+import { findHeadingUnit, type ColumnField } from './headers';
 import type { Mapping } from './mapping';
 import type { Table } from './table';
 
@@ -20,8 +22,12 @@ export type Columns = {
 };
 
 export function describeColumns(table: Table, { headerRowIndex, fields }: Mapping): Columns {
-  const headings = fields.map(
-    (_, index) => table.rows[headerRowIndex]?.[index] || `Column ${colToLetter(index)}`,
+  const nextRow = table.rows[headerRowIndex + 1] ?? [];
+  const units = isUnitsRow(nextRow)
+    ? nextRow.map((cell) => (findHeadingUnit(cell) === null ? '' : cell))
+    : [];
+  const headings = fields.map((_, index) =>
+    joinParts([table.rows[headerRowIndex]?.[index] || `Column ${colToLetter(index)}`, units[index]], ' '),
   );
   const indexesByField = new Map<ColumnField | null, number[]>();
   fields.forEach((field, index) => appendToGroup(indexesByField, field, index));
@@ -33,8 +39,8 @@ export function describeColumns(table: Table, { headerRowIndex, fields }: Mappin
     headings,
     fields,
     isAppExport:
-      /^cue.order$/i.test(getValue(headings, 'cueOrder')) &&
-      /^step.no$/i.test(getValue(headings, 'stepNumber')),
+      /^cue.order\b/i.test(getValue(headings, 'cueOrder')) &&
+      /^step.no\b/i.test(getValue(headings, 'stepNumber')),
     getCell: (row, field) => getValue(row.cells, field),
     getHeading: (field) => getValue(headings, field),
     getIndexes: (field) => indexesByField.get(field) ?? [],

@@ -41,7 +41,7 @@ const HEADINGS_BY_TERM: Record<Exclude<HeaderTerm, 'unmapped'>, string> = {
   cueOrder: 'cue order, order, running order, seq, sequence',
   number: 'no, change no, id',
   start:
-    'start, window start, start time, start at, exit, exit time, exit at, time off, off time, time out, clock, show clock, show time, running time, timecode, when, at',
+    'start, window start, start time, start at, cue time, exit, exit time, exit at, time off, off time, time out, clock, show clock, show time, running time, timecode, when, at',
   length:
     'length, window, window length, time available, available, available time, time allowed, change time, time to change, time for change, change length, how long, time offstage, offstage time',
   end: 'end, end time, window end, entrance, entrance time, enter, enter at, entry, re entry, reentry, re enter, re entrance, back on, time on, on time, time in',
@@ -49,9 +49,9 @@ const HEADINGS_BY_TERM: Record<Exclude<HeaderTerm, 'unmapped'>, string> = {
     'performer, performer name, actor, actor name, actress, cast, cast member, artist, artiste, dancer, singer, who, actor character, performer character',
   character: 'character, role, name',
   fromLook:
-    'from look, look from, from costume, costume from, out of, change from, change out of, old look, costume off, take off, wearing',
+    'from look, look from, from costume, costume from, out of, change from, change out of, old look, start look, costume off, take off, wearing',
   toLook:
-    'to look, look to, to costume, costume to, into, in to, change to, change into, new look, costume on, put on',
+    'to look, look to, to costume, costume to, into, in to, change to, change into, new look, end look, costume on, put on',
   looks: 'from to, from to look, look, costume, outfit, costume change, out of into, from into, off on',
   from: 'from, off, out',
   to: 'to, on, in',
@@ -97,6 +97,28 @@ export function findHeaderTerm(heading: string): HeaderTerm | undefined {
     TERMS_BY_HEADING.get(key) ??
     TERMS_BY_HEADING.get(key.replace(/ (in )?(s|sec|second|min|minute|mm ss)$/, ''))
   );
+}
+
+/** Words that identify a longer heading, in order of precedence: "Dresser notes" holds notes. */
+const TERMS_BY_KEYWORD: Record<string, HeaderTerm> = {
+  note: 'notes',
+  location: 'station',
+  station: 'station',
+  dresser: 'dressers',
+  performer: 'performer',
+  actor: 'performer',
+  length: 'length',
+  duration: 'duration',
+  start: 'start',
+  entrance: 'end',
+  cue: 'cueLabel',
+};
+
+/** The fallback for a heading that `findHeaderTerm` does not know. A count, as in "No. of dressers", has no term. */
+export function findKeywordTerm(heading: string): HeaderTerm | undefined {
+  const words = normalizeHeading(heading.slice(0, MAX_HEADING_LENGTH)).split(' ');
+  if (words.some((word) => ['no', 'count', 'needed', 'required'].includes(word))) return undefined;
+  return Object.entries(TERMS_BY_KEYWORD).find(([keyword]) => words.includes(keyword))?.[1];
 }
 
 /** Returns the seconds per unit that `heading` states, or null if it states none. */

@@ -65,6 +65,18 @@ describe.each(['farce.csv', 'steps-below.csv'])('%s reads the same', (fileName) 
 test.each([
   ['exit with entrance', 'Cue,Exit,Entrance\nA1,10:00,10:45', [{ windowStartSec: 600, windowLengthSec: 45 }]],
   ['From and To as times', 'Cue,From,To\nA1,10:00,10:45', [{ windowStartSec: 600, windowLengthSec: 45 }]],
+  ['a row of units', 'Cue,Length\n-,(min)\nA1,2', [{ windowLengthSec: 120 }]],
+  ['hours and minutes in the heading', 'Cue,Start (h:mm)\nA1,1:15', [{ windowStartSec: 4500 }]],
+  [
+    'full-width text',
+    'Cue,Start,Dresser\nA1,１０：００,Kim/Ｋｉｍ',
+    [{ windowStartSec: 600, dressers: ['Kim'] }],
+  ],
+  [
+    'longer headings',
+    'Cue,Actor,No. of dressers,Dresser notes,Assigned dressers\nA1,Ada,1,Quiet,Kim',
+    [{ dressers: ['Kim'], notes: 'Quiet\nNo. of dressers: 1' }],
+  ],
   ['a unit in the heading', 'Cue,Length (min)\nA1,1.5', [{ windowLengthSec: 90 }]],
   ['Time beside a start column', 'Cue,Start,Time\nA1,10:00,0:45', [{ windowLengthSec: 45 }]],
   [

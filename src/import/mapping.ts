@@ -1,6 +1,13 @@
 import { sortBy } from 'es-toolkit/array';
 import { hasArrow } from './cellText';
-import { findHeaderRow, findHeaderTerm, findHeadingUnit, type ColumnField, type HeaderTerm } from './headers';
+import {
+  findHeaderRow,
+  findHeaderTerm,
+  findHeadingUnit,
+  findKeywordTerm,
+  type ColumnField,
+  type HeaderTerm,
+} from './headers';
 import { countColumns, type Table } from './table';
 import { hasTimeUnit, parseTimeText } from './timeText';
 
@@ -76,9 +83,10 @@ function listCandidateFields(column: Column, fields: Mapping['fields']): (Column
 /** Lower values are assigned first. "Exit" may hold a side of the stage, so a column of times precedes it. */
 function getPriority(column: Column): number {
   const isDoubtful = (column.term === 'start' || column.term === 'end') && !isTimeColumn(column);
+  const isExact = findHeaderTerm(column.heading) !== undefined;
   return AMBIGUOUS_TERMS.includes(column.term)
     ? 2 + AMBIGUOUS_TERMS.indexOf(column.term)
-    : Number(isDoubtful);
+    : Number(isDoubtful || !isExact);
 }
 
 export function guessMapping(
@@ -87,7 +95,7 @@ export function guessMapping(
 ): Mapping {
   const sampleRows = rows.slice(headerRowIndex + 1, headerRowIndex + 1 + SAMPLE_ROW_COUNT);
   const columns = (rows[headerRowIndex] ?? []).flatMap((heading, index): Column[] => {
-    const term = findHeaderTerm(heading);
+    const term = findHeaderTerm(heading) ?? findKeywordTerm(heading);
     const samples = sampleRows
       .map((row) => row[index] ?? '')
       .filter((cell) => cell !== '' && cell !== heading);

@@ -28,7 +28,12 @@ function createBlockedProposal(message: string, heading = ''): ImportProposal {
 /** Returns the cue order of each group, or null unless all of them are valid and distinct. */
 function readCueOrders(groups: readonly Row[][], columns: Columns): number[] | null {
   const cueOrders = groups.map((rows) =>
-    Number(columns.getCell(rows[0], 'cueOrder').replace(/,(?=\d{3}$)/, '')),
+    Number(
+      columns
+        .getCell(rows[0], 'cueOrder')
+        .normalize('NFKC')
+        .replace(/,(?=\d{3}$)/, ''),
+    ),
   );
   const isValid =
     cueOrders.every((cueOrder) => v.is(fieldSchemas.cueOrder, cueOrder)) &&

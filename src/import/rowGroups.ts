@@ -1,12 +1,12 @@
 import { normalizeName } from '../production/text';
-import { isSectionHeading } from './cellText';
+import { isSectionHeading, isUnitsRow } from './cellText';
 import type { Columns, Row } from './columns';
 import type { ColumnField } from './headers';
 import { isEmptyRow, type Table } from './table';
 
 export type SkippedRow = {
   rowNumber: number;
-  reason: 'above the header' | 'a heading' | 'a repeated header';
+  reason: 'above the header' | 'a heading' | 'a repeated header' | 'a row of units';
   text: string;
 };
 
@@ -83,6 +83,7 @@ export function groupRows(
     if (row.number === headerRowIndex + 1) return;
     if (row.number <= headerRowIndex) return skipRow(row, 'above the header');
     if (topRows.some((topRow) => isRepeatedRow(row, topRow))) return skipRow(row, 'a repeated header');
+    if (index === topRows.length && isUnitsRow(row.cells)) return skipRow(row, 'a row of units');
     if (isHeadingRow(row, rows.at(index + 1), columns)) return skipRow(row, 'a heading');
     // A cue order reunites the steps of a change after the sheet has been sorted by another column.
     const cueOrder = columns.getCell(row, 'cueOrder');

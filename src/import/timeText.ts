@@ -15,6 +15,7 @@ const MAX_TIME_TEXT_LENGTH = 50;
 function normalizeTimeText(text: string): string {
   return (
     text
+      .normalize('NFKC')
       .toLowerCase()
       .replace(/[’′‘]/g, "'")
       .replace(/[”″“]/g, '"')

@@ -16,13 +16,27 @@ import { SAFETY_REMINDER } from './sheetScope';
 import { buildStylesheet } from './sheetStyles';
 import type { Transition } from './transition';
 
-const CARD_LINE_LENGTH = 45;
+const MAX_SIDE_BY_SIDE_STEP_COUNT = 15;
+const HALF_WIDTH_LINE_LENGTH = 45;
 const MAX_HALF_WIDTH_CARD_LINE_COUNT = 24;
 
 function renderStep(step: NumberedStep): Html {
   return buildHtml`<tr><td class="number">${step.number}.</td><td>${step.description}</td>
 <td class="time">${formatStepDuration(step.durationSec)}</td>
 <td class="time"><b>${formatOptionalClock(step.cumulativeSec, '')}</b></td></tr>`;
+}
+
+function hasLongSteps({ steps }: SheetEntry): boolean {
+  return (
+    steps.length > MAX_SIDE_BY_SIDE_STEP_COUNT ||
+    steps.some((step) => step.description.length > HALF_WIDTH_LINE_LENGTH)
+  );
+}
+
+/** The heading of a long table names its cue, because the print engine repeats it after a page break. */
+function renderStepTable(entry: SheetEntry): Html {
+  return buildHtml`<table><thead><tr><th colspan="2">Steps${hasLongSteps(entry) && ` of ${entry.change.cueLabel}`}</th>
+<th class="time">Takes</th><th class="time">Done at</th></tr></thead>${entry.steps.map(renderStep)}</table>`;
 }
 
 function renderPresets(presets: readonly string[]): Html {
@@ -40,13 +54,13 @@ function renderItem({ entry, transition }: SheetItem, stamp: Html, hasPresets: b
   return buildHtml`<article>
 <div class="title"><h2>${change.cueLabel} <span>${formatOptionalClock(change.windowStartSec)}</span></h2>
 <p>${describeTotals(change)} · <b class="${timing.band}">Buffer ${describeBuffer(timing)}</b></p></div>
-<div class="columns"><div>
+<div class="${!hasLongSteps(entry) && 'columns'}"><div>
 <p class="performer"><b>${entry.performer || 'No performer'}</b></p>
 <p>${describeLooks(entry)}</p>
 <p><span class="label">Station</span> ${describeStation(entry)}</p>
 <p><span class="label">Dressers</span> ${describeTeam(entry.dressers)}</p>
 ${hasPresets && entry.presets.length > 0 && renderPresets(entry.presets)}
-</div><div><table>${entry.steps.map(renderStep)}</table></div></div>
+</div><div>${renderStepTable(entry)}</div></div>
 ${change.notes && buildHtml`<p class="notes"><span class="label">Notes</span> ${change.notes}</p>`}
 ${entry.alerts.map((alert) => buildHtml`<p class="alert">${alert}</p>`)}
 ${transition && renderTransition(transition)}
@@ -56,7 +70,10 @@ ${stamp}
 
 function isWideCard({ steps, alerts, change }: SheetEntry): boolean {
   const paragraphs = [...steps.map((step) => step.description), ...alerts, ...change.notes.split('\n')];
-  const lineCount = paragraphs.reduce((count, text) => count + Math.ceil(text.length / CARD_LINE_LENGTH), 0);
+  const lineCount = paragraphs.reduce(
+    (count, text) => count + Math.ceil(text.length / HALF_WIDTH_LINE_LENGTH),
+    0,
+  );
   return lineCount > MAX_HALF_WIDTH_CARD_LINE_COUNT;
 }
 

@@ -1,7 +1,7 @@
 /** Returns the key under which two names are equal. iOS smart punctuation substitutes quotes and dashes. */
 export function normalizeName(name: string): string {
   return name
-    .normalize('NFC')
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(/[‘’‚‛]/g, "'")

@@ -1,4 +1,5 @@
 import { addRecords, approveAll, buildProduction } from '../support/builders';
+import { importSample } from '../support/samples';
 import { expect, test } from './fixtures';
 
 test.describe('with one dresser conflict', () => {
@@ -58,6 +59,13 @@ test.describe('with one dresser conflict', () => {
     await app.dragByTouch(app.getControl(/^QC 2/, 'link'), -150, 0);
     await expect(app.getText(/^1[01]:\d\d to 13:\d\d$/)).toBeVisible();
   });
+});
+
+test('a section chip lists its cards at once, below a tall timeline', async ({ app }) => {
+  await app.seedProduction(await importSample('musical.csv'));
+  await app.openTab('Conflicts');
+  await app.tap('Overrun (22)', 'radio');
+  await expect(app.getControl(/Overrun, /).nth(3)).toBeInViewport();
 });
 
 test('an empty board counts the changes that it could not check', async ({ app }) => {

@@ -6,15 +6,14 @@ import { copyChangeFields } from '../../production/copying';
 import { changeFormSchemas, toChangeFormValues, type ChangeFormValues } from '../../production/forms';
 import { findChange } from '../../production/records';
 import type { ChangeFields } from '../../production/schema';
-import { Button, ButtonRow, IconButton } from '../../ui/Button';
-import { Footer } from '../../ui/Footer';
+import { IconButton } from '../../ui/Button';
 import type { RootParams, ScreenProps } from '../routes';
 import { STATUS_LABELS } from '../shared/changeParts';
 import { Screen } from '../shared/Screen';
 import { useProduction } from '../shared/storeHooks';
 import { useServices } from '../shared/useServices';
 import { ChangeFormBody } from './ChangeFormBody';
-import { LiveTotals } from './LiveTotals';
+import { EditorFooter } from './EditorFooter';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useEditorCommands } from './useEditorCommands';
 
@@ -60,18 +59,7 @@ function ChangeEditor({ changeId, sourceId }: RootParams['ChangeEditor']): React
         }
       >
         <ChangeFormBody production={production} isNew={!stored} />
-        <Footer>
-          <LiveTotals />
-          <ButtonRow>
-            {stored?.status === 'approved' ? (
-              <Button grows label="Return to draft" onPress={commands.returnToDraft} />
-            ) : (
-              <Button grows label="Approve" onPress={commands.saveAndApprove} />
-            )}
-            <Button grows label="Save and next" onPress={commands.saveAndOpenNext} />
-            <Button grows variant="primary" label="Save" onPress={commands.saveAndClose} />
-          </ButtonRow>
-        </Footer>
+        <EditorFooter commands={commands} isApproved={stored?.status === 'approved'} />
       </Screen>
     </FormProvider>
   );

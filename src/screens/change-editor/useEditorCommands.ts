@@ -24,7 +24,7 @@ type CommandName =
   | 'showCopyMenu';
 
 /** `isClosing` is true once the editor is leaving after a save or deletion, which needs no confirmation. */
-type EditorCommands = Record<CommandName, () => void> & { isClosing: () => boolean };
+export type EditorCommands = Record<CommandName, () => void> & { isClosing: () => boolean };
 type OnSaved = (change: QuickChange, saved: Production) => unknown;
 
 export function useEditorCommands(

@@ -16,11 +16,13 @@ import { GroupCard, PairCard } from './conflictCards';
 import { DresserPlanButtons } from './DresserPlanButtons';
 import { WarningCard } from './WarningCard';
 
-type BoardRow = BoardItem | { type: 'heading'; title: string };
+type BoardRow = BoardItem | { type: 'heading'; title: string } | { type: 'overview'; board: Board };
 
 function BoardRowView({ production, row }: { production: Production; row: BoardRow }): ReactElement {
   const openChange = useOpenChange();
   switch (row.type) {
+    case 'overview':
+      return <Overview production={production} board={row.board} />;
     case 'heading':
       return (
         <Text role="heading" variant="heading">
@@ -65,6 +67,8 @@ export function ConflictsTab(): ReactElement {
     { type: 'heading', title },
     ...items,
   ]);
+  // A row, not a list header: FlashList leaves rows blank until the next scroll when a tall header shrinks.
+  if (!selected) rows.unshift({ type: 'overview', board });
   return (
     <Column grows gap="none">
       {sections.length > 0 && (
@@ -85,7 +89,6 @@ export function ConflictsTab(): ReactElement {
         getItemType={(row) => row.type}
         scrollResetKey={selected?.title ?? ''}
         renderItem={({ item }) => <BoardRowView production={production} row={item} />}
-        ListHeaderComponent={selected ? null : <Overview production={production} board={board} />}
       />
     </Column>
   );
