@@ -7,7 +7,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 /** Finds Chromium at CHROMIUM_PATH or on PATH. */
 export function getLaunchOptions(): LaunchOptions {
   const searchPath: string = process.env.PATH ?? '';
- const candidates = searchPath
+  const candidates = searchPath
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));

@@ -66,11 +66,10 @@ async function pickDocument(): Promise<PickedFile | null> {
   return { name: assets[0].name, byteCount: file.size, readBytes: () => file.bytes() };
 }
 
-export function createFileService(): FileService {
+/** Returns a runner that ignores a task while another runs: a second native sheet rejects on Android and can crash iPadOS. */
+function createExclusiveRunner(): <Value>(task: () => Promise<Value>) => Promise<Value | undefined> {
   let isBusy = false;
-
-  /** Ignores `task` while another one runs: a second native sheet rejects on Android and can crash iPadOS. */
-  async function runExclusively<Value>(task: () => Promise<Value>): Promise<Value | undefined> {
+  return async (task) => {
     if (isBusy) return undefined;
     isBusy = true;
     try {
@@ -78,18 +77,21 @@ export function createFileService(): FileService {
     } finally {
       isBusy = false;
     }
-  }
+  };
+}
 
+export function createFileService(): FileService {
+  const runShare = createExclusiveRunner();
+  const runPicker = createExclusiveRunner();
   return {
     shareTextFile: ({ fileName, mimeType, text }) =>
-      runExclusively(async () => {
+      runShare(async () => {
         const file = createExportFile(fileName);
         file.write(text);
         await openShareSheet(file, mimeType);
       }),
-    sharePdf: (pdfFile) =>
-      runExclusively(async () => openShareSheet(await printPdf(pdfFile), 'application/pdf')),
-    pickFile: async () => (await runExclusively(pickDocument)) ?? null,
+    sharePdf: (pdfFile) => runShare(async () => openShareSheet(await printPdf(pdfFile), 'application/pdf')),
+    pickFile: async () => (await runPicker(pickDocument)) ?? null,
     clearCache() {
       for (const name of CACHE_DIRECTORIES) {
         try {

@@ -40,6 +40,27 @@ function unlinkDeletedSteps(previous: QuickChange, steps: readonly Step[]): Atte
   return remapAttemptSteps(previous.attempts, new Map(steps.map((step) => [step.id, step.id])));
 }
 
+/** A literal gives every change one hidden class. With a spread, each pass over the changes is twice as slow. */
+function createDraft(fields: ChangeFields, attempts: Attempt[], context: EditContext): QuickChange {
+  return {
+    id: fields.id,
+    cueLabel: fields.cueLabel,
+    cueOrder: fields.cueOrder,
+    windowStartSec: fields.windowStartSec,
+    windowLengthSec: fields.windowLengthSec,
+    performerId: fields.performerId,
+    fromLookId: fields.fromLookId,
+    toLookId: fields.toLookId,
+    stationId: fields.stationId,
+    dresserIds: fields.dresserIds,
+    notes: fields.notes,
+    steps: fields.steps,
+    attempts,
+    status: 'draft',
+    updatedAt: context.now,
+  };
+}
+
 /** Every created or edited change is built here. Returns `previous` when nothing differs. */
 function buildChange(
   production: Production,
@@ -49,14 +70,9 @@ function buildChange(
 ): QuickChange {
   const lookError = findLookError(production, fields);
   if (lookError) throw new ValidationError(lookError);
-  if (!previous) return { ...fields, attempts: [], status: 'draft', updatedAt: context.now };
+  if (!previous) return createDraft(fields, [], context);
   if (!isSamePlan(previous, fields)) {
-    return {
-      ...fields,
-      attempts: unlinkDeletedSteps(previous, fields.steps),
-      status: 'draft',
-      updatedAt: context.now,
-    };
+    return createDraft(fields, unlinkDeletedSteps(previous, fields.steps), context);
   }
   const { cueLabel, cueOrder, notes } = fields;
   if (cueLabel === previous.cueLabel && cueOrder === previous.cueOrder && notes === previous.notes)

@@ -13,6 +13,7 @@ import {
 import type { Production, QuickChange } from './schema';
 import { formatClock } from './showClock';
 import { formatList } from './text';
+import { hasMissingTime } from './timing';
 
 export type ConflictResource = { resourceType: 'station' | 'dresser'; resourceId: string };
 
@@ -100,9 +101,9 @@ export function listPairs(groups: readonly ConflictGroup[], maxCount = Infinity)
   return pairs;
 }
 
-/** False when a missing time, station or dresser could hide a conflict. */
+/** False when a missing time, station or dresser could hide a conflict or an overrun. */
 export function isFullyChecked(change: QuickChange): boolean {
-  return getWindow(change) !== null && change.stationId !== null && change.dresserIds.length > 0;
+  return !hasMissingTime(change) && change.stationId !== null && change.dresserIds.length > 0;
 }
 
 export function describeResource(

@@ -7,6 +7,9 @@ import { SPACE } from './theme';
 // Anchoring is meant for chat lists. Here it would scroll a restored first row out of view.
 const SCROLL_ANCHORING = { disabled: true };
 
+/** About one screen of cards, so that the first paint needs one layout pass. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
+
 /** The list scrolls to the top whenever `scrollResetKey` changes. */
 type Props<Item> = FlashListProps<Item> & { bottomPadding?: number; scrollResetKey?: string };
 
@@ -31,6 +34,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       tabIndex={0}
+      overrideProps={FIRST_BATCH}
       contentContainerStyle={{
         paddingHorizontal: useGutter(),
         paddingTop: SPACE.sm,

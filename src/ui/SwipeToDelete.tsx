@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
@@ -11,6 +11,8 @@ export function SwipeToDelete({ onDelete, renderContent }: Props): ReactElement 
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
+  // Swipeable costs more to mount than its row, so it is added after the row has been painted.
+  if (!useDeferredValue(true, false)) return <>{renderContent(false)}</>;
   return (
     <Swipeable
       ref={swipeableRef}

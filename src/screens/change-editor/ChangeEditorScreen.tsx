@@ -34,6 +34,8 @@ function ChangeEditor({ changeId, sourceId }: RootParams['ChangeEditor']): React
     return { ...toChangeFormValues(createBlankChange(production, changeId)), isUntimed: false };
   });
   const form = useForm({ defaultValues, resolver: resolveForm });
+  // `formState` changes identity on every form event, which would re-render each field. Fields subscribe themselves.
+  const [formContext] = useState({ ...form });
   const commands = useEditorCommands(form, production, stored);
 
   // The stored change is replaced by a save that stays on this screen, and by "Use these times".
@@ -45,7 +47,7 @@ function ChangeEditor({ changeId, sourceId }: RootParams['ChangeEditor']): React
   });
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <UnsavedChangesGuard isClosing={commands.isClosing} />
       <Screen
         title={stored?.cueLabel ?? 'New change'}

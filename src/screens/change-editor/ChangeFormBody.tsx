@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -36,6 +36,9 @@ export const ChangeFormBody = memo(function ChangeFormBody({
   /** The step added last. While it is blank its row takes focus, and while it is untimed it shows suggestions. */
   const [newStepId, setNewStepId] = useState<string>();
 
+  // The steps and notes start below the fold, so they mount after the rest has been painted.
+  const isFirstPaintDone = useDeferredValue(true, false);
+
   const listRef = useRef<FlatList<(typeof fields)[number]>>(null);
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -56,7 +59,7 @@ export const ChangeFormBody = memo(function ChangeFormBody({
     <View {...viewportProps} style={styles.viewport}>
       <ReorderableList
         ref={listRef}
-        data={fields}
+        data={isFirstPaintDone ? fields : []}
         keyExtractor={(field) => field.key}
         panGesture={useReorderGesture()}
         initialNumToRender={MAX_STEP_COUNT}
@@ -84,11 +87,13 @@ export const ChangeFormBody = memo(function ChangeFormBody({
           </Column>
         }
         ListFooterComponent={
-          <Column gap="md" style={styles.footer}>
-            {fields.length === 0 && <Notice tone="warning" text="No steps" />}
-            <AddStepControls production={production} onAdd={addSteps} />
-            <FormTextField name="notes" label="Notes" multiline />
-          </Column>
+          !isFirstPaintDone ? null : (
+            <Column gap="md" style={styles.footer}>
+              {fields.length === 0 && <Notice tone="warning" text="No steps" />}
+              <AddStepControls production={production} onAdd={addSteps} />
+              <FormTextField name="notes" label="Notes" multiline />
+            </Column>
+          )
         }
       />
     </View>

@@ -3,7 +3,6 @@ import type { UseFormReturn } from 'react-hook-form';
 import { deleteChanges } from '../../production/changes';
 import { copyToPerformers } from '../../production/copying';
 import type { ChangeFormValues } from '../../production/forms';
-import { findChange } from '../../production/records';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
 import { formatCount } from '../../production/text';
 import { useSetToast } from '../../ui/Toast';
@@ -12,7 +11,7 @@ import { useRootNavigation } from '../routes';
 import { listRecordOptions } from '../shared/pickerOptions';
 import { useCommitEdit } from '../shared/useCommitEdit';
 import { useServices } from '../shared/useServices';
-import { useSaveChange } from './useSaveChange';
+import { useSaveChange, type OnSaved } from './useSaveChange';
 
 type CommandName =
   | 'saveAndClose'
@@ -25,7 +24,6 @@ type CommandName =
 
 /** `isClosing` is true once the editor is leaving after a save or deletion, which needs no confirmation. */
 export type EditorCommands = Record<CommandName, () => void> & { isClosing: () => boolean };
-type OnSaved = (change: QuickChange, saved: Production) => unknown;
 
 export function useEditorCommands(
   form: UseFormReturn<ChangeFormValues, unknown, ChangeFields>,
@@ -48,11 +46,7 @@ export function useEditorCommands(
 
   function submitForm(onSaved: OnSaved | null, status?: QuickChange['status']): Promise<void> {
     return form.handleSubmit(
-      async (fields) => {
-        const saved = await saveChange(fields, status);
-        const change = saved && findChange(saved, fields.id);
-        if (saved && change) await onSaved?.(change, saved);
-      },
+      (fields) => saveChange(fields, onSaved, status),
       // Text fields scroll into view by taking focus. A look picker cannot, so its error is repeated here.
       (errors) => setToast(errors.toLookId?.message ? { text: errors.toLookId.message } : null),
     )();

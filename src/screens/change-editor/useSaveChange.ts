@@ -9,8 +9,17 @@ import { listApprovalDetails } from '../shared/approvalDetails';
 import { useAppDispatch } from '../shared/storeHooks';
 import { useCommitEdit } from '../shared/useCommitEdit';
 
-/** Saves `fields`, and sets `status` if given, as one edit. Resolves to null if it is cancelled or rejected. */
-type SaveChange = (fields: ChangeFields, status?: QuickChange['status']) => Promise<Production | null>;
+export type OnSaved = (change: QuickChange, saved: Production) => unknown;
+
+/**
+ * Saves `fields`, and sets `status` if given, as one edit. `onSaved` runs in the same tick as the edit,
+ * so an editor that it closes is not rendered again first.
+ */
+type SaveChange = (
+  fields: ChangeFields,
+  onSaved: OnSaved | null,
+  status?: QuickChange['status'],
+) => Promise<void>;
 
 function describeSave(production: Production, fields: ChangeFields, status?: QuickChange['status']): string {
   if (status)
@@ -51,17 +60,19 @@ export function useSaveChange(production: Production): SaveChange {
     );
   }
 
-  return async (fields, status) => {
+  return async (fields, onSaved, status) => {
     const edit: Edit = (current, context) => {
       const saved = saveChange(current, fields, context);
       return status ? setStatus(saved, [fields.id], status, context) : saved;
     };
     if (status === 'approved' && !isApprovable(fields)) {
       await dialogs.alert('Can’t approve yet', describeApprovalBlock(fields));
-      return null;
+      return;
     }
-    if (!(await confirmCueOrder(fields))) return null;
-    if (status === 'approved' && !(await confirmIssues(fields, edit))) return null;
-    return commitEdit(describeSave(production, fields, status), edit, { hasToast: true });
+    if (!(await confirmCueOrder(fields))) return;
+    if (status === 'approved' && !(await confirmIssues(fields, edit))) return;
+    const saved = commitEdit(describeSave(production, fields, status), edit, { hasToast: true });
+    const change = saved && findChange(saved, fields.id);
+    if (saved && change) await onSaved?.(change, saved);
   };
 }

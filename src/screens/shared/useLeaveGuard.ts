@@ -4,6 +4,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 export function useLeaveGuard(isActive: boolean, confirmLeave: () => boolean | Promise<boolean>): void {
   const navigation = useNavigation();
   usePreventRemove(isActive, async ({ data }) => {
-    if (await confirmLeave()) navigation.dispatch(data.action);
+    const answer = confirmLeave();
+    // An immediate answer is not awaited, so the screen closes in the same render as the edit that closed it.
+    if (answer === true || (await answer)) navigation.dispatch(data.action);
   });
 }

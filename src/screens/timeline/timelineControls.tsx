@@ -105,6 +105,6 @@ export function Legend({ isDetailed }: { isDetailed: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, marginLeft: 4, borderRadius: 3, overflow: 'hidden' },
-  controls: { maxWidth: 'auto', marginHorizontal: -SPACE.sm },
+  controls: { maxWidth: null, marginHorizontal: -SPACE.sm },
   problemButton: { paddingHorizontal: 0 },
 });
