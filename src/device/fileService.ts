@@ -87,7 +87,8 @@ export function createFileService(): FileService {
     shareTextFile: ({ fileName, mimeType, text }) =>
       runShare(async () => {
         const file = createExportFile(fileName);
-        file.write(text);
+        // Written as bytes, because converting to a native string may drop a leading byte-order mark.
+        file.write(new TextEncoder().encode(text));
         await openShareSheet(file, mimeType);
       }),
     sharePdf: (pdfFile) => runShare(async () => openShareSheet(await printPdf(pdfFile), 'application/pdf')),

@@ -2,12 +2,12 @@ import { parseTimeText } from './timeText';
 
 const ARROW_PATTERN = /\s*(?:[-–—=]*>|[→⇒➔➜➝⟶➡]\uFE0F?)\s*/;
 
-export function hasArrow(text: string): boolean {
-  return ARROW_PATTERN.test(text);
-}
+/** Bounds the backtracking of the separator patterns. Two valid look names are much shorter. */
+const MAX_LOOK_PAIR_LENGTH = 300;
 
 /** Splits "From → To". Returns null unless `text` has exactly one separator. */
 export function splitLooks(text: string): { fromLook: string; toLook: string } | null {
+  if (text.length > MAX_LOOK_PAIR_LENGTH) return null;
   for (const separator of [ARROW_PATTERN, /\s+(?:to|into)\s+/i, /\s+[-–—]\s+|\s*\/\s*/]) {
     const parts = text.split(separator);
     if (parts.length > 1) return parts.length === 2 ? { fromLook: parts[0], toLook: parts[1] } : null;
@@ -23,7 +23,7 @@ export function splitDressers(text: string, isAppExport: boolean): string[] {
     .filter(Boolean);
 }
 
-export type StepText = { description: string; durationText: string };
+type StepText = { description: string; durationText: string };
 
 /** Splits a cell that lists several steps, each with an optional time in parentheses: "Wig (8s); Shoes". */
 export function splitSteps(text: string): StepText[] {
@@ -54,4 +54,8 @@ export function isSectionHeading(text: string): boolean {
 /** True for a row that holds only units, such as "(s)" or "mm:ss". */
 export function isUnitsRow(cells: readonly string[]): boolean {
   return cells.every((cell) => /^(|-|\(.*\)|\[.*\]|s|secs?|seconds|mins?|minutes|(h+:)?m+:ss)$/i.test(cell));
+}
+
+export function isTotalsRow(cells: readonly string[]): boolean {
+  return /^(grand |sub)?totals?:?$/i.test(cells.find(Boolean) ?? '');
 }

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre';
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
@@ -77,6 +77,8 @@ test.each([
     'Cue,Actor,No. of dressers,Dresser notes,Assigned dressers\nA1,Ada,1,Quiet,Kim',
     [{ dressers: ['Kim'], notes: 'Quiet\nNo. of dressers: 1' }],
   ],
+  ['a row of totals', 'Cue,Length\nA1,45\nTotal,45', [{ cueLabel: 'A1' }]],
+  ['looks under Change', 'Actor,Change\nAda,Maid to Queen', [{ fromLook: 'Maid', toLook: 'Queen' }]],
   ['a unit in the heading', 'Cue,Length (min)\nA1,1.5', [{ windowLengthSec: 90 }]],
   ['Time beside a start column', 'Cue,Start,Time\nA1,10:00,0:45', [{ windowLengthSec: 45 }]],
   [
@@ -149,6 +151,16 @@ test('a workbook keeps padded cue numbers and fills merged cells', async () => {
   ]);
 });
 
+test('a workbook ignores formatted empty rows beyond the row limit', async () => {
+  const parts = unzipSync(readFileSync(getSamplePath('excel-times.xlsx')));
+  const path = 'xl/worksheets/sheet2.xml';
+  const sheet = strFromU8(parts[path]).replace(
+    '</sheetData>',
+    '<row r="200000"><c r="B200000" s="1"/></row></sheetData>',
+  );
+  expect((await importContent(zipSync({ ...parts, [path]: Buffer.from(sheet) }))).changes).toHaveLength(3);
+});
+
 const buildLongSheet = (changeCount) =>
   `Cue,Actor\n${Array.from({ length: changeCount }, (_, index) => `${index},Ada`).join('\n')}`;
 
@@ -163,6 +175,7 @@ test.each([
   ['an empty file', '', 'every cell is empty'],
   ['no header', 'a,b\nc,d', 'No header row was found'],
   ['an ambiguous Time column', 'Cue,Time\nA1,1:30', 'when each change starts, or how long it lasts'],
+  ['Time beside an Exit column of places', 'Cue,Exit,Time\nA1,SL,1:30', 'when each change starts'],
   ['an unclosed quote', 'Cue,Actor\nA1,"Ada\nA2,Bo', 'Row 2 has a cell that starts with a quotation mark'],
   ['Latin-1 text', Buffer.from('Cue,Actor\nA1,Zoë', 'latin1'), 'Save it as CSV UTF-8'],
   ['notes that do not fit', `Cue,Actor,Wig\nA1,Ada,${'x'.repeat(996)}`, 'Leave a column out'],

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { hasArrow } from './cellText';
+import { splitLooks } from './cellText';
 import {
   findHeaderRow,
   findHeaderTerm,
@@ -45,12 +45,21 @@ function listCandidateFields(column: Column, fields: Mapping['fields']): (Column
   const stepIndex = fields.indexOf('step');
   const stepDuration: ColumnField[] = stepIndex === -1 ? [] : ['stepDuration'];
   switch (column.term) {
+    case 'start':
+    case 'end':
+      // "Exit" and "Entrance" may name a side of the stage instead of a time.
+      return /^(exit|entrance)s?$/i.test(column.heading) &&
+        !column.samples.some((cell) => /[\d０-９]/.test(cell))
+        ? []
+        : [column.term];
     case 'from':
       return [isTimeColumn(column) ? 'start' : 'fromLook'];
     case 'to':
       return [isTimeColumn(column) ? 'end' : 'toLook'];
     case 'change':
-      return column.samples.some(hasArrow) ? ['looks'] : ['cueLabel'];
+      return column.samples.filter((cell) => splitLooks(cell)).length * 2 > column.samples.length
+        ? ['looks']
+        : ['cueLabel'];
     case 'step':
       return column.samples.length > 0 && column.samples.every((cell) => /^\d+$/.test(cell))
         ? ['stepNumber', 'step']
@@ -80,7 +89,7 @@ function listCandidateFields(column: Column, fields: Mapping['fields']): (Column
   }
 }
 
-/** Lower values are assigned first. "Exit" may hold a side of the stage, so a column of times precedes it. */
+/** Lower values are assigned first. Exact headings and columns of readable times take precedence. */
 function getPriority(column: Column): number {
   const isDoubtful = (column.term === 'start' || column.term === 'end') && !isTimeColumn(column);
   const isExact = findHeaderTerm(column.heading) !== undefined;

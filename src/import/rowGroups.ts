@@ -1,12 +1,12 @@
 import { normalizeName } from '../production/text';
-import { isSectionHeading, isUnitsRow } from './cellText';
+import { isSectionHeading, isTotalsRow, isUnitsRow } from './cellText';
 import type { Columns, Row } from './columns';
 import type { ColumnField } from './headers';
 import { isEmptyRow, type Table } from './table';
 
 export type SkippedRow = {
   rowNumber: number;
-  reason: 'above the header' | 'a heading' | 'a repeated header' | 'a row of units';
+  reason: 'above the header' | 'a heading' | 'a repeated header' | 'a row of units' | 'a row of totals';
   text: string;
 };
 
@@ -84,6 +84,8 @@ export function groupRows(
     if (row.number <= headerRowIndex) return skipRow(row, 'above the header');
     if (topRows.some((topRow) => isRepeatedRow(row, topRow))) return skipRow(row, 'a repeated header');
     if (index === topRows.length && isUnitsRow(row.cells)) return skipRow(row, 'a row of units');
+    if (isTotalsRow(row.cells) && columns.getCell(row, 'performer') === '')
+      return skipRow(row, 'a row of totals');
     if (isHeadingRow(row, rows.at(index + 1), columns)) return skipRow(row, 'a heading');
     // A cue order reunites the steps of a change after the sheet has been sorted by another column.
     const cueOrder = columns.getCell(row, 'cueOrder');

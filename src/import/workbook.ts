@@ -1,3 +1,4 @@
+import { dropRightWhile } from 'es-toolkit/array';
 import { unzipSync, zipSync } from 'fflate';
 import { dateToSerial, formatValue, readXlsx, type CellValue, type Sheet } from 'hucre';
 import { unescapeFormula } from '../production/csvFormat';
@@ -55,7 +56,9 @@ function formatCell(value: CellValue, numberFormat: string, is1904: boolean): st
 }
 
 function convertSheet(sheet: Sheet, is1904: boolean): Table {
-  const rows = sheet.rows.map((row, rowIndex) =>
+  // Formatting a whole column makes Excel store empty rows down to the end of the sheet.
+  const usedRows = dropRightWhile(sheet.rows, (row) => row.every((value) => value === null));
+  const rows = usedRows.map((row, rowIndex) =>
     row.map((value, columnIndex) =>
       value === null
         ? ''

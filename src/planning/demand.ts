@@ -1,7 +1,7 @@
 import { memoizeByChanges } from '../production/records';
 import { getSchedule, type Interval } from '../production/schedule';
 
-export type DemandSegment = Interval & { dresserCount: number };
+type DemandSegment = Interval & { dresserCount: number };
 
 /** The number of dressers needed over time. `peak` is the earliest segment with the highest count. */
 type DresserDemand = { segments: DemandSegment[]; peak: DemandSegment | null };

@@ -3,7 +3,7 @@ import { validateProduction } from './integrity';
 import { SCHEMA_VERSION, type Production } from './schema';
 import { catchValidationError } from './validationError';
 
-export type DocumentResult =
+type DocumentResult =
   | { ok: true; production: Production }
   | { ok: false; reason: 'newerVersion' }
   | { ok: false; reason: 'damaged'; detail?: string };

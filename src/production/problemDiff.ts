@@ -7,7 +7,7 @@ import { getTiming } from './timing';
 const MAX_LISTED_PAIR_COUNT = 200;
 
 /** `pairs` holds at most MAX_LISTED_PAIR_COUNT of the `pairCount` conflicts. */
-export type NewProblems = { overruns: QuickChange[]; pairs: ConflictPair[]; pairCount: number };
+type NewProblems = { overruns: QuickChange[]; pairs: ConflictPair[]; pairCount: number };
 
 /** Returns the interval for which `change` held the resource of `group`, or null if it did not. */
 function getHeldInterval(change: QuickChange | undefined, group: ConflictGroup): Interval | null {

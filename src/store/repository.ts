@@ -8,7 +8,7 @@ import { parseWorkspace, type Workspace } from './workspace';
 import { WriteQueue } from './writeQueue';
 
 export type LoadFailure = 'unreadable' | 'damaged' | 'newerVersion';
-export type LoadResult = { ok: true; production: Production } | { ok: false; reason: LoadFailure };
+type LoadResult = { ok: true; production: Production } | { ok: false; reason: LoadFailure };
 
 /** Reads and writes productions, their workspaces and the index. */
 export class Repository {

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../services';
 const DEBOUNCE_MS = 500;
 
 /** `serialize` runs when the write starts. A write whose `serialize` is null removes the key. */
-export type PendingWrite = {
+type PendingWrite = {
   serialize: (() => string) | null;
   onWritten?: (text: string) => void;
   isOptional?: boolean;

@@ -6,7 +6,7 @@ import { formatCount } from '../production/text';
 import { getActualEndSec } from './lanes';
 
 /** `laneType` is the lane type in which the problem is visible, or null if it is visible in all. */
-export type Problem = Interval & { laneType: ResourceType | null; description: string };
+type Problem = Interval & { laneType: ResourceType | null; description: string };
 
 /** Lists conflict groups and overruns in time order. */
 export function listProblems(production: Production): Problem[] {

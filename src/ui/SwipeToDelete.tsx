@@ -1,42 +1,51 @@
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from './Icon';
-import { createStyleHook, RADIUS } from './theme';
+import { createStyleHook, RADIUS, SPACE } from './theme';
+
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 80;
+const RETURN_DURATION_MS = 150;
 
 type Props = { onDelete: () => void; renderContent: (isSwiping: boolean) => ReactNode };
 
-/** Calls `onDelete` after a left swipe. The content must ignore presses while `isSwiping`. */
+/**
+ * Calls `onDelete` after a left swipe. The content must ignore presses while `isSwiping`.
+ * A plain pan is used because ReanimatedSwipeable costs several times as much to mount as the row itself.
+ */
 export function SwipeToDelete({ onDelete, renderContent }: Props): ReactElement {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
-  // Swipeable costs more to mount than its row, so it is added after the row has been painted.
-  if (!useDeferredValue(true, false)) return <>{renderContent(false)}</>;
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => setIsSwiping(true))
+    .onUpdate((event) => translateX.setValue(Math.min(0, event.translationX)))
+    .onEnd((event, isCompleted) => {
+      Animated.timing(translateX, { toValue: 0, duration: RETURN_DURATION_MS, useNativeDriver: false }).start(
+        () => setIsSwiping(false),
+      );
+      if (isCompleted && event.translationX <= -DELETE_DISTANCE) onDelete();
+    });
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      containerStyle={[styles.container, isSwiping && styles.swiping]}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={() => {
-        swipeableRef.current?.close();
-        onDelete();
-      }}
-      renderRightActions={() => (
-        <View style={styles.action}>
-          <Icon name="trash" color="onDanger" />
-        </View>
-      )}
-    >
-      {renderContent(isSwiping)}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={[styles.container, isSwiping && styles.swiping]}>
+        {isSwiping && (
+          <View style={styles.icon}>
+            <Icon name="trash" color="onDanger" />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX }] }}>{renderContent(isSwiping)}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { borderRadius: RADIUS.card },
+  container: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
   swiping: { backgroundColor: colors.dangerFill },
-  action: { width: 88, alignItems: 'center', justifyContent: 'center' },
+  icon: { position: 'absolute', right: SPACE.xl },
 }));

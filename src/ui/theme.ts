@@ -32,7 +32,7 @@ export type ColorName = keyof Colors;
 const DARK_COLORS: Colors = {
   background: '#05070F',
   surface: '#101626',
-  border: '#212B45',
+  border: '#2A3656',
   inputBorder: '#586795',
   track: '#242E4A',
   text: '#C5CEE8',
@@ -54,7 +54,7 @@ const DARK_COLORS: Colors = {
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
-export const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
+const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {

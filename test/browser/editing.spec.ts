@@ -28,6 +28,16 @@ test.describe('editor', () => {
     ]);
   });
 
+  test('the form still scrolls by touch after a tap on a drag handle', async ({ app, page }) => {
+    await page.setViewportSize({ width: 390, height: 600 });
+    await app.openChange('QC 1');
+    await app.getControl('Drag step 2').tap();
+    await expect(app.getField('Cue label')).not.toBeInViewport();
+    await app.dragByTouch(app.getText('Steps'), 0, 250);
+    await app.dragByTouch(app.getText('From look'), 0, 330);
+    await expect(app.getField('Cue label')).toBeInViewport();
+  });
+
   test('steps can be moved and deleted with buttons', async ({ app }) => {
     await app.openChange('QC 1');
     await app.tap('Move or delete step 3');

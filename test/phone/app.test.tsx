@@ -115,6 +115,15 @@ test('the timeline moves to a conflict and opens its change', async () => {
   expect(await screen.findByDisplayValue('44:45')).toBeOnTheScreen();
 });
 
+test('a dresser search shows progress and can be cancelled', async () => {
+  await pressControl('Try a sample show');
+  await pressControl(/^Conflicts/, 'tab');
+  await pressControl('Fix dresser conflicts');
+  expect(screen.getByText('Looking for the best plan: 0%')).toBeOnTheScreen();
+  await pressControl('Cancel');
+  expect(await screen.findByText('20 s overlap')).toBeOnTheScreen();
+});
+
 test('the Wings view holds a wake lock until it closes', async () => {
   await pressControl('Try a sample show');
   await pressControl('Run Sheet', 'tab');

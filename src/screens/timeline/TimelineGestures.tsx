@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +10,7 @@ const PAN_THRESHOLD = 10;
 
 type Props = { timeline: Timeline; scale: PlotScale; grows?: boolean; children: ReactNode };
 
-/** Drag pans and pinch zooms. While blocks are too small to open, a tap zooms in on that moment. */
+/** Drag pans and pinch zooms. While blocks are too small to open, a tap zooms in on the nearest. */
 export function TimelineGestures({ timeline, scale, grows, children }: Props): ReactElement {
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -27,7 +28,12 @@ export function TimelineGestures({ timeline, scale, grows, children }: Props): R
       const timeSec =
         timeline.viewport.startSec +
         ((event.x - scale.labelWidth) / scale.plotWidth) * getSpanSec(timeline.viewport);
-      if (event.x >= scale.labelWidth) timeline.focusOn({ startSec: timeSec, endSec: timeSec });
+      const nearest = minBy(
+        timeline.lanes.flatMap((lane) => lane.blocks),
+        (block) => Math.abs(block.startSec - timeSec),
+      );
+      if (nearest && event.x >= scale.labelWidth)
+        timeline.focusOn({ startSec: nearest.startSec, endSec: nearest.startSec });
     });
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)} touchAction="pan-y">

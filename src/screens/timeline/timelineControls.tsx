@@ -52,8 +52,8 @@ export function LaneTypeControl({ timeline }: Props): ReactElement {
 
 export function ViewportControls({ timeline }: Props): ReactElement {
   return (
-    <Column gap="none">
-      <Row wraps spreads gap="none" style={styles.controls}>
+    <Column gap="none" style={styles.controls}>
+      <Row wraps spreads gap="none">
         <IconButton label="Earlier" icon="chevron-back" onPress={() => timeline.panBy(-PAN_STEP)} />
         <IconButton label="Later" icon="chevron-forward" onPress={() => timeline.panBy(PAN_STEP)} />
         <IconButton
@@ -105,6 +105,6 @@ export function Legend({ isDetailed }: { isDetailed: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, marginLeft: 4, borderRadius: 3, overflow: 'hidden' },
-  controls: { maxWidth: null, marginHorizontal: -SPACE.sm },
+  controls: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   problemButton: { paddingHorizontal: 0 },
 });
