@@ -49,7 +49,7 @@ function renderTransition({ gapText, moveText }: Transition): Html {
 }
 
 /** `stamp` is repeated in every block because WebKit has no running page headers. */
-function renderItem({ entry, transition }: SheetItem, stamp: Html, hasPresets: boolean): Html {
+function renderItem({ entry, transition }: SheetItem, stamp: Html, isStationSheet: boolean): Html {
   const { change, timing } = entry;
   return buildHtml`<article>
 <div class="title"><h2>${change.cueLabel} <span>${formatOptionalClock(change.windowStartSec)}</span></h2>
@@ -57,9 +57,9 @@ function renderItem({ entry, transition }: SheetItem, stamp: Html, hasPresets: b
 <div class="${!hasLongSteps(entry) && 'columns'}"><div>
 <p class="performer"><b>${entry.performer || 'No performer'}</b></p>
 <p>${describeLooks(entry)}</p>
-<p><span class="label">Station</span> ${describeStation(entry)}</p>
+<p><span class="label">Station</span> ${(isStationSheet && entry.station) || describeStation(entry)}</p>
 <p><span class="label">Dressers</span> ${describeTeam(entry.dressers)}</p>
-${hasPresets && entry.presets.length > 0 && renderPresets(entry.presets)}
+${isStationSheet && entry.presets.length > 0 && renderPresets(entry.presets)}
 </div><div>${renderStepTable(entry)}</div></div>
 ${change.notes && buildHtml`<p class="notes"><span class="label">Notes</span> ${change.notes}</p>`}
 ${entry.alerts.map((alert) => buildHtml`<p class="alert">${alert}</p>`)}

@@ -33,7 +33,7 @@ tr { break-inside: avoid; page-break-inside: avoid; }
 td { border-bottom: 0.5pt solid #888; padding: 1pt 0; vertical-align: top; }
 th { font-size: 7pt; text-align: left; }
 .number { width: 1.7em; white-space: nowrap; }
-.time { width: 34pt; padding-left: 5pt; text-align: right; white-space: nowrap; }
+.time { width: 34pt; padding-left: 0.9em; text-align: right; white-space: nowrap; }
 
 .presets { list-style: none; margin-top: 3pt; }
 .presets li { display: flex; gap: 6pt; break-inside: avoid; }

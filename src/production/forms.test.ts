@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { buildProduction } from '../../test/support/builders';
-import { changeFormSchemas, toChangeFormValues } from './forms';
+import { getChangeFormSchema, toChangeFormValues } from './forms';
 
-function parseForm(values, schema = changeFormSchemas.timed) {
-  return v.safeParse(schema, { ...toChangeFormValues(buildProduction().changes[0]), ...values });
+function parseForm(overrides) {
+  const values = { ...toChangeFormValues(buildProduction().changes[0]), ...overrides };
+  return v.safeParse(getChangeFormSchema(values), values);
 }
 
 test.each(['75:00', '1:15:00', ' 1:15:00 '])('%p is shown as 1:15:00', (text) => {
@@ -47,7 +48,7 @@ test('"Not timed yet" stores empty times as null', () => {
     windowLengthSec: '0:45',
     steps: [{ id: 'a', description: 'Hat', durationSec: '' }],
   };
-  expect(parseForm(values, changeFormSchemas.untimed).output).toMatchObject({
+  expect(parseForm({ ...values, isUntimed: true }).output).toMatchObject({
     windowStartSec: null,
     windowLengthSec: 45,
     steps: [{ durationSec: null }],
@@ -55,5 +56,5 @@ test('"Not timed yet" stores empty times as null', () => {
 });
 
 test('"Not timed yet" still rejects an unreadable time', () => {
-  expect(parseForm({ windowStartSec: '45' }, changeFormSchemas.untimed).success).toBe(false);
+  expect(parseForm({ windowStartSec: '45', isUntimed: true }).success).toBe(false);
 });

@@ -78,7 +78,13 @@ function defineChangeForm(isUntimed: boolean): v.GenericSchema<ChangeFormValues,
   );
 }
 
-export const changeFormSchemas = { timed: defineChangeForm(false), untimed: defineChangeForm(true) };
+const changeFormSchemas = { timed: defineChangeForm(false), untimed: defineChangeForm(true) };
+
+export function getChangeFormSchema({
+  isUntimed,
+}: ChangeFormValues): v.GenericSchema<ChangeFormValues, ChangeFields> {
+  return isUntimed ? changeFormSchemas.untimed : changeFormSchemas.timed;
+}
 
 export function toStepFormValues(step: Step): StepFormValues {
   return { ...step, durationSec: String(step.durationSec ?? '') };

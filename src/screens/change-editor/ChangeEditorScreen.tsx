@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, type Resolver } from 'react-hook-form';
 import { createBlankChange } from '../../production/changes';
 import { copyChangeFields } from '../../production/copying';
-import { changeFormSchemas, toChangeFormValues, type ChangeFormValues } from '../../production/forms';
+import { getChangeFormSchema, toChangeFormValues, type ChangeFormValues } from '../../production/forms';
 import { findChange } from '../../production/records';
 import type { ChangeFields } from '../../production/schema';
 import { IconButton } from '../../ui/Button';
@@ -18,9 +18,11 @@ import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useEditorCommands } from './useEditorCommands';
 
 const resolveForm: Resolver<ChangeFormValues, unknown, ChangeFields> = (values, context, options) =>
-  valibotResolver<ChangeFormValues, unknown, ChangeFields>(
-    changeFormSchemas[values.isUntimed ? 'untimed' : 'timed'],
-  )(values, context, options);
+  valibotResolver<ChangeFormValues, unknown, ChangeFields>(getChangeFormSchema(values))(
+    values,
+    context,
+    options,
+  );
 
 function ChangeEditor({ changeId, sourceId }: RootParams['ChangeEditor']): ReactElement {
   const production = useProduction();

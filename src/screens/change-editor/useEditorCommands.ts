@@ -1,8 +1,10 @@
+import { noop } from 'es-toolkit/function';
 import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import * as v from 'valibot';
 import { deleteChanges } from '../../production/changes';
 import { copyToPerformers } from '../../production/copying';
-import type { ChangeFormValues } from '../../production/forms';
+import { getChangeFormSchema, type ChangeFormValues } from '../../production/forms';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
 import { formatCount } from '../../production/text';
 import { useSetToast } from '../../ui/Toast';
@@ -45,8 +47,12 @@ export function useEditorCommands(
   }
 
   function submitForm(onSaved: OnSaved | null, status?: QuickChange['status']): Promise<void> {
+    // `handleSubmit` re-renders every field, so it is called only to show errors.
+    const values = form.getValues();
+    const result = v.safeParse(getChangeFormSchema(values), values);
+    if (result.success) return saveChange(result.output, onSaved, status);
     return form.handleSubmit(
-      (fields) => saveChange(fields, onSaved, status),
+      noop,
       // Text fields scroll into view by taking focus. A look picker cannot, so its error is repeated here.
       (errors) => setToast(errors.toLookId?.message ? { text: errors.toLookId.message } : null),
     )();
