@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { MAX_BAR_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, TYPOGRAPHY, type ColorName } from './theme';
 
 type Variant = keyof typeof TYPOGRAPHY;
 type Props = TextProps & { variant?: Variant; color?: ColorName; isCentered?: boolean; grows?: boolean };
@@ -20,7 +21,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
@@ -28,7 +29,7 @@ export function Text({
       style={[
         styles.text,
         TYPOGRAPHY[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         grows && styles.growing,
         style,
@@ -36,6 +37,8 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = createStyleHook((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { MAX_CONTENT_WIDTH, SPACE } from './theme';
 type Props = ViewProps & { gap?: keyof typeof SPACE; grows?: boolean };
 
 export function Column({ gap = 'sm', grows, style, ...props }: Props): ReactElement {
-  return <View {...props} style={[{ gap: SPACE[gap] }, grows && styles.growing, style]} />;
+  return <View {...props} style={[gapStyles[gap], grows && styles.growing, style]} />;
 }
 
 export function Row({
@@ -22,7 +23,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap: SPACE[gap] },
+        gapStyles[gap],
         grows && styles.growing,
         wraps && styles.wrapping,
         spreads && styles.spread,
@@ -41,6 +42,8 @@ export function useSafeWidth(): number {
   const { left, right } = useSafeAreaInsets();
   return useWindowDimensions().width - left - right;
 }
+
+const gapStyles = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
