@@ -91,11 +91,11 @@ function listCandidateFields(column: Column, fields: Mapping['fields']): (Column
 
 /** Lower values are assigned first. Exact headings and columns of readable times take precedence. */
 function getPriority(column: Column): number {
-  const isDoubtful = (column.term === 'start' || column.term === 'end') && !isTimeColumn(column);
+  const hasUnreadableTimes = (column.term === 'start' || column.term === 'end') && !isTimeColumn(column);
   const isExact = findHeaderTerm(column.heading) !== undefined;
   return AMBIGUOUS_TERMS.includes(column.term)
     ? 2 + AMBIGUOUS_TERMS.indexOf(column.term)
-    : Number(isDoubtful || !isExact);
+    : Number(hasUnreadableTimes || !isExact);
 }
 
 export function guessMapping(

@@ -14,6 +14,9 @@ import { getConflicts } from '../production/conflicts';
 import { resolveNames } from '../production/records';
 import { applyPlan, planDressers, planSubstitution, summarizePlan } from './dresserPlan';
 
+// A frozen clock disables the solver's timeout, so results do not depend on the speed of the machine.
+jest.useFakeTimers();
+
 /** Plans, asserts that the result is valid, and returns its score. */
 function planAndScore(production, absentIds) {
   const plan = completeSearch(planDressers(production, absentIds));

@@ -10,15 +10,15 @@ test.setTimeout(400_000);
 
 async function inspectEveryScreen(app, production, listFaults) {
   const faultsByScreen = {};
-  const inspect = async (screenName) => {
+  const inspectScreen = async (screenName) => {
     const faults = await listFaults();
     if (faults.length > 0) faultsByScreen[screenName] = faults;
     await app.page.screenshot({ path: test.info().outputPath(`${screenName}.png`) });
   };
   await expect(app.getText('No productions yet')).toBeVisible();
-  await inspect('first-launch');
+  await inspectScreen('first-launch');
   await app.seedProduction(production);
-  await visitEveryScreen(app, inspect);
+  await visitEveryScreen(app, inspectScreen);
   return faultsByScreen;
 }
 

@@ -40,12 +40,12 @@ export const specialText = fc
   )
   .map((parts) => parts.join('').trim() || 'x');
 
-const optional = (arbitrary) => fc.option(arbitrary, { freq: 8 });
+const defineOptional = (arbitrary) => fc.option(arbitrary, { freq: 8 });
 
 const changeArbitrary = fc.record({
   cueLabel: specialText,
-  windowStartSec: optional(fc.nat(120)),
-  windowLengthSec: optional(fc.integer({ min: 1, max: 60 })),
+  windowStartSec: defineOptional(fc.nat(120)),
+  windowLengthSec: defineOptional(fc.integer({ min: 1, max: 60 })),
   performer: fc.constantFrom('Ada', 'Bo', '=Cy'),
   fromLook: fc.constantFrom('', 'Maid', 'A → B'),
   toLook: fc.constantFrom('', 'Queen', '-'),
@@ -53,7 +53,7 @@ const changeArbitrary = fc.record({
   dressers: fc.shuffledSubarray(['Kim', '@Sam', 'Lee, Jo & Co']),
   notes: fc.oneof(fc.constant(''), specialText),
   steps: fc.array(
-    fc.record({ description: specialText, durationSec: optional(fc.integer({ min: 1, max: 40 })) }),
+    fc.record({ description: specialText, durationSec: defineOptional(fc.integer({ min: 1, max: 40 })) }),
     { maxLength: 4 },
   ),
 });
