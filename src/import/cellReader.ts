@@ -1,7 +1,7 @@
 import { isInRange, type TimeRange } from '../production/limits';
 import { findNameError } from '../production/peopleAndPlaces';
 import type { RecordType } from '../production/schema';
-import { formatClock } from '../production/showClock';
+import { formatClockRange } from '../production/showClock';
 import { joinParts, truncateText } from '../production/text';
 import { isPlaceholder } from './cellText';
 import type { Columns, Row } from './columns';
@@ -61,7 +61,7 @@ export class CellReader {
     const reason =
       seconds === null
         ? 'can’t be read as a time'
-        : `is outside ${formatClock(range.minSec)} to ${formatClock(range.maxSec)}`;
+        : `is outside ${formatClockRange(range.minSec, range.maxSec)}`;
     this.moveToNotes(cell, `${reason}, so this is not timed`);
     return null;
   }

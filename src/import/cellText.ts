@@ -1,3 +1,4 @@
+import { splitParts } from '../production/text';
 import { parseTimeText } from './timeText';
 
 const ARROW_PATTERN = /\s*(?:[-–—=]*>|[→⇒➔➜➝⟶➡]\uFE0F?)\s*/;
@@ -17,27 +18,20 @@ export function splitLooks(text: string): { fromLook: string; toLook: string } |
 
 /** In the app's own CSV only ";" separates dressers, since a name may contain any other character. */
 export function splitDressers(text: string, isAppExport: boolean): string[] {
-  return text
-    .split(isAppExport ? ';' : /[;,/&+|\n]|\sand\s/i)
-    .map((name) => name.trim())
-    .filter(Boolean);
+  return splitParts(text, isAppExport ? ';' : /[;,/&+|\n]|\sand\s/i);
 }
 
 type StepText = { description: string; durationText: string };
 
 /** Splits a cell that lists several steps, each with an optional time in parentheses: "Wig (8s); Shoes". */
 export function splitSteps(text: string): StepText[] {
-  return text
-    .split(/[;\n]/)
-    .map((line) => line.trim())
-    .filter(Boolean)
-    .map((line) => {
-      const match = /^(.+)\(([^()]+)\)$/.exec(line);
-      const isTimed = match !== null && parseTimeText(match[2], null) !== null;
-      return isTimed
-        ? { description: match[1].trim(), durationText: match[2] }
-        : { description: line, durationText: '' };
-    });
+  return splitParts(text, /[;\n]/).map((line) => {
+    const match = /^(.+)\(([^()]+)\)$/.exec(line);
+    const isTimed = match !== null && parseTimeText(match[2], null) !== null;
+    return isTimed
+      ? { description: match[1].trim(), durationText: match[2] }
+      : { description: line, durationText: '' };
+  });
 }
 
 /** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */

@@ -34,12 +34,16 @@ function validateTables(tables: Table[]): Table[] {
   return filledTables;
 }
 
-export function readSpreadsheetText(text: string): Table[] {
-  assertImportSize(countUtf8Bytes(text));
+function readTextTables(text: string): Table[] {
   if (text.includes('\0')) throw new ValidationError(NOT_TEXT_MESSAGE);
   if (text.startsWith('{"schemaVersion"'))
     throw new ValidationError('This is a backup file. Use “Open a backup file” on the Productions list.');
   return validateTables([parseDelimitedText(text)]);
+}
+
+export function readSpreadsheetText(text: string): Table[] {
+  assertImportSize(countUtf8Bytes(text));
+  return readTextTables(text);
 }
 
 /** Returns at least one table, or throws ValidationError. The content decides the format, not the file name. */
@@ -47,7 +51,7 @@ export async function readSpreadsheetFile(bytes: Uint8Array): Promise<Table[]> {
   assertImportSize(bytes.length);
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte))
     return validateTables(await parseWorkbook(bytes));
-  return readSpreadsheetText(decodeUtf8(bytes, NOT_TEXT_MESSAGE));
+  return readTextTables(decodeUtf8(bytes, NOT_TEXT_MESSAGE));
 }
 
 export function readBackupFile(bytes: Uint8Array): Production {

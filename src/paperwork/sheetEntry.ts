@@ -3,6 +3,7 @@ import { describeChangeConflicts } from '../production/conflicts';
 import { findRecord, resolveNames, type ChangeNames } from '../production/records';
 import type { Production, QuickChange, Step } from '../production/schema';
 import { formatClock, formatOptionalClock } from '../production/showClock';
+import { splitParts } from '../production/text';
 import { getTiming, type Timing, type TimingInput } from '../production/timing';
 
 /** `cumulativeSec` is null from the first untimed step onward. */
@@ -39,10 +40,7 @@ export function buildSheetEntry(production: Production, change: QuickChange): Sh
     steps: numberSteps(change.steps),
     stationLocation: findRecord(production, 'station', change.stationId)?.locationNote ?? '',
     alerts: [...describeChangeConflicts(production, change), ...describeMissingTimes(change)],
-    presets: garmentNotes
-      .split('\n')
-      .map((line) => line.trim())
-      .filter(Boolean),
+    presets: splitParts(garmentNotes, '\n'),
   };
 }
 

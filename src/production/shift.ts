@@ -1,7 +1,7 @@
 import { patchChanges, type ChangePatch } from './changes';
 import { isInRange, WINDOW_START_RANGE } from './limits';
 import type { EditContext, Production } from './schema';
-import { formatClock } from './showClock';
+import { formatClock, formatClockRange } from './showClock';
 import { ValidationError } from './validationError';
 
 /**
@@ -20,7 +20,7 @@ export function shiftWindows(
     if (!shiftedIds.has(change.id) || change.windowStartSec === null) continue;
     const windowStartSec = change.windowStartSec + offsetSec;
     if (!isInRange(windowStartSec, WINDOW_START_RANGE)) {
-      const range = `${formatClock(WINDOW_START_RANGE.minSec)} to ${formatClock(WINDOW_START_RANGE.maxSec)}`;
+      const range = formatClockRange(WINDOW_START_RANGE.minSec, WINDOW_START_RANGE.maxSec);
       throw new ValidationError(
         `${change.cueLabel} would start at ${formatClock(windowStartSec)}, outside ${range}, so nothing can be shifted.`,
       );

@@ -25,12 +25,16 @@ export function formatClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${padTwoDigits(seconds % 60)}`;
 }
 
+export function formatClockRange(fromSec: number, toSec: number): string {
+  return `${formatClock(fromSec)} to ${formatClock(toSec)}`;
+}
+
 export function formatOptionalClock(seconds: number | null, fallback = NOT_TIMED): string {
   return seconds === null ? fallback : formatClock(seconds);
 }
 
-export function formatStepDuration(durationSec: number | null): string {
-  return durationSec === null ? NOT_TIMED : `${durationSec} s`;
+export function formatStepDuration(durationSec: number | null, fallback = NOT_TIMED): string {
+  return durationSec === null ? fallback : `${durationSec} s`;
 }
 
 /** Formats a window as "10:00 for 0:45". */

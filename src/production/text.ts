@@ -54,3 +54,11 @@ export function formatList<Item>(
 export function joinParts(parts: readonly (string | false | null | undefined)[], separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
+
+/** Splits `text` into trimmed, non-empty parts. */
+export function splitParts(text: string, separator: string | RegExp): string[] {
+  return text
+    .split(separator)
+    .map((part) => part.trim())
+    .filter(Boolean);
+}

@@ -1,8 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import type { Edit } from '../../production/schema';
 import { shiftWindows } from '../../production/shift';
 import { CLOCK_FORMAT_MESSAGE, formatClock, parseClock } from '../../production/showClock';
 import { formatCount } from '../../production/text';
-import { previewEdit } from '../../store/editThunks';
 import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
 import { Footer } from '../../ui/Footer';
@@ -14,15 +14,15 @@ import type { ScreenProps } from '../routes';
 import { listChangeOptions } from '../shared/pickerOptions';
 import { ProblemDiff } from '../shared/ProblemDiff';
 import { Screen } from '../shared/Screen';
-import { useAppDispatch, useProduction } from '../shared/storeHooks';
+import { useProduction } from '../shared/storeHooks';
 import { useCommitEdit } from '../shared/useCommitEdit';
+import { useEditPreview } from '../shared/useEditPreview';
 import { useOfferReapproval } from '../shared/useOfferReapproval';
 
 const DIRECTION_LABELS = { earlier: '− Earlier', later: '+ Later' };
 
 export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>): ReactElement {
   const production = useProduction();
-  const dispatch = useAppDispatch();
   const commitEdit = useCommitEdit();
   const offerReapproval = useOfferReapproval();
   const [firstChangeId, setFirstChangeId] = useState(production.changes[0].id);
@@ -47,14 +47,12 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>): ReactE
   const amountSec = parseClock(amountText);
   const offsetSec = (amountSec ?? 0) * (direction === 'later' ? 1 : -1);
   const previewOffsetSec = useDeferredValue(offsetSec);
-  const preview = useMemo(
-    () =>
-      previewOffsetSec === 0
-        ? null
-        : dispatch(
-            previewEdit((current, context) => shiftWindows(current, timedIds, previewOffsetSec, context)),
-          ),
-    [dispatch, timedIds, previewOffsetSec],
+  const preview = useEditPreview(
+    useCallback<Edit>(
+      (current, context) =>
+        previewOffsetSec === 0 ? current : shiftWindows(current, timedIds, previewOffsetSec, context),
+      [timedIds, previewOffsetSec],
+    ),
   );
 
   async function applyShift(): Promise<void> {
@@ -101,7 +99,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>): ReactE
             text={`${formatCount(changes.length - timedIds.length, 'change')} with no start time will not move.`}
           />
         )}
-        {preview &&
+        {previewOffsetSec !== 0 &&
           (preview.ok ? (
             <ProblemDiff previous={production} next={preview.value} />
           ) : (
@@ -112,7 +110,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>): ReactE
         <Button
           variant="primary"
           label={`Shift ${countText}`}
-          disabled={timedIds.length === 0 || preview?.ok === false}
+          disabled={timedIds.length === 0 || !preview.ok}
           onPress={applyShift}
         />
       </Footer>

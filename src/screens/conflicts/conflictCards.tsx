@@ -9,7 +9,7 @@ import {
   type ConflictResource,
 } from '../../production/conflicts';
 import type { Production } from '../../production/schema';
-import { formatClock } from '../../production/showClock';
+import { formatClock, formatClockRange } from '../../production/showClock';
 import { formatCount, formatList } from '../../production/text';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -99,7 +99,7 @@ export function GroupCard({
   const { resourceId, startSec, endSec, bookings, pairCount } = group;
   const openPairs = (): void =>
     navigation.navigate('ConflictPairs', { resourceId, interval: { startSec, endSec } });
-  const detail = `${formatList(bookings, ({ change }) => change.cueLabel)}, ${formatClock(startSec)} to ${formatClock(endSec)}`;
+  const detail = `${formatList(bookings, ({ change }) => change.cueLabel)}, ${formatClockRange(startSec, endSec)}`;
   return (
     <Card>
       <ConflictSummary

@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { NO_DRESSER } from '../../paperwork/sheetEntry';
 import { applyPlan, summarizePlan, type DresserPlan, type Reassignment } from '../../planning/dresserPlan';
 import { getRecordName } from '../../production/records';
-import type { Production } from '../../production/schema';
+import type { Edit, Production } from '../../production/schema';
 import { formatOptionalClock } from '../../production/showClock';
 import { formatCount } from '../../production/text';
-import { previewEdit } from '../../store/editThunks';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -15,7 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { CueListNotice } from '../shared/CueListNotice';
 import { ProblemDiff } from '../shared/ProblemDiff';
-import { useAppDispatch } from '../shared/storeHooks';
+import { useEditPreview } from '../shared/useEditPreview';
 import { useApplyPlan } from './useApplyPlan';
 
 export type PlanContext = { production: Production; absentId?: string; header?: ReactNode };
@@ -38,7 +38,7 @@ function ReassignmentCard({
             {formatOptionalClock(change.windowStartSec)}
           </Text>
         </Text>
-        {dresserIds.length === 0 && <Badge tone="danger" text="No dresser" />}
+        {dresserIds.length === 0 && <Badge tone="danger" text={NO_DRESSER} />}
         {dresserIds.length > 0 && lostCount > 0 && <Badge tone="warning" text={`${lostCount} short`} />}
       </Row>
       <Text color="muted">
@@ -54,11 +54,9 @@ export function PlanPreview({
   header,
   plan,
 }: PlanContext & { plan: DresserPlan }): ReactElement {
-  const dispatch = useAppDispatch();
   const applyPlanTo = useApplyPlan(production, plan, absentId);
-  const preview = useMemo(
-    () => dispatch(previewEdit((current, context) => applyPlan(current, plan, context))),
-    [dispatch, plan],
+  const preview = useEditPreview(
+    useCallback<Edit>((current, context) => applyPlan(current, plan, context), [plan]),
   );
   const { unstaffed, shortHanded, unchecked } = summarizePlan(production, plan);
   const isEmpty = plan.reassignments.length === 0;

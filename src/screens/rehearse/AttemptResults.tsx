@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { STEP_DURATION_RANGE } from '../../production/limits';
 import type { QuickChange } from '../../production/schema';
-import { formatClock } from '../../production/showClock';
+import { formatClock, formatStepDuration } from '../../production/showClock';
 import { formatCount } from '../../production/text';
 import { getTiming } from '../../production/timing';
 import {
@@ -25,11 +26,12 @@ import { useCommitEdit } from '../shared/useCommitEdit';
 import { useOfferReapproval } from '../shared/useOfferReapproval';
 import { AttemptChart } from './AttemptChart';
 
-function formatSeconds(seconds: number | null): string {
-  return seconds === null ? '–' : `${seconds} s`;
-}
+const STEP_RANGE_TEXT = `${STEP_DURATION_RANGE.minSec} to ${STEP_DURATION_RANGE.maxSec} s`;
 
 function MeasurementRow({ step, latestSec, slowestSec }: StepMeasurement): ReactElement {
+  const [planned, latest, slowest] = [step.durationSec, latestSec, slowestSec].map((seconds) =>
+    formatStepDuration(seconds, '–'),
+  );
   const excessSec = latestSec !== null && step.durationSec !== null ? latestSec - step.durationSec : 0;
   return (
     <Column gap="none">
@@ -44,11 +46,13 @@ function MeasurementRow({ step, latestSec, slowestSec }: StepMeasurement): React
         )}
       </Row>
       <Text color="muted">
-        Planned {formatSeconds(step.durationSec)} · Latest {formatSeconds(latestSec)} · Slowest{' '}
-        {formatSeconds(slowestSec)}
+        Planned {planned} · Latest {latest} · Slowest {slowest}
       </Text>
       {latestSec !== null && !isApplicableDuration(latestSec) && (
-        <Notice tone="warning" text={`${latestSec} s is outside 1 to 600 s, so it will not be used.`} />
+        <Notice
+          tone="warning"
+          text={`${latestSec} s is outside ${STEP_RANGE_TEXT}, so it will not be used.`}
+        />
       )}
     </Column>
   );

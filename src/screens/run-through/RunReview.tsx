@@ -1,5 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { formatWindow } from '../../production/showClock';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../../production/limits';
+import type { Edit } from '../../production/schema';
+import { formatClock, formatClockRange, formatWindow } from '../../production/showClock';
 import { formatCount } from '../../production/text';
 import { getTiming } from '../../production/timing';
 import {
@@ -8,7 +10,6 @@ import {
   listMeasuredWindows,
   type MeasuredWindow,
 } from '../../rehearsal/runThrough';
-import { previewEdit } from '../../store/editThunks';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,13 +24,14 @@ import { useDialogs } from '../../ui/useDialogs';
 import { useRootNavigation } from '../routes';
 import { BufferBadge } from '../shared/changeParts';
 import { ProblemDiff } from '../shared/ProblemDiff';
-import { useAppDispatch } from '../shared/storeHooks';
 import { useCommitEdit } from '../shared/useCommitEdit';
+import { useEditPreview } from '../shared/useEditPreview';
 import { useOfferReapproval } from '../shared/useOfferReapproval';
 import type { RunPhaseProps } from './RunTimer';
 
 const OUT_OF_RANGE_MESSAGE =
-  'Out of range, so it can’t be applied. A window starts by 9:59:59 and lasts 0:01 to 1:00:00.';
+  `Out of range, so it can’t be applied. A window starts by ${formatClock(WINDOW_START_RANGE.maxSec)} ` +
+  `and lasts ${formatClockRange(WINDOW_LENGTH_RANGE.minSec, WINDOW_LENGTH_RANGE.maxSec)}.`;
 
 function isSelectable(measured: MeasuredWindow): boolean {
   return measured.isApplicable && !isAlreadyPlanned(measured);
@@ -73,7 +75,6 @@ function MeasuredWindowCard({
 
 export function RunReview({ production, run, onChange }: RunPhaseProps): ReactElement {
   const navigation = useRootNavigation();
-  const dispatch = useAppDispatch();
   const dialogs = useDialogs();
   const commitEdit = useCommitEdit();
   const offerReapproval = useOfferReapproval();
@@ -83,16 +84,15 @@ export function RunReview({ production, run, onChange }: RunPhaseProps): ReactEl
     () => windows.filter((measured) => isSelectable(measured) && !excludedIds.includes(measured.change.id)),
     [windows, excludedIds],
   );
-  const preview = useMemo(
-    () => dispatch(previewEdit((current, context) => applyMeasuredWindows(current, selected, context))),
-    [dispatch, selected],
+  const applySelected = useCallback<Edit>(
+    (current, context) => applyMeasuredWindows(current, selected, context),
+    [selected],
   );
+  const preview = useEditPreview(applySelected);
   const countText = formatCount(selected.length, 'window');
 
   async function applyWindows(): Promise<void> {
-    const edit = await offerReapproval((current, context) =>
-      applyMeasuredWindows(current, selected, context),
-    );
+    const edit = await offerReapproval(applySelected);
     if (edit && commitEdit(`Applied ${countText} from the run-through`, edit, { hasToast: true }))
       navigation.popTo('Home');
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { formatClock } from '../../production/showClock';
+import { formatClock, formatClockRange } from '../../production/showClock';
 import { joinParts } from '../../production/text';
 import type { Block, Lane } from '../../timeline/lanes';
 import { Hatch } from '../../ui/Hatch';
@@ -21,7 +21,7 @@ export function describeBlock({ change, startSec, endSec, actualEndSec, isOverla
   return joinParts(
     [
       change.cueLabel,
-      `${formatClock(startSec)} to ${formatClock(endSec)}`,
+      formatClockRange(startSec, endSec),
       isOverlapping && 'overlaps another change',
       overrunText,
     ],

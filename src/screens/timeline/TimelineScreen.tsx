@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatClock } from '../../production/showClock';
+import { formatClockRange } from '../../production/showClock';
 import { IconButton } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { Column, useGutter, useSafeWidth } from '../../ui/layout';
@@ -62,7 +62,7 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>): ReactElement
   return (
     <Screen
       title="Timeline"
-      subtitle={`${formatClock(Math.round(startSec))} to ${formatClock(Math.round(endSec))}`}
+      subtitle={formatClockRange(Math.round(startSec), Math.round(endSec))}
       actions={
         <IconButton
           label={isList ? 'Show as a chart' : 'Show as a list'}
