@@ -7,7 +7,7 @@ import { SPACE } from './theme';
 // Anchoring is meant for chat lists. Here it would scroll a restored first row out of view.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** About one screen of cards, so that the first paint needs one layout pass. */
+/** About one screen of cards, so that the first paint needs fewer layout passes. */
 const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 /** The list scrolls to the top whenever `scrollResetKey` changes. */

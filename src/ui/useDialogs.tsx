@@ -5,7 +5,6 @@ import { DialogList } from './DialogList';
 import type { IconName } from './Icon';
 import { OptionRow } from './OptionRow';
 import { useShowOverlay, type ShowOverlay } from './OverlayProvider';
-import { PickerDialog, type PickerRequest } from './PickerDialog';
 import { QuestionDialog, type Question, type QuestionDetail } from './QuestionDialog';
 import { Spinner } from './Spinner';
 import { waitForPaint } from './waitForPaint';
@@ -24,8 +23,6 @@ export type Dialogs = {
   askQuestion: <Value>(question: Question<Value>) => Promise<Value | undefined>;
   confirm: (confirmation: Confirmation) => Promise<boolean>;
   alert: (title: string, message: string, details?: QuestionDetail[]) => Promise<void>;
-  pickOptions: (request: PickerRequest) => Promise<string[] | undefined>;
-  pickOption: (request: PickerRequest) => Promise<string | undefined>;
   showMenu: (title: string, items: MenuItem[]) => Promise<void>;
   /** Blocks input and shows an activity indicator until `task` settles. */
   runWithProgress: <Value>(title: string, task: () => Value | Promise<Value>) => Promise<Value>;
@@ -34,12 +31,8 @@ export type Dialogs = {
 function createDialogs(showOverlay: ShowOverlay): Dialogs {
   const askQuestion: Dialogs['askQuestion'] = (question) =>
     showOverlay((close) => <QuestionDialog {...question} onClose={close} />);
-  const pickOptions: Dialogs['pickOptions'] = (request) =>
-    showOverlay((close) => <PickerDialog {...request} onClose={close} />);
   return {
     askQuestion,
-    pickOptions,
-    pickOption: async (request) => (await pickOptions(request))?.[0],
     confirm: async ({ confirmLabel, variant, ...question }) =>
       (await askQuestion({ ...question, answers: [{ label: confirmLabel, value: true, variant }] })) ?? false,
     alert: (title, message, details) =>

@@ -7,7 +7,7 @@ import type { Production, Step } from '../../production/schema';
 import { suggestSteps } from '../../production/stepSuggestions';
 import { formatList, joinParts } from '../../production/text';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useDialogs } from '../../ui/useDialogs';
+import { usePicker } from '../shared/usePicker';
 import { useServices } from '../shared/useServices';
 import { SuggestionChips } from './SuggestionChips';
 
@@ -18,7 +18,7 @@ export function AddStepControls({
   production: Production;
   onAdd: (steps: Step[]) => void;
 }): ReactElement {
-  const dialogs = useDialogs();
+  const picker = usePicker();
   const { createId } = useServices();
   const { control, getValues } = useFormContext<ChangeFormValues>();
   const suggestions = useWatch({
@@ -41,7 +41,7 @@ export function AddStepControls({
         label: joinParts([change.cueLabel, getRecordName(production, 'performer', change.performerId)]),
         detail: formatList(change.steps, (step) => step.description),
       }));
-    const source = findChange(production, await dialogs.pickOption({ title: 'Copy steps from', options }));
+    const source = findChange(production, await picker.pickOption({ title: 'Copy steps from', options }));
     if (source) onAdd(copySteps(source.steps, createId));
   }
 

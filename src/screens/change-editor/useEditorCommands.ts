@@ -12,6 +12,7 @@ import { useDialogs } from '../../ui/useDialogs';
 import { useRootNavigation } from '../routes';
 import { listRecordOptions } from '../shared/pickerOptions';
 import { useCommitEdit } from '../shared/useCommitEdit';
+import { usePicker } from '../shared/usePicker';
 import { useServices } from '../shared/useServices';
 import { useSaveChange, type OnSaved } from './useSaveChange';
 
@@ -34,6 +35,7 @@ export function useEditorCommands(
 ): EditorCommands {
   const navigation = useRootNavigation();
   const dialogs = useDialogs();
+  const picker = usePicker();
   const setToast = useSetToast();
   const commitEdit = useCommitEdit();
   const saveChange = useSaveChange(production);
@@ -73,7 +75,7 @@ export function useEditorCommands(
 
   const copyToEnsemble: OnSaved = async (change, saved) => {
     const options = listRecordOptions(saved.performers, change.performerId);
-    const performerIds = await dialogs.pickOptions({
+    const performerIds = await picker.pickOptions({
       title: `Copy ${change.cueLabel} to`,
       options,
       multipleLabel: 'Copy',

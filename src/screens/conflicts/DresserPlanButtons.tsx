@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { getConflicts } from '../../production/conflicts';
 import type { Production } from '../../production/schema';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useDialogs } from '../../ui/useDialogs';
 import { useRootNavigation } from '../routes';
 import { listRecordOptions } from '../shared/pickerOptions';
+import { usePicker } from '../shared/usePicker';
 
 export function DresserPlanButtons({ production }: { production: Production }): ReactElement | null {
   const navigation = useRootNavigation();
-  const dialogs = useDialogs();
+  const picker = usePicker();
   if (production.dressers.length === 0) return null;
   const hasDresserConflict = getConflicts(production).groups.some(
     (group) => group.resourceType === 'dresser',
   );
 
   async function pickAbsentDresser(): Promise<void> {
-    const absentId = await dialogs.pickOption({
+    const absentId = await picker.pickOption({
       title: 'Who is out?',
       options: listRecordOptions(production.dressers),
     });

@@ -6,8 +6,8 @@ import { guessMapping, NO_HEADER_ROW, setColumnField, type Mapping } from '../..
 import type { Table } from '../../import/table';
 import { joinParts, truncateText } from '../../production/text';
 import { Column } from '../../ui/layout';
-import { SelectField } from '../../ui/SelectField';
 import { Text } from '../../ui/Text';
+import { SelectField } from '../shared/SelectField';
 
 const FIELD_OPTIONS = Object.entries(COLUMN_FIELD_LABELS).map(([id, label]) => ({ id, label }));
 const SAMPLE_ROW_COUNT = 20;

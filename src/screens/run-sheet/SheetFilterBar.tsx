@@ -4,9 +4,9 @@ import { getRecords } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { workspaceUpdated } from '../../store/openProductionSlice';
 import { Chip, ChipBar } from '../../ui/Chip';
-import { useDialogs } from '../../ui/useDialogs';
 import { listRecordOptions } from '../shared/pickerOptions';
 import { useAppDispatch } from '../shared/storeHooks';
+import { usePicker } from '../shared/usePicker';
 
 const FILTER_TYPES = ['dresser', 'performer'] as const;
 
@@ -18,11 +18,11 @@ export function SheetFilterBar({
   scope: SheetScope;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
+  const picker = usePicker();
   const { filter } = scope;
 
   async function pickFilter(type: (typeof FILTER_TYPES)[number]): Promise<void> {
-    const id = await dialogs.pickOption({
+    const id = await picker.pickOption({
       title: `Which ${type}?`,
       options: listRecordOptions(getRecords(production, type)),
       selectedIds: filter ? [filter.id] : [],

@@ -9,9 +9,9 @@ import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
 import { Footer } from '../../ui/Footer';
 import { ScrollArea } from '../../ui/ScrollArea';
-import { SelectField } from '../../ui/SelectField';
 import { Text } from '../../ui/Text';
 import { listChangeOptions } from '../shared/pickerOptions';
+import { SelectField } from '../shared/SelectField';
 import { useServices } from '../shared/useServices';
 
 const TOP_OF_SHOW = { id: '', label: 'Top of the show' };

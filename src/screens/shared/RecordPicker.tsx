@@ -5,10 +5,10 @@ import { joinParts } from '../../production/text';
 import { Chip } from '../../ui/Chip';
 import { ChipField } from '../../ui/Field';
 import { useShowOverlay } from '../../ui/OverlayProvider';
-import type { PickerOption } from '../../ui/PickerDialog';
 import { toggleItem } from '../../ui/selection';
-import { useDialogs } from '../../ui/useDialogs';
+import type { PickerOption } from './PickerDialog';
 import { RecordDialog } from './RecordDialog';
+import { usePicker } from './usePicker';
 import { useServices } from './useServices';
 
 const MAX_CHIP_COUNT = 12;
@@ -39,7 +39,7 @@ export function RecordPicker({
   isMultiple,
   error,
 }: Props): ReactElement {
-  const dialogs = useDialogs();
+  const picker = usePicker();
   const showOverlay = useShowOverlay();
   const { createId } = useServices();
   const isLongList = records.length > MAX_CHIP_COUNT;
@@ -71,7 +71,7 @@ export function RecordPicker({
       label: record.name,
       detail: joinParts([describeBusy(record.id), 'role' in record && record.role]),
     }));
-    const ids = await dialogs.pickOptions({
+    const ids = await picker.pickOptions({
       title: label,
       options,
       selectedIds,

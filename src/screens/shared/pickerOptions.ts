@@ -2,7 +2,7 @@ import { getRecordName } from '../../production/records';
 import type { NamedRecord, Production } from '../../production/schema';
 import { formatOptionalClock } from '../../production/showClock';
 import { joinParts } from '../../production/text';
-import type { PickerOption } from '../../ui/PickerDialog';
+import type { PickerOption } from './PickerDialog';
 
 export function listChangeOptions(production: Production, changes = production.changes): PickerOption[] {
   return changes.map((change) => ({

@@ -16,12 +16,12 @@ import { OverlayProvider } from '../../ui/OverlayProvider';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
 import { ColorSchemeContext } from '../../ui/theme';
-import { useDialogs } from '../../ui/useDialogs';
 import { BufferBadge } from '../shared/changeParts';
 import { listChangeOptions } from '../shared/pickerOptions';
 import { Screen } from '../shared/Screen';
 import { SheetEntryDetails } from '../shared/SheetEntryCard';
 import { useAppDispatch, useAppSelector, useProduction } from '../shared/storeHooks';
+import { usePicker } from '../shared/usePicker';
 import { useSheetScope } from '../shared/useSheetScope';
 import { useWakeLock } from '../shared/useWakeLock';
 
@@ -82,7 +82,7 @@ function Wings(): ReactElement {
   useWakeLock();
   const production = useProduction();
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
+  const picker = usePicker();
   const scope = useSheetScope(production);
   const rememberedId = useAppSelector((state) => state.openProduction.workspace.wingsChangeId);
   const { current, previous, next, index, count } = findWingsPosition(
@@ -96,7 +96,7 @@ function Wings(): ReactElement {
 
   async function pickChange(title: string, changes: QuickChange[]): Promise<void> {
     showChange(
-      await dialogs.pickOption({
+      await picker.pickOption({
         title,
         options: listChangeOptions(production, changes),
         selectedIds: current && [current.id],

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
+import { Field, type FieldProps } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStyleHook, RADIUS, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import type { PickerOption } from './PickerDialog';
-import { Text } from './Text';
-import { createStyleHook, RADIUS, SPACE } from './theme';
-import { Touchable } from './Touchable';
-import { useDialogs } from './useDialogs';
+import { usePicker } from './usePicker';
 
 type Props = FieldProps & { options: PickerOption[]; value: string; onChange: (id: string) => void };
 
 export function SelectField({ options, value, onChange, ...fieldProps }: Props): ReactElement {
   const styles = useStyles();
-  const dialogs = useDialogs();
+  const picker = usePicker();
   const valueText = options.find((option) => option.id === value)?.label ?? 'Choose';
 
   async function pickValue(): Promise<void> {
-    const id = await dialogs.pickOption({ title: fieldProps.label, options, selectedIds: [value] });
+    const id = await picker.pickOption({ title: fieldProps.label, options, selectedIds: [value] });
     if (id !== undefined) onChange(id);
   }
 

@@ -1,14 +1,14 @@
 import { deburr } from 'es-toolkit/string';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { DialogList } from './DialogList';
-import { CheckboxRow, OptionRow } from './OptionRow';
-import { toggleItem } from './selection';
-import { Text } from './Text';
-import { SearchField } from './TextField';
-import { SPACE } from './theme';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { DialogList } from '../../ui/DialogList';
+import { CheckboxRow, OptionRow } from '../../ui/OptionRow';
+import { toggleItem } from '../../ui/selection';
+import { Text } from '../../ui/Text';
+import { SearchField } from '../../ui/TextField';
+import { SPACE } from '../../ui/theme';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
 
