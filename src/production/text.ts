@@ -1,3 +1,5 @@
+import { deburr } from 'es-toolkit/string';
+
 /** Returns the key under which two names are equal. iOS smart punctuation substitutes quotes and dashes. */
 export function normalizeName(name: string): string {
   return name
@@ -10,11 +12,9 @@ export function normalizeName(name: string): string {
     .replace(/\s+/g, ' ');
 }
 
-/** Also strips diacritics, so that "zoe" matches "Zoë". */
+/** Also strips diacritics, so that "soren" matches "Søren". Without NFD, deburr handles only Latin. */
 export function normalizeSearchText(text: string): string {
-  return normalizeName(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  return deburr(normalizeName(text).normalize('NFD'));
 }
 
 /** Truncates to `maxLength` code units without splitting a surrogate pair. */

@@ -45,3 +45,17 @@ test('the Wings view lists changes with nobody under "No dresser"', async ({ app
   await app.tap(/^QC 4/, 'radio');
   await expect(app.getControl('QC 4', 'heading')).toBeVisible();
 });
+
+test('a long picker finds names typed with smart punctuation or without accents', async ({ app }) => {
+  const performers = ["O'Neill", 'Søren', 'Ada', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'];
+  const production = approveAll(buildProduction(performers.map((performer) => ({ performer }))));
+  await app.seedProduction({ ...production, title: 'Large cast' });
+  await app.openTab('Run Sheet');
+  await app.tap('By performer', 'radio');
+  await app.getControl('Search', 'searchbox').fill('o’neill');
+  await expect(app.getControl('Søren', 'radio')).toBeHidden();
+  await expect(app.getControl("O'Neill", 'radio')).toBeVisible();
+  await app.getControl('Search', 'searchbox').fill('soren');
+  await expect(app.getControl("O'Neill", 'radio')).toBeHidden();
+  await expect(app.getControl('Søren', 'radio')).toBeVisible();
+});

@@ -1,6 +1,6 @@
-import { deburr } from 'es-toolkit/string';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { normalizeSearchText } from '../../production/text';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { DialogList } from '../../ui/DialogList';
@@ -33,12 +33,12 @@ export function PickerDialog({
   const [options, setOptions] = useState(initial.options);
   const [selectedIds, setSelectedIds] = useState([...(initial.selectedIds ?? [])]);
   const [query, setQuery] = useState('');
-  const searchText = deburr(query.trim().toLowerCase());
+  const searchText = normalizeSearchText(query);
   const matches =
     searchText === ''
       ? options
       : options.filter(({ label, detail = '' }) =>
-          deburr(`${label} ${detail}`.toLowerCase()).includes(searchText),
+          normalizeSearchText(`${label} ${detail}`).includes(searchText),
         );
 
   function selectOption(id: string): void {
