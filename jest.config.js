@@ -27,6 +27,7 @@ module.exports = {
     ...['ios', 'android'].map((platform) => ({
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/mockNativeModules.ts'],

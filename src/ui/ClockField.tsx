@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInputInstance } from 'react-native';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { createStyleHook, RADIUS } from './theme';
@@ -8,9 +8,9 @@ import { Touchable } from './Touchable';
 /** A number-pad field with its own colon key, which number pads lack. */
 export function ClockField({ ref, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+  useImperativeHandle<TextInputInstance | null, TextInputInstance | null>(ref, () => inputRef.current);
 
   function changeText(text: string): void {
     selectionRef.current = null;

@@ -5,7 +5,8 @@ import { IconButton } from './Button';
 
 /** The pan gesture of a ReorderableList. It activates only vertically, which leaves swipe-back working. */
 export function useReorderGesture(): PanGesture {
-  return useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+  // The list calls the builder's methods, but its prop names the type that Gesture Handler 3 gave to hook gestures.
+  return useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]) as unknown as PanGesture, []);
 }
 
 /** Starts dragging the enclosing row of a ReorderableList. */

@@ -41,7 +41,7 @@ export function QuestionDialog<Value>({
     >
       <DialogList
         data={details}
-        ListHeaderComponent={message ? <Text>{message}</Text> : null}
+        ListHeaderComponent={message ? <Text>{message}</Text> : undefined}
         renderItem={({ item }) => (
           <Column gap="xs" style={styles.detail}>
             <Text variant="strong">{item.heading}</Text>

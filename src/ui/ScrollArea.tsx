@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useGutter } from './layout';
 import { SPACE } from './theme';
 import { useRevealFocusedInput } from './useRevealFocusedInput';
@@ -13,7 +13,7 @@ export function ScrollArea({
   children: ReactNode;
 }): ReactElement {
   const gutter = useGutter();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const offsetRef = useRef(0);
   const viewportProps = useRevealFocusedInput((distance) =>
     scrollRef.current?.scrollTo({ y: offsetRef.current + distance }),

@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Row } from './layout';
 import {
@@ -12,7 +12,7 @@ import {
   useColors,
 } from './theme';
 
-type InputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
+type InputProps = TextInputProps & { label: string; ref?: Ref<TextInputInstance> };
 
 /** A themed text input with no border or visible label. */
 export function Input({ label, style, ...props }: InputProps): ReactElement {

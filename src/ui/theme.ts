@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F7F3EE',
@@ -95,7 +95,7 @@ export function useColors(): Colors {
 }
 
 /** Builds a style sheet for each color scheme and returns a hook that selects the current one. */
-export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function createStyleHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
   const styleSheets = {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { Keyboard, TextInput, type View } from 'react-native';
+import { Keyboard, TextInput, type ViewInstance } from 'react-native';
 
 /** Leaves room for an error message or suggestions below the input. */
 const BOTTOM_MARGIN = 56;
@@ -9,10 +9,10 @@ const BOTTOM_MARGIN = 56;
  * Returns the props of a view that has the bounds of the scroll view.
  */
 export function useRevealFocusedInput(scrollBy: (distance: number) => void): {
-  ref: RefObject<View | null>;
+  ref: RefObject<ViewInstance | null>;
   onLayout: () => void;
 } {
-  const viewportRef = useRef<View>(null);
+  const viewportRef = useRef<ViewInstance>(null);
 
   function revealInput(): void {
     if (!Keyboard.isVisible()) return;

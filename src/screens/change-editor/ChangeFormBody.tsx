@@ -87,7 +87,7 @@ export const ChangeFormBody = memo(function ChangeFormBody({
           </Column>
         }
         ListFooterComponent={
-          !isFirstPaintDone ? null : (
+          !isFirstPaintDone ? undefined : (
             <Column gap="md" style={styles.footer}>
               {fields.length === 0 && <Notice tone="warning" text="No steps" />}
               <AddStepControls production={production} onAdd={addSteps} />
