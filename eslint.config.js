@@ -1,18 +1,34 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const FEATURE_DIRECTORIES = ['import', 'paperwork', 'planning', 'rehearsal', 'timeline'];
-const PURE_DIRECTORIES = ['production', ...FEATURE_DIRECTORIES];
+/** Each directory may import those after it. */
+const PURE_DIRECTORIES = [
+  'spreadsheet',
+  'paperwork',
+  'timeline',
+  'planning',
+  'rehearsal',
+  'edits',
+  'schedule',
+  'production',
+  'format',
+];
+const LAYERS = [
+  'app',
+  'screens',
+  'components',
+  'commands',
+  'ui',
+  'store',
+  'services.ts',
+  ...PURE_DIRECTORIES,
+];
 
 /** Maps each directory of src/ to the others that it may import. */
 const ALLOWED_IMPORTS = {
-  production: [],
-  ...Object.fromEntries(FEATURE_DIRECTORIES.map((directory) => [directory, ['production']])),
-  store: [...PURE_DIRECTORIES, 'services.ts'],
+  ...Object.fromEntries(LAYERS.map((layer, index) => [layer, LAYERS.slice(index + 1)])),
   ui: [],
-  screens: [...PURE_DIRECTORIES, 'store', 'ui', 'services.ts'],
-  device: ['paperwork', 'services.ts'],
-  'App.tsx': ['screens', 'store', 'ui', 'services.ts'],
+  device: ['services.ts', 'paperwork'],
 };
 
 const DEVICE_PACKAGES = {

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { App } from './src/App';
+import { App } from './src/app/App';
 import { createDeviceServices } from './src/device/deviceServices';
 import { triggerWarningHaptic } from './src/device/haptics';
 import type { Services } from './src/services';

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Platform, Vibration } from 'react-native';
-import { App } from '../src/App';
+import './browser.css';
+import { App } from '../src/app/App';
 import { createDeviceServices } from '../src/device/deviceServices';
 import type { Services } from '../src/services';
-import './browser.css';
 import { browserFileService } from './browserFileService';
 
 const WARNING_VIBRATION_MS = 40;

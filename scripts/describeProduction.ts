@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
-import { getConflicts, listPairs } from '../src/production/conflicts';
 import { getRecordName, resolveNames } from '../src/production/records';
 import type { Production } from '../src/production/schema';
-import { getTiming } from '../src/production/timing';
+import { getConflicts, listPairs } from '../src/schedule/conflicts';
+import { getTiming } from '../src/schedule/timing';
 
 /** Describes the changes and conflicts of `production` with names in place of ids. */
 export function describeProduction(production: Production): { changes: object[]; conflicts: object[] } {

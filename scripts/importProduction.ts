@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { applyImport } from '../src/import/applyImport';
-import { describeProblem } from '../src/import/cellReader';
-import { readSpreadsheetFile } from '../src/import/importFile';
-import { guessInterpretation } from '../src/import/interpretation';
+import { createProduction } from '../src/edits/productions';
 import { assertStorable } from '../src/production/integrity';
-import { createProduction } from '../src/production/productions';
 import type { EditContext, Production } from '../src/production/schema';
+import { applyImport } from '../src/spreadsheet/import/applyImport';
+import { describeProblem } from '../src/spreadsheet/import/cellReader';
+import { readSpreadsheetFile } from '../src/spreadsheet/import/importFile';
+import { guessInterpretation } from '../src/spreadsheet/import/interpretation';
 
 export const scriptContext: EditContext = { now: new Date().toISOString(), createId: () => randomUUID() };
 

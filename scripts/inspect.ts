@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { suggestTitle } from '../src/import/importFile';
+import { approveChanges, listApprovableDrafts } from '../src/edits/approval';
 import { buildSheet, SHEET_TYPES } from '../src/paperwork/sheet';
 import { renderSheetHtml } from '../src/paperwork/sheetHtml';
 import { getSheetScope } from '../src/paperwork/sheetScope';
 import { applyPlan, planDressers } from '../src/planning/dresserPlan';
-import { approveChanges, listApprovableDrafts } from '../src/production/approval';
 import { findRecordByName } from '../src/production/records';
 import type { Production } from '../src/production/schema';
+import { suggestTitle } from '../src/spreadsheet/import/importFile';
 import { completeSearch } from './completeSearch';
 import { describeProduction } from './describeProduction';
 import { importProduction, scriptContext } from './importProduction';

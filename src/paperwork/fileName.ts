@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { countUtf8Bytes } from '../production/text';
+import { countUtf8Bytes } from '../format/text';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_FILE_NAME_BYTES = 240;

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { weakMapMemoize } from 'reselect';
+import { formatCount, joinParts } from '../format/text';
 import { describeRecord, getRecords } from '../production/records';
-import { appendToGroup, getResourceIds, type ResourceType } from '../production/schedule';
 import type { Production, QuickChange } from '../production/schema';
-import { formatCount, joinParts } from '../production/text';
+import { appendToGroup, getResourceIds, type ResourceType } from '../schedule/schedule';
 import { buildSheetEntry, NO_DRESSER, type SheetEntry } from './sheetEntry';
 import { describeCounts, type SheetScope } from './sheetScope';
 import { buildTransition, type Transition } from './transition';

@@ -1,10 +1,10 @@
-import { describeMissingTimes } from '../production/approval';
-import { describeChangeConflicts } from '../production/conflicts';
+import { describeMissingTimes } from '../edits/approval';
+import { formatClock, formatOptionalClock } from '../format/showClock';
+import { splitParts } from '../format/text';
 import { findRecord, resolveNames, type ChangeNames } from '../production/records';
 import type { Production, QuickChange, Step } from '../production/schema';
-import { formatClock, formatOptionalClock } from '../production/showClock';
-import { splitParts } from '../production/text';
-import { getTiming, type Timing, type TimingInput } from '../production/timing';
+import { describeChangeConflicts } from '../schedule/conflicts';
+import { getTiming, type Timing, type TimingInput } from '../schedule/timing';
 
 /** `cumulativeSec` is null from the first untimed step onward. */
 export type NumberedStep = Step & { number: number; cumulativeSec: number | null };

@@ -1,7 +1,7 @@
+import { formatOptionalClock, formatStepDuration } from '../format/showClock';
+import { joinParts } from '../format/text';
 import { describeLooks } from '../production/looks';
-import { formatOptionalClock, formatStepDuration } from '../production/showClock';
-import { joinParts } from '../production/text';
-import { describeBuffer } from '../production/timing';
+import { describeBuffer } from '../schedule/timing';
 import { buildHtml, type Html } from './html';
 import type { PageSetup } from './paper';
 import type { Sheet, SheetItem, SheetSection } from './sheet';

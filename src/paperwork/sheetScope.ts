@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { findRecord, getRecordName } from '../production/records';
-import { getResourceIds } from '../production/schedule';
 import type { Production, QuickChange } from '../production/schema';
+import { getResourceIds } from '../schedule/schedule';
 
 /** Null selects everyone. */
 export const sheetFilterSchema = v.nullable(

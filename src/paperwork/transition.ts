@@ -1,8 +1,8 @@
+import { formatClock } from '../format/showClock';
 import { getRecordName } from '../production/records';
-import { getWindow } from '../production/schedule';
 import type { Production, QuickChange } from '../production/schema';
-import { formatClock } from '../production/showClock';
-import { isStationMove } from '../production/warnings';
+import { getWindow } from '../schedule/schedule';
+import { isStationMove } from '../schedule/warnings';
 
 /** What follows a change on one person's track. `moveText` is empty when the station stays the same. */
 export type Transition = { gapText: string; moveText: string };

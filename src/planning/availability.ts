@@ -1,6 +1,7 @@
-import type { ChangePatch } from '../production/changes';
-import type { ConflictPair } from '../production/conflicts';
+import type { ChangePatch } from '../edits/changes';
 import { getRecords } from '../production/records';
+import type { NamedRecord, Production, QuickChange } from '../production/schema';
+import type { ConflictPair } from '../schedule/conflicts';
 import {
   getOverlapSec,
   getSchedule,
@@ -8,8 +9,7 @@ import {
   isOverlapping,
   type Interval,
   type ResourceType,
-} from '../production/schedule';
-import type { NamedRecord, Production, QuickChange } from '../production/schema';
+} from '../schedule/schedule';
 
 /** Maps the id of each resource that is booked during `interval` to the first change that books it. */
 export function findBusyResources(

@@ -1,5 +1,5 @@
 import { memoizeByChanges } from '../production/records';
-import { getSchedule, type Interval } from '../production/schedule';
+import { getSchedule, type Interval } from '../schedule/schedule';
 
 type DemandSegment = Interval & { dresserCount: number };
 

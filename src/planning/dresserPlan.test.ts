@@ -10,8 +10,8 @@ import {
 } from '../../test/support/builders';
 import { scorePlan } from '../../test/support/planScore';
 import { importSample, readExpected } from '../../test/support/samples';
-import { getConflicts } from '../production/conflicts';
 import { resolveNames } from '../production/records';
+import { getConflicts } from '../schedule/conflicts';
 import { applyPlan, planDressers, planSubstitution, summarizePlan } from './dresserPlan';
 
 // A frozen clock disables the solver's timeout, so results do not depend on the speed of the machine.

@@ -1,8 +1,8 @@
-import { isSameTeam } from '../production/approval';
-import { patchChanges } from '../production/changes';
-import { getConflicts } from '../production/conflicts';
-import { getSchedule, getWindow, groupOverlappingBookings } from '../production/schedule';
+import { isSameTeam } from '../edits/approval';
+import { patchChanges } from '../edits/changes';
 import type { EditContext, Production, QuickChange } from '../production/schema';
+import { getConflicts } from '../schedule/conflicts';
+import { getSchedule, getWindow, groupOverlappingBookings } from '../schedule/schedule';
 import { searchExactly } from './exactSearch';
 import { searchLocally } from './localSearch';
 import type { Search, Task } from './task';

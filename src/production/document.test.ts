@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { launchStore } from '../../test/support/launchStore';
 import { createMemoryStorage } from '../../test/support/memoryServices';
-import { readBackupFile } from '../import/importFile';
+import { readBackupFile } from '../spreadsheet/import/importFile';
 import { openProduction } from '../store/libraryThunks';
 
 // These fixtures were written by schema version 1. Every later version must open them, so never edit them.

@@ -1,9 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { describeApprovalBlock, isApprovable } from './approval';
+import { describeApprovalBlock, isApprovable } from '../edits/approval';
+import { getUniqueNameKey } from '../edits/peopleAndPlaces';
+import { countUtf8Bytes } from '../format/text';
 import { LIMIT_MESSAGES, MAX_CHANGE_COUNT, MAX_DOCUMENT_BYTES } from './limits';
 import { findLookError } from './looks';
-import { getUniqueNameKey } from './peopleAndPlaces';
 import { indexChangesById } from './records';
 import {
   changeSchema,
@@ -13,7 +14,6 @@ import {
   type Production,
   type QuickChange,
 } from './schema';
-import { countUtf8Bytes } from './text';
 import { ValidationError } from './validationError';
 
 function hasUniqueValues(values: readonly string[]): boolean {

@@ -1,6 +1,6 @@
 import { lruMemoize, weakMapMemoize } from 'reselect';
+import { joinParts, normalizeName } from '../format/text';
 import type { NamedRecord, Production, QuickChange, RecordOfType, RecordType } from './schema';
-import { joinParts, normalizeName } from './text';
 
 export const RECORD_TYPES: readonly RecordType[] = ['performer', 'look', 'station', 'dresser'];
 

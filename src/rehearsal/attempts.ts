@@ -1,9 +1,9 @@
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { patchChanges } from '../production/changes';
+import { patchChanges } from '../edits/changes';
 import { isInRange, MAX_ATTEMPT_COUNT, STEP_DURATION_RANGE } from '../production/limits';
 import type { Attempt, EditContext, Production, QuickChange, Step } from '../production/schema';
-import { getTiming } from '../production/timing';
+import { getTiming } from '../schedule/timing';
 import { roundToSeconds } from './stopwatch';
 
 /** `splitsMs[i]` is the elapsed time at which step i ended. */

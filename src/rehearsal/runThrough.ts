@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { patchChanges } from '../production/changes';
+import { patchChanges } from '../edits/changes';
 import { isInRange, WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../production/limits';
 import { findChange } from '../production/records';
 import type { EditContext, Production, QuickChange } from '../production/schema';

@@ -1,7 +1,7 @@
 import { assertStorable } from '../production/integrity';
-import { findNewProblems } from '../production/problemDiff';
 import type { Edit, EditContext, Production } from '../production/schema';
 import { catchValidationError, type Result } from '../production/validationError';
+import { findNewProblems } from '../schedule/problemDiff';
 import type { Services } from '../services';
 import { productionEdited } from './openProductionSlice';
 import { selectProduction } from './selectors';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { productionDeleted } from './openProductionSlice';
-import type { ProductionSummary } from './productionIndex';
-import type { LoadFailure } from './repository';
+import type { ProductionSummary } from './persistence/productionIndex';
+import type { LoadFailure } from './persistence/repository';
 
 export type LibraryEntry = { id: string; summary: ProductionSummary | null; failure?: LoadFailure };
 

@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { createEditContext } from './editThunks';
 import { libraryLoaded, libraryLoadFailed, productionLoadFailed, summaryUpdated } from './librarySlice';
 import { backupCreated, productionDeleted, productionOpened } from './openProductionSlice';
-import { summarizeProduction } from './productionIndex';
+import { summarizeProduction } from './persistence/productionIndex';
 import { selectProduction } from './selectors';
 import type { AppThunk } from './store';
 import { EMPTY_WORKSPACE } from './workspace';

@@ -18,8 +18,8 @@ import {
   productionEdited,
   workspaceUpdated,
 } from './openProductionSlice';
-import { summarizeProduction } from './productionIndex';
-import { Repository } from './repository';
+import { summarizeProduction } from './persistence/productionIndex';
+import { Repository } from './persistence/repository';
 
 const rootReducer = combineSlices(librarySlice, openProductionSlice);
 

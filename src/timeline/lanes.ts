@@ -1,13 +1,13 @@
 import { getRecords } from '../production/records';
+import type { Production } from '../production/schema';
 import {
   getResourceIds,
   getSchedule,
   type Booking,
   type Interval,
   type ResourceType,
-} from '../production/schedule';
-import type { Production } from '../production/schema';
-import { getTiming } from '../production/timing';
+} from '../schedule/schedule';
+import { getTiming } from '../schedule/timing';
 
 /** `isOverlapping` is true when the block's window overlaps another in its lane. */
 export type Block = Booking & { actualEndSec: number; rowIndex: number; isOverlapping: boolean };

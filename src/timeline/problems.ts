@@ -1,8 +1,8 @@
-import { describeResource, getConflicts } from '../production/conflicts';
-import { getSchedule, type Interval, type ResourceType } from '../production/schedule';
+import { formatClock } from '../format/showClock';
+import { formatCount } from '../format/text';
 import type { Production } from '../production/schema';
-import { formatClock } from '../production/showClock';
-import { formatCount } from '../production/text';
+import { describeResource, getConflicts } from '../schedule/conflicts';
+import { getSchedule, type Interval, type ResourceType } from '../schedule/schedule';
 import { getActualEndSec } from './lanes';
 
 /** `laneType` is the lane type in which the problem is visible, or null if it is visible in all. */

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { memoizeByChanges } from '../production/records';
-import { getSchedule, type Interval } from '../production/schedule';
+import { getSchedule, type Interval } from '../schedule/schedule';
 import { getActualEndSec } from './lanes';
 
 const MIN_SPAN_SEC = 10;

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { App } from '../../src/App';
+import { App } from '../../src/app/App';
 import { createMemoryServices } from '../support/memoryServices';
 
 let services;

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
+import { hasApprovalIssues, listApprovalIssues } from '../../src/edits/approval';
+import { patchChanges } from '../../src/edits/changes';
+import { shiftWindows } from '../../src/edits/shift';
 import { findConflictFix } from '../../src/planning/availability';
 import { getDresserDemand } from '../../src/planning/demand';
-import { hasApprovalIssues, listApprovalIssues } from '../../src/production/approval';
-import { patchChanges } from '../../src/production/changes';
-import { getConflicts, listPairs } from '../../src/production/conflicts';
-import { findNewProblems } from '../../src/production/problemDiff';
-import { shiftWindows } from '../../src/production/shift';
+import { getConflicts, listPairs } from '../../src/schedule/conflicts';
+import { findNewProblems } from '../../src/schedule/problemDiff';
 import { defineProduction } from '../support/arbitraries';
 import { context, listIds } from '../support/builders';
 

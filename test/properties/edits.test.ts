@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { describeProduction } from '../../scripts/describeProduction';
 import { importProduction } from '../../scripts/importProduction';
-import { readBackupFile } from '../../src/import/importFile';
-import { renderCsv } from '../../src/paperwork/sheetCsv';
+import { restoreProduction } from '../../src/edits/productions';
 import { countDocumentBytes } from '../../src/production/integrity';
-import { restoreProduction } from '../../src/production/productions';
+import { renderCsv } from '../../src/spreadsheet/export/sheetCsv';
+import { readBackupFile } from '../../src/spreadsheet/import/importFile';
 import { applyEdit, flushWrites } from '../../src/store/editThunks';
 import { addProduction, openProduction, shareBackup } from '../../src/store/libraryThunks';
 import { editRedone, editUndone } from '../../src/store/openProductionSlice';

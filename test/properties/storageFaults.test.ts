@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { applyEdit, flushWrites } from '../../src/store/editThunks';
 import { addProduction, deleteProduction, openProduction } from '../../src/store/libraryThunks';
 import { editUndone, workspaceUpdated } from '../../src/store/openProductionSlice';
-import { summarizeProduction } from '../../src/store/productionIndex';
+import { summarizeProduction } from '../../src/store/persistence/productionIndex';
 import { selectHasFailedWrite } from '../../src/store/selectors';
 import { commandArbitrary, createEdit, defineProduction } from '../support/arbitraries';
 import { buildProduction } from '../support/builders';

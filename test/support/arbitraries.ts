@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
-import { setStatus } from '../../src/production/approval';
-import { deleteChanges, saveChange } from '../../src/production/changes';
-import { copyChangeFields, copyToPerformers } from '../../src/production/copying';
-import { moveChange } from '../../src/production/cueOrder';
-import { createRecord, deleteRecord, saveRecord } from '../../src/production/peopleAndPlaces';
-import { renameProduction } from '../../src/production/productions';
+import { setStatus } from '../../src/edits/approval';
+import { deleteChanges, saveChange } from '../../src/edits/changes';
+import { copyChangeFields, copyToPerformers } from '../../src/edits/copying';
+import { moveChange } from '../../src/edits/cueOrder';
+import { createRecord, deleteRecord, saveRecord } from '../../src/edits/peopleAndPlaces';
+import { renameProduction } from '../../src/edits/productions';
+import { shiftWindows } from '../../src/edits/shift';
 import { getRecords, RECORD_TYPES } from '../../src/production/records';
-import { shiftWindows } from '../../src/production/shift';
 import { applyMeasuredDurations, createAttempt, setAttempts } from '../../src/rehearsal/attempts';
 import { buildProduction, listIds } from './builders';
 

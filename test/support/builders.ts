@@ -1,9 +1,9 @@
-import { applyImport } from '../../src/import/applyImport';
-import { approveChanges, listApprovableDrafts } from '../../src/production/approval';
-import { saveChange } from '../../src/production/changes';
-import { createProduction } from '../../src/production/productions';
-import { addRecordsFromText } from '../../src/production/recordResolver';
+import { approveChanges, listApprovableDrafts } from '../../src/edits/approval';
+import { saveChange } from '../../src/edits/changes';
+import { createProduction } from '../../src/edits/productions';
+import { addRecordsFromText } from '../../src/edits/recordResolver';
 import { findRecordByName, getRecords } from '../../src/production/records';
+import { applyImport } from '../../src/spreadsheet/import/applyImport';
 
 let lastId = 0;
 export const context = { now: '2027-01-08T19:30:00.000Z', createId: () => `id-${(lastId += 1)}` };

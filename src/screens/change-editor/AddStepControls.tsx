@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { copySteps } from '../../production/copying';
-import type { ChangeFormValues } from '../../production/forms';
+import { usePicker } from '../../components/usePicker';
+import { copySteps } from '../../edits/copying';
+import type { ChangeFormValues } from '../../edits/forms';
+import { formatList, joinParts } from '../../format/text';
 import { findChange, getRecordName } from '../../production/records';
 import type { Production, Step } from '../../production/schema';
-import { suggestSteps } from '../../production/stepSuggestions';
-import { formatList, joinParts } from '../../production/text';
+import { suggestSteps } from '../../schedule/stepSuggestions';
+import { useServices } from '../../store/useServices';
 import { Button, ButtonRow } from '../../ui/Button';
-import { usePicker } from '../shared/usePicker';
-import { useServices } from '../shared/useServices';
 import { SuggestionChips } from './SuggestionChips';
 
 export function AddStepControls({

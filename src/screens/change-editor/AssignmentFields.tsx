@@ -1,13 +1,13 @@
 import { memo, useDeferredValue, useRef, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { RecordPicker } from '../../components/RecordPicker';
+import { parseTimeField, type ChangeFormValues } from '../../edits/forms';
 import { findBusyResources } from '../../planning/availability';
-import { parseTimeField, type ChangeFormValues } from '../../production/forms';
 import { findPreviousToLookId, listPerformerLooks } from '../../production/looks';
-import { getWindow, type ResourceType } from '../../production/schedule';
 import type { Production, QuickChange } from '../../production/schema';
+import { getWindow, type ResourceType } from '../../schedule/schedule';
 import { Field } from '../../ui/Field';
 import { Text } from '../../ui/Text';
-import { RecordPicker } from '../shared/RecordPicker';
 
 type Props = { production: Production; isNew: boolean };
 type WindowFields = Pick<QuickChange, 'windowStartSec' | 'windowLengthSec'>;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import type { ChangeFormValues } from '../../production/forms';
+import type { ChangeFormValues } from '../../edits/forms';
 import { FieldRow } from '../../ui/Field';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { parseTimeField, type ChangeFormValues } from '../../production/forms';
-import { formatClock, formatOptionalClock } from '../../production/showClock';
-import { describeBuffer, getTiming, type TimingInput } from '../../production/timing';
+import { BufferBadge } from '../../components/changeParts';
+import { StepBar } from '../../components/StepBar';
+import { parseTimeField, type ChangeFormValues } from '../../edits/forms';
+import { formatClock, formatOptionalClock } from '../../format/showClock';
+import { describeBuffer, getTiming, type TimingInput } from '../../schedule/timing';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { BufferBadge } from '../shared/changeParts';
-import { StepBar } from '../shared/StepBar';
 
 function Figure({
   label,

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
-import type { ChangeFormValues } from '../../production/forms';
+import type { ChangeFormValues } from '../../edits/forms';
 import type { Production } from '../../production/schema';
-import { suggestSteps, type StepSuggestion } from '../../production/stepSuggestions';
+import { suggestSteps, type StepSuggestion } from '../../schedule/stepSuggestions';
 import { IconButton } from '../../ui/Button';
 import { DragHandle } from '../../ui/DragHandle';
 import { FieldError } from '../../ui/Field';

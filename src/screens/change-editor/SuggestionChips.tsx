@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatStepDuration } from '../../production/showClock';
-import type { StepSuggestion } from '../../production/stepSuggestions';
+import { formatStepDuration } from '../../format/showClock';
+import type { StepSuggestion } from '../../schedule/stepSuggestions';
 import { Chip } from '../../ui/Chip';
 
 type Props = {

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
+import { useLeaveGuard } from '../../commands/useLeaveGuard';
 import { confirmDiscard } from '../../ui/FormDialog';
 import { useDialogs } from '../../ui/useDialogs';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 /** A component of its own, so that a change of the dirty state does not re-render the form. */
 export function UnsavedChangesGuard({ isClosing }: { isClosing: () => boolean }): null {

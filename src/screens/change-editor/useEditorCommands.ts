@@ -2,18 +2,18 @@ import { noop } from 'es-toolkit/function';
 import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
-import { deleteChanges } from '../../production/changes';
-import { copyToPerformers } from '../../production/copying';
-import { getChangeFormSchema, type ChangeFormValues } from '../../production/forms';
+import { useRootNavigation } from '../../commands/routes';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { listRecordOptions } from '../../components/pickerOptions';
+import { usePicker } from '../../components/usePicker';
+import { deleteChanges } from '../../edits/changes';
+import { copyToPerformers } from '../../edits/copying';
+import { getChangeFormSchema, type ChangeFormValues } from '../../edits/forms';
+import { formatCount } from '../../format/text';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
-import { formatCount } from '../../production/text';
+import { useServices } from '../../store/useServices';
 import { useSetToast } from '../../ui/Toast';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { listRecordOptions } from '../shared/pickerOptions';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { usePicker } from '../shared/usePicker';
-import { useServices } from '../shared/useServices';
 import { useSaveChange, type OnSaved } from './useSaveChange';
 
 type CommandName =

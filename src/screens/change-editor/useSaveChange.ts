@@ -1,13 +1,13 @@
-import { describeApprovalBlock, isApprovable, isSamePlan, setStatus } from '../../production/approval';
-import { saveChange } from '../../production/changes';
-import { findCueOrderDuplicate } from '../../production/cueOrder';
+import { listApprovalDetails } from '../../commands/approvalDetails';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { describeApprovalBlock, isApprovable, isSamePlan, setStatus } from '../../edits/approval';
+import { saveChange } from '../../edits/changes';
+import { findCueOrderDuplicate } from '../../edits/cueOrder';
 import { findChange } from '../../production/records';
 import type { ChangeFields, Edit, Production, QuickChange } from '../../production/schema';
 import { previewEdit } from '../../store/editThunks';
+import { useAppDispatch } from '../../store/storeHooks';
 import { useDialogs } from '../../ui/useDialogs';
-import { listApprovalDetails } from '../shared/approvalDetails';
-import { useAppDispatch } from '../shared/storeHooks';
-import { useCommitEdit } from '../shared/useCommitEdit';
 
 export type OnSaved = (change: QuickChange, saved: Production) => unknown;
 

@@ -1,11 +1,16 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useOpenChange } from '../../commands/useOpenChange';
+import { ChangeCard } from '../../components/ChangeCard';
+import type { QuickChange } from '../../production/schema';
 import {
   CHANGE_FILTERS,
   filterChanges,
   searchChanges,
   type ChangeFilter,
-} from '../../production/changeFilters';
-import type { QuickChange } from '../../production/schema';
+} from '../../schedule/changeFilters';
+import { useProduction } from '../../store/storeHooks';
+import { useServices } from '../../store/useServices';
 import { Button } from '../../ui/Button';
 import { Chip, ChipBar } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -14,11 +19,6 @@ import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { toggleItem } from '../../ui/selection';
-import { useRootNavigation } from '../routes';
-import { ChangeCard } from '../shared/ChangeCard';
-import { useProduction } from '../shared/storeHooks';
-import { useOpenChange } from '../shared/useOpenChange';
-import { useServices } from '../shared/useServices';
 import { ChangesToolbar } from './ChangesToolbar';
 import { SelectionBar } from './SelectionBar';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../production/text';
+import { useRootNavigation } from '../../commands/routes';
+import { formatCount } from '../../format/text';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row, useGutter } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
-import { useRootNavigation } from '../routes';
 
 type Props = {
   changeCount: number;

@@ -1,11 +1,14 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import { moveChange } from '../../production/cueOrder';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { Screen } from '../../components/Screen';
+import { moveChange } from '../../edits/cueOrder';
+import { formatOptionalClock } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import { getRecordName } from '../../production/records';
 import type { QuickChange } from '../../production/schema';
-import { formatOptionalClock } from '../../production/showClock';
-import { joinParts } from '../../production/text';
+import { useProduction } from '../../store/storeHooks';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DragHandle, useReorderGesture } from '../../ui/DragHandle';
@@ -13,9 +16,6 @@ import { Footer } from '../../ui/Footer';
 import { Column, useGutter } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { Screen } from '../shared/Screen';
-import { useProduction } from '../shared/storeHooks';
-import { useCommitEdit } from '../shared/useCommitEdit';
 
 type MoveCue = (change: QuickChange, fromIndex: number, toIndex: number) => void;
 type RowProps = { change: QuickChange; performer: string; index: number; isLast: boolean; onMove: MoveCue };

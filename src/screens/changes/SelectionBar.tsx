@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { deleteChanges } from '../../production/changes';
+import { useRootNavigation } from '../../commands/routes';
+import { useApproveChanges } from '../../commands/useApproveChanges';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { deleteChanges } from '../../edits/changes';
+import { formatCount, formatList } from '../../format/text';
 import type { Production, QuickChange } from '../../production/schema';
-import { formatCount, formatList } from '../../production/text';
 import { Button, ButtonRow } from '../../ui/Button';
 import { ActionBar } from '../../ui/Footer';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { useApproveChanges } from '../shared/useApproveChanges';
-import { useCommitEdit } from '../shared/useCommitEdit';
 
 /** Passing null to `onChange` ends selection mode. */
 type Props = {

@@ -1,23 +1,23 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../commands/routes';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useEditPreview } from '../../commands/useEditPreview';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { listChangeOptions } from '../../components/pickerOptions';
+import { ProblemDiff } from '../../components/ProblemDiff';
+import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/SelectField';
+import { shiftWindows } from '../../edits/shift';
+import { CLOCK_FORMAT_MESSAGE, formatClock, parseClock } from '../../format/showClock';
+import { formatCount } from '../../format/text';
 import type { Edit } from '../../production/schema';
-import { shiftWindows } from '../../production/shift';
-import { CLOCK_FORMAT_MESSAGE, formatClock, parseClock } from '../../production/showClock';
-import { formatCount } from '../../production/text';
+import { useProduction } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
 import { Footer } from '../../ui/Footer';
 import { Notice } from '../../ui/Notice';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import type { ScreenProps } from '../routes';
-import { listChangeOptions } from '../shared/pickerOptions';
-import { ProblemDiff } from '../shared/ProblemDiff';
-import { Screen } from '../shared/Screen';
-import { SelectField } from '../shared/SelectField';
-import { useProduction } from '../shared/storeHooks';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useEditPreview } from '../shared/useEditPreview';
-import { useOfferReapproval } from '../shared/useOfferReapproval';
 
 const DIRECTION_LABELS = { earlier: '− Earlier', later: '+ Later' };
 

@@ -1,14 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { describeResource, getConflicts, listPairs } from '../../production/conflicts';
-import { isOverlapping } from '../../production/schedule';
-import { formatCount } from '../../production/text';
+import type { ScreenProps } from '../../commands/routes';
+import { Screen } from '../../components/Screen';
+import { formatCount } from '../../format/text';
+import { describeResource, getConflicts, listPairs } from '../../schedule/conflicts';
+import { isOverlapping } from '../../schedule/schedule';
+import { useProduction } from '../../store/storeHooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
 import { List } from '../../ui/List';
-import type { ScreenProps } from '../routes';
-import { Screen } from '../shared/Screen';
-import { useProduction } from '../shared/storeHooks';
 import { PairCard } from './conflictCards';
 
 const PAGE_SIZE = 200;

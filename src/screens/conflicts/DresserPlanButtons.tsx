@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { getConflicts } from '../../production/conflicts';
+import { useRootNavigation } from '../../commands/routes';
+import { listRecordOptions } from '../../components/pickerOptions';
+import { usePicker } from '../../components/usePicker';
 import type { Production } from '../../production/schema';
+import { getConflicts } from '../../schedule/conflicts';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useRootNavigation } from '../routes';
-import { listRecordOptions } from '../shared/pickerOptions';
-import { usePicker } from '../shared/usePicker';
 
 export function DresserPlanButtons({ production }: { production: Production }): ReactElement | null {
   const navigation = useRootNavigation();

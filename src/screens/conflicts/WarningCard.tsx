@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useOpenChange } from '../../commands/useOpenChange';
 import type { Production } from '../../production/schema';
-import { describeWarning, WARNING_TITLES, type Warning } from '../../production/warnings';
+import { describeWarning, WARNING_TITLES, type Warning } from '../../schedule/warnings';
 import { TouchableCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useOpenChange } from '../shared/useOpenChange';
 
 export function WarningCard({
   production,

@@ -1,16 +1,20 @@
 import { memo, type ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { useOpenChange } from '../../commands/useOpenChange';
+import { patchChanges } from '../../edits/changes';
+import { formatClock, formatClockRange } from '../../format/showClock';
+import { formatCount, formatList } from '../../format/text';
 import { findConflictFix, type ConflictFix } from '../../planning/availability';
-import { patchChanges } from '../../production/changes';
+import type { Production } from '../../production/schema';
 import {
   describeCues,
   describeResource,
   type ConflictGroup,
   type ConflictPair,
   type ConflictResource,
-} from '../../production/conflicts';
-import type { Production } from '../../production/schema';
-import { formatClock, formatClockRange } from '../../production/showClock';
-import { formatCount, formatList } from '../../production/text';
+} from '../../schedule/conflicts';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -19,10 +23,6 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useRootNavigation } from '../routes';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useOfferReapproval } from '../shared/useOfferReapproval';
-import { useOpenChange } from '../shared/useOpenChange';
 
 const RESOURCE_ICONS = { station: 'location', dresser: 'person' } as const;
 const NO_FIX_MESSAGES = { station: 'No other station is free.', dresser: 'Nobody else is free.' };

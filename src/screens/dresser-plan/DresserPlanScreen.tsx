@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { useRootNavigation, type ScreenProps } from '../../commands/routes';
+import { RecordPicker } from '../../components/RecordPicker';
+import { Screen } from '../../components/Screen';
 import { planSubstitution } from '../../planning/dresserPlan';
 import { getRecordName } from '../../production/records';
+import { useProduction } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { useRootNavigation, type ScreenProps } from '../routes';
-import { RecordPicker } from '../shared/RecordPicker';
-import { Screen } from '../shared/Screen';
-import { useProduction } from '../shared/storeHooks';
 import { PlanPreview, type PlanContext } from './PlanPreview';
 import { usePlanSearch } from './usePlanSearch';
 

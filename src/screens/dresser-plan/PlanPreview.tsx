@@ -1,10 +1,13 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useEditPreview } from '../../commands/useEditPreview';
+import { CueListNotice } from '../../components/CueListNotice';
+import { ProblemDiff } from '../../components/ProblemDiff';
+import { formatOptionalClock } from '../../format/showClock';
+import { formatCount } from '../../format/text';
 import { NO_DRESSER } from '../../paperwork/sheetEntry';
 import { applyPlan, summarizePlan, type DresserPlan, type Reassignment } from '../../planning/dresserPlan';
 import { getRecordName } from '../../production/records';
 import type { Edit, Production } from '../../production/schema';
-import { formatOptionalClock } from '../../production/showClock';
-import { formatCount } from '../../production/text';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,9 +16,6 @@ import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { CueListNotice } from '../shared/CueListNotice';
-import { ProblemDiff } from '../shared/ProblemDiff';
-import { useEditPreview } from '../shared/useEditPreview';
 import { useApplyPlan } from './useApplyPlan';
 
 export type PlanContext = { production: Production; absentId?: string; header?: ReactNode };

@@ -1,15 +1,15 @@
 import { format } from 'date-fns/format';
+import { useRootNavigation } from '../../commands/routes';
+import { useAddProduction } from '../../commands/useAddProduction';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { joinCueLabels } from '../../components/CueListNotice';
+import { deleteRecord } from '../../edits/peopleAndPlaces';
+import { duplicateProduction } from '../../edits/productions';
+import { formatCount } from '../../format/text';
 import { applyPlan, summarizePlan, type DresserPlan } from '../../planning/dresserPlan';
-import { deleteRecord } from '../../production/peopleAndPlaces';
-import { duplicateProduction } from '../../production/productions';
 import type { Edit, EditContext, Production } from '../../production/schema';
-import { formatCount } from '../../production/text';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { joinCueLabels } from '../shared/CueListNotice';
-import { useAddProduction } from '../shared/useAddProduction';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useOfferReapproval } from '../shared/useOfferReapproval';
 
 export function useApplyPlan(
   production: Production,

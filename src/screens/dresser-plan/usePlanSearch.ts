@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { planDressers, type DresserPlan } from '../../planning/dresserPlan';
-import { findFirstStartIndex, getSchedule } from '../../production/schedule';
 import type { Production } from '../../production/schema';
+import { findFirstStartIndex, getSchedule } from '../../schedule/schedule';
 import { waitForPaint } from '../../ui/waitForPaint';
 
 const TIME_SLICE_MS = 40;

@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { IconLine, SheetEntryCard } from '../../components/SheetEntryCard';
+import { joinParts } from '../../format/text';
 import type { Sheet, SheetSection } from '../../paperwork/sheet';
-import { joinParts } from '../../production/text';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { IconLine, SheetEntryCard } from '../shared/SheetEntryCard';
 
 const PreviewRow = memo(function PreviewRow({
   sheet,

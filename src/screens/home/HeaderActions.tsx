@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useHistory } from '../../commands/useHistory';
+import { describeLastBackup } from '../../format/dateText';
 import { selectProduction, selectRedoDescription, selectUndoDescription } from '../../store/selectors';
+import { useAppSelector, useAppStore } from '../../store/storeHooks';
 import { IconButton } from '../../ui/Button';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { describeLastBackup } from '../shared/dateText';
-import { useAppSelector, useAppStore } from '../shared/storeHooks';
-import { useHistory } from '../shared/useHistory';
-import { useProductionCommands } from '../shared/useProductionCommands';
+import { useProductionCommands } from '../productions/useProductionCommands';
 
 export function HeaderActions(): ReactElement {
   const store = useAppStore();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useAppSelector } from '../../store/storeHooks';
 import { useGutter } from '../../ui/layout';
 import { OptionRow } from '../../ui/OptionRow';
 import { createStyleHook, SPACE } from '../../ui/theme';
-import { useRootNavigation } from '../routes';
-import { useAppSelector } from '../shared/storeHooks';
 
 export function RunThroughBanner(): ReactElement | null {
   const styles = useStyles();

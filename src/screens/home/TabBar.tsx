@@ -1,16 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { filterChanges } from '../../production/changeFilters';
-import { getConflicts } from '../../production/conflicts';
-import { formatCount } from '../../production/text';
+import { formatCount } from '../../format/text';
+import { filterChanges } from '../../schedule/changeFilters';
+import { getConflicts } from '../../schedule/conflicts';
+import { useProduction } from '../../store/storeHooks';
 import { Icon } from '../../ui/Icon';
 import { Row, useGutter } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyleHook, SPACE } from '../../ui/theme';
 import { Toast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
-import { useProduction } from '../shared/storeHooks';
 
 const TAB_ICONS = {
   Changes: 'shirt',

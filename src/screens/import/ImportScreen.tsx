@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../routes';
-import { Screen } from '../shared/Screen';
-import { useAppSelector } from '../shared/storeHooks';
+import type { ScreenProps } from '../../commands/routes';
+import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../store/storeHooks';
 import { ImportPreview } from './ImportPreview';
 import { SourcePicker, type ImportSource } from './SourcePicker';
 

@@ -1,13 +1,17 @@
 import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { describeColumns } from '../../import/columns';
-import { COLUMN_FIELD_LABELS, MAX_HEADER_ROW_COUNT, type ColumnField } from '../../import/headers';
-import { guessMapping, NO_HEADER_ROW, setColumnField, type Mapping } from '../../import/mapping';
-import type { Table } from '../../import/table';
-import { joinParts, truncateText } from '../../production/text';
+import { SelectField } from '../../components/SelectField';
+import { joinParts, truncateText } from '../../format/text';
+import { describeColumns } from '../../spreadsheet/import/columns';
+import {
+  COLUMN_FIELD_LABELS,
+  MAX_HEADER_ROW_COUNT,
+  type ColumnField,
+} from '../../spreadsheet/import/headers';
+import { guessMapping, NO_HEADER_ROW, setColumnField, type Mapping } from '../../spreadsheet/import/mapping';
+import type { Table } from '../../spreadsheet/import/table';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SelectField } from '../shared/SelectField';
 
 const FIELD_OPTIONS = Object.entries(COLUMN_FIELD_LABELS).map(([id, label]) => ({ id, label }));
 const SAMPLE_ROW_COUNT = 20;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import type { ProposedChange } from '../../import/changeReader';
+import { CueLine, PerformerLine } from '../../components/changeParts';
+import { IconLine } from '../../components/SheetEntryCard';
+import { formatCount, joinParts } from '../../format/text';
 import { describeTeam, describeTotals } from '../../paperwork/sheetEntry';
-import { formatCount, joinParts } from '../../production/text';
+import type { ProposedChange } from '../../spreadsheet/import/changeReader';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { CueLine, PerformerLine } from '../shared/changeParts';
-import { IconLine } from '../shared/SheetEntryCard';
 
 export const ProposedChangeCard = memo(function ProposedChangeCard({
   change,

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { readSpreadsheetFile, readSpreadsheetText } from '../../import/importFile';
-import { guessInterpretation, type Interpretation } from '../../import/interpretation';
-import type { Table } from '../../import/table';
+import { useLeaveGuard } from '../../commands/useLeaveGuard';
+import { useReadFile } from '../../commands/useReadFile';
 import { catchValidationError } from '../../production/validationError';
+import { readSpreadsheetFile, readSpreadsheetText } from '../../spreadsheet/import/importFile';
+import { guessInterpretation, type Interpretation } from '../../spreadsheet/import/interpretation';
+import type { Table } from '../../spreadsheet/import/table';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { confirmDiscard } from '../../ui/FormDialog';
@@ -10,8 +12,6 @@ import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useDialogs } from '../../ui/useDialogs';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useReadFile } from '../shared/useReadFile';
 
 export type ImportSource = { fileName: string; tables: Table[]; guess: Interpretation };
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { useShareFile } from '../../commands/useShareFile';
 import type { LibraryEntry } from '../../store/librarySlice';
 import { shareRawData } from '../../store/libraryThunks';
-import type { LoadFailure } from '../../store/repository';
+import type { LoadFailure } from '../../store/persistence/repository';
+import { useAppDispatch } from '../../store/storeHooks';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useAppDispatch } from '../shared/storeHooks';
-import { useShareFile } from '../shared/useShareFile';
 import { useEntryCommands } from './useEntryCommands';
 
 const FAILURE_MESSAGES: Record<LoadFailure, string> = {

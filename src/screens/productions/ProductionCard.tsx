@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { duplicateProduction } from '../../production/productions';
+import { useAddProduction } from '../../commands/useAddProduction';
+import { duplicateProduction } from '../../edits/productions';
+import { describeLastBackup, formatDateTime } from '../../format/dateText';
+import { formatCount, joinParts } from '../../format/text';
 import type { Production } from '../../production/schema';
-import { formatCount, joinParts } from '../../production/text';
 import type { LibraryEntry } from '../../store/librarySlice';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -11,10 +13,8 @@ import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useDialogs } from '../../ui/useDialogs';
-import { describeLastBackup, formatDateTime } from '../shared/dateText';
-import { useAddProduction } from '../shared/useAddProduction';
-import { useProductionCommands } from '../shared/useProductionCommands';
 import { useEntryCommands } from './useEntryCommands';
+import { useProductionCommands } from './useProductionCommands';
 
 export const ProductionCard = memo(function ProductionCard({ entry }: { entry: LibraryEntry }): ReactElement {
   const dialogs = useDialogs();

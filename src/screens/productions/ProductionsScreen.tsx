@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
 import { loadLibrary, verifyLibrary } from '../../store/libraryThunks';
 import { selectLibraryEntries } from '../../store/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 import { Button, ButtonRow } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
@@ -10,8 +12,6 @@ import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { useDialogs } from '../../ui/useDialogs';
 import { waitForPaint } from '../../ui/waitForPaint';
-import { Screen } from '../shared/Screen';
-import { useAppDispatch, useAppSelector } from '../shared/storeHooks';
 import { FailedProductionCard } from './FailedProductionCard';
 import { ProductionCard } from './ProductionCard';
 import { useNewProductionCommands } from './useNewProductionCommands';

@@ -1,9 +1,9 @@
+import { useRootNavigation } from '../../commands/routes';
 import type { Production } from '../../production/schema';
 import type { LibraryEntry } from '../../store/librarySlice';
 import { deleteProduction, openProduction } from '../../store/libraryThunks';
+import { useAppDispatch } from '../../store/storeHooks';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { useAppDispatch } from '../shared/storeHooks';
 
 type Commands = {
   title: string;

@@ -1,15 +1,15 @@
-import { readBackupFile } from '../../import/importFile';
-import { createSampleProduction } from '../../import/sampleProduction';
-import { createProduction, restoreProduction, type ProductionDetails } from '../../production/productions';
+import { useRootNavigation } from '../../commands/routes';
+import { useAddProduction } from '../../commands/useAddProduction';
+import { useReadFile } from '../../commands/useReadFile';
+import { createProduction, restoreProduction, type ProductionDetails } from '../../edits/productions';
 import type { EditContext, Production } from '../../production/schema';
+import { readBackupFile } from '../../spreadsheet/import/importFile';
+import { createSampleProduction } from '../../spreadsheet/import/sampleProduction';
 import { selectLibraryEntries } from '../../store/selectors';
+import { useAppStore } from '../../store/storeHooks';
 import { useShowOverlay } from '../../ui/OverlayProvider';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { ProductionDialog } from '../shared/ProductionDialog';
-import { useAppStore } from '../shared/storeHooks';
-import { useAddProduction } from '../shared/useAddProduction';
-import { useReadFile } from '../shared/useReadFile';
+import { ProductionDialog } from './ProductionDialog';
 
 type Commands = Record<'createBlank' | 'addSample' | 'importSpreadsheet' | 'restoreBackup', () => void>;
 

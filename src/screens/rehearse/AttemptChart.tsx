@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatClock } from '../../format/showClock';
 import type { QuickChange } from '../../production/schema';
-import { formatClock } from '../../production/showClock';
 import { getAttemptTotalSec } from '../../rehearsal/attempts';
 import { Hatch } from '../../ui/Hatch';
 import { Column, Row } from '../../ui/layout';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { BufferBadge } from '../../components/changeParts';
+import { formatClock, formatStepDuration } from '../../format/showClock';
+import { formatCount } from '../../format/text';
 import { STEP_DURATION_RANGE } from '../../production/limits';
 import type { QuickChange } from '../../production/schema';
-import { formatClock, formatStepDuration } from '../../production/showClock';
-import { formatCount } from '../../production/text';
-import { getTiming } from '../../production/timing';
 import {
   applyMeasuredDurations,
   findLongestStep,
@@ -15,15 +17,13 @@ import {
   type StepMeasurement,
 } from '../../rehearsal/attempts';
 import { roundToSeconds } from '../../rehearsal/stopwatch';
+import { getTiming } from '../../schedule/timing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useDialogs } from '../../ui/useDialogs';
-import { BufferBadge } from '../shared/changeParts';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useOfferReapproval } from '../shared/useOfferReapproval';
 import { AttemptChart } from './AttemptChart';
 
 const STEP_RANGE_TEXT = `${STEP_DURATION_RANGE.minSec} to ${STEP_DURATION_RANGE.maxSec} s`;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { useElapsedSec } from '../../commands/useElapsedSec';
+import { StepBar } from '../../components/StepBar';
+import { formatClock, formatStepDuration } from '../../format/showClock';
 import type { QuickChange } from '../../production/schema';
-import { formatClock, formatStepDuration } from '../../production/showClock';
 import { getSplitDurationMs } from '../../rehearsal/attempts';
 import { roundToSeconds } from '../../rehearsal/stopwatch';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { StepBar } from '../shared/StepBar';
-import { useElapsedSec } from '../shared/useElapsedSec';
 import type { ActiveAttempt } from './useRehearsal';
 
 const NOT_STARTED: ActiveAttempt = { stopwatch: { accumulatedMs: 0, runningSinceMs: null }, splitsMs: [] };

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useCommitEdit } from '../../commands/useCommitEdit';
 import { findChange } from '../../production/records';
 import type { Attempt, QuickChange } from '../../production/schema';
 import { createAttempt, setAttempts } from '../../rehearsal/attempts';
 import { getElapsedMs, startStopwatch, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useServices } from '../shared/useServices';
+import { useServices } from '../../store/useServices';
 
 /** `splitsMs[i]` is the stopwatch reading at which step i ended. */
 export type ActiveAttempt = { stopwatch: Stopwatch; splitsMs: number[] };

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useRootNavigation } from '../../commands/routes';
+import { useApproveChanges } from '../../commands/useApproveChanges';
+import { SheetEntryCard } from '../../components/SheetEntryCard';
+import { listApprovableDrafts } from '../../edits/approval';
+import { formatCount } from '../../format/text';
 import { buildSheetEntry } from '../../paperwork/sheetEntry';
 import { describeCounts, SAFETY_REMINDER } from '../../paperwork/sheetScope';
-import { listApprovableDrafts } from '../../production/approval';
-import { formatCount } from '../../production/text';
+import { useProduction } from '../../store/storeHooks';
+import { useSheetScope } from '../../store/useSheetScope';
 import { Button, ButtonRow } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ActionBar } from '../../ui/Footer';
@@ -11,11 +16,6 @@ import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
-import { useRootNavigation } from '../routes';
-import { SheetEntryCard } from '../shared/SheetEntryCard';
-import { useProduction } from '../shared/storeHooks';
-import { useApproveChanges } from '../shared/useApproveChanges';
-import { useSheetScope } from '../shared/useSheetScope';
 import { SheetFilterBar } from './SheetFilterBar';
 
 export function RunSheetTab(): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { listRecordOptions } from '../../components/pickerOptions';
+import { usePicker } from '../../components/usePicker';
 import type { SheetScope } from '../../paperwork/sheetScope';
 import { getRecords } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { workspaceUpdated } from '../../store/openProductionSlice';
+import { useAppDispatch } from '../../store/storeHooks';
 import { Chip, ChipBar } from '../../ui/Chip';
-import { listRecordOptions } from '../shared/pickerOptions';
-import { useAppDispatch } from '../shared/storeHooks';
-import { usePicker } from '../shared/usePicker';
 
 const FILTER_TYPES = ['dresser', 'performer'] as const;
 

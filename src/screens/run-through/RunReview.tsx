@@ -1,15 +1,21 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useEditPreview } from '../../commands/useEditPreview';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { BufferBadge } from '../../components/changeParts';
+import { ProblemDiff } from '../../components/ProblemDiff';
+import { formatClock, formatClockRange, formatWindow } from '../../format/showClock';
+import { formatCount } from '../../format/text';
 import { WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../../production/limits';
 import type { Edit } from '../../production/schema';
-import { formatClock, formatClockRange, formatWindow } from '../../production/showClock';
-import { formatCount } from '../../production/text';
-import { getTiming } from '../../production/timing';
 import {
   applyMeasuredWindows,
   isAlreadyPlanned,
   listMeasuredWindows,
   type MeasuredWindow,
 } from '../../rehearsal/runThrough';
+import { getTiming } from '../../schedule/timing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,12 +27,6 @@ import { CheckboxRow } from '../../ui/OptionRow';
 import { toggleItem } from '../../ui/selection';
 import { Text } from '../../ui/Text';
 import { useDialogs } from '../../ui/useDialogs';
-import { useRootNavigation } from '../routes';
-import { BufferBadge } from '../shared/changeParts';
-import { ProblemDiff } from '../shared/ProblemDiff';
-import { useCommitEdit } from '../shared/useCommitEdit';
-import { useEditPreview } from '../shared/useEditPreview';
-import { useOfferReapproval } from '../shared/useOfferReapproval';
 import type { RunPhaseProps } from './RunTimer';
 
 const OUT_OF_RANGE_MESSAGE =

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
-import { timeTextSchemas } from '../../production/forms';
+import { listChangeOptions } from '../../components/pickerOptions';
+import { SelectField } from '../../components/SelectField';
+import { timeTextSchemas } from '../../edits/forms';
+import { formatClock, formatOptionalClock } from '../../format/showClock';
 import { findChange } from '../../production/records';
 import type { Production } from '../../production/schema';
-import { formatClock, formatOptionalClock } from '../../production/showClock';
 import { startRunThrough, type RunThrough } from '../../rehearsal/runThrough';
+import { useServices } from '../../store/useServices';
 import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
 import { Footer } from '../../ui/Footer';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
-import { listChangeOptions } from '../shared/pickerOptions';
-import { SelectField } from '../shared/SelectField';
-import { useServices } from '../shared/useServices';
 
 const TOP_OF_SHOW = { id: '', label: 'Top of the show' };
 

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
 import type { RunThrough } from '../../rehearsal/runThrough';
 import { workspaceUpdated } from '../../store/openProductionSlice';
-import { Screen } from '../shared/Screen';
-import { useAppDispatch, useAppSelector, useProduction } from '../shared/storeHooks';
+import { useAppDispatch, useAppSelector, useProduction } from '../../store/storeHooks';
 import { RunReview } from './RunReview';
 import { RunSetup } from './RunSetup';
 import { RunTimer } from './RunTimer';

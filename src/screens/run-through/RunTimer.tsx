@@ -1,8 +1,10 @@
 import { memo, useCallback, type ReactElement } from 'react';
+import { useElapsedSec } from '../../commands/useElapsedSec';
+import { useWakeLock } from '../../commands/useWakeLock';
+import { formatClock, formatWindow } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import { findChange, getRecordName } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
-import { formatClock, formatWindow } from '../../production/showClock';
-import { joinParts } from '../../production/text';
 import {
   addMark,
   listPendingChanges,
@@ -12,6 +14,8 @@ import {
   type RunThrough,
 } from '../../rehearsal/runThrough';
 import { isRunning, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
+import { useAppStore } from '../../store/storeHooks';
+import { useServices } from '../../store/useServices';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -20,10 +24,6 @@ import { Footer } from '../../ui/Footer';
 import { Column, Row, useGutter } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { useAppStore } from '../shared/storeHooks';
-import { useElapsedSec } from '../shared/useElapsedSec';
-import { useServices } from '../shared/useServices';
-import { useWakeLock } from '../shared/useWakeLock';
 
 const MARK_LABELS: Record<MarkType, string> = { exit: 'Exit', entrance: 'Entrance', skip: 'Skip' };
 

@@ -2,17 +2,17 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { addRecordsFromText } from '../../production/recordResolver';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { addRecordsFromText } from '../../edits/recordResolver';
+import { formatCount } from '../../format/text';
 import { getRecords } from '../../production/records';
 import { recordSchemas, type Edit, type RecordType } from '../../production/schema';
-import { formatCount } from '../../production/text';
 import { previewEdit } from '../../store/editThunks';
 import { selectProduction } from '../../store/selectors';
+import { useAppStore } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormTextField } from '../../ui/FormTextField';
-import { useAppStore } from '../shared/storeHooks';
-import { useCommitEdit } from '../shared/useCommitEdit';
 import { PerformerField } from './PerformerField';
 
 export function PasteNamesDialog({

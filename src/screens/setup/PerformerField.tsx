@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { RecordPicker } from '../../components/RecordPicker';
 import { selectProduction } from '../../store/selectors';
-import { RecordPicker } from '../shared/RecordPicker';
-import { useAppSelector } from '../shared/storeHooks';
+import { useAppSelector } from '../../store/storeHooks';
 
 /** Picks the owner of a look, bound to `performerId` in the enclosing form. */
 export function PerformerField(): ReactElement {

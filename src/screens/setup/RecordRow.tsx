@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { deleteRecord, describeUsage, listChangesUsing } from '../../edits/peopleAndPlaces';
+import { formatCount, joinParts } from '../../format/text';
 import { listPerformerLooks } from '../../production/looks';
-import { deleteRecord, describeUsage, listChangesUsing } from '../../production/peopleAndPlaces';
 import { describeRecord } from '../../production/records';
 import type { NamedRecord, Production, RecordType } from '../../production/schema';
-import { formatCount, joinParts } from '../../production/text';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { SPACE } from '../../ui/theme';
 import { useDialogs } from '../../ui/useDialogs';
-import { useCommitEdit } from '../shared/useCommitEdit';
 
 type Props = { production: Production; type: RecordType; record: NamedRecord; onEdit: () => void };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { formatClock } from '../../format/showClock';
 import { getDresserDemand } from '../../planning/demand';
-import { isOverlapping } from '../../production/schedule';
-import { formatClock } from '../../production/showClock';
+import { isOverlapping } from '../../schedule/schedule';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { formatCount } from '../../production/text';
+import { useRootNavigation } from '../../commands/routes';
+import { formatCount } from '../../format/text';
+import type { Production } from '../../production/schema';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row, useGutter, useSafeWidth } from '../../ui/layout';
 import { SPACE } from '../../ui/theme';
-import type { Production } from '../../production/schema';
-import { useRootNavigation } from '../routes';
 import { createPlotScale } from './plotScale';
 import { TimelineAxis } from './TimelineAxis';
 import { BusiestMoment, LaneTypeControl, Legend, ViewportControls } from './timelineControls';

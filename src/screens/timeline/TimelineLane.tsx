@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { formatClock, formatClockRange } from '../../production/showClock';
-import { joinParts } from '../../production/text';
+import { useOpenChange } from '../../commands/useOpenChange';
+import { formatClock, formatClockRange } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import type { Block, Lane } from '../../timeline/lanes';
 import { Hatch } from '../../ui/Hatch';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyleHook, MIN_TARGET_SIZE, SPACE, useColors } from '../../ui/theme';
-import { useOpenChange } from '../shared/useOpenChange';
 import { formatRectangle, type PlotScale } from './plotScale';
 
 const MAX_ROW_COUNT = 12;

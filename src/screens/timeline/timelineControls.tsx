@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../format/showClock';
+import { formatCount } from '../../format/text';
 import { getDresserDemand } from '../../planning/demand';
-import type { ResourceType } from '../../production/schedule';
-import { formatClock } from '../../production/showClock';
-import { formatCount } from '../../production/text';
+import type { ResourceType } from '../../schedule/schedule';
 import { Button, IconButton } from '../../ui/Button';
 import { Hatch } from '../../ui/Hatch';
 import { Column, Row } from '../../ui/layout';

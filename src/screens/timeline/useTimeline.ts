@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import type { Interval, ResourceType } from '../../production/schedule';
+import type { RootParams } from '../../commands/routes';
 import type { Production } from '../../production/schema';
+import type { Interval, ResourceType } from '../../schedule/schedule';
 import { buildLanes, clipLanes, type Lane } from '../../timeline/lanes';
 import { listProblems } from '../../timeline/problems';
 import { focusViewport, getShowBounds, panViewport, zoomViewport } from '../../timeline/viewport';
-import type { RootParams } from '../routes';
 
 const MAX_IDLE_LANE_COUNT = 12;
 

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
+import { useWakeLock } from '../../commands/useWakeLock';
+import { BufferBadge } from '../../components/changeParts';
+import { listChangeOptions } from '../../components/pickerOptions';
+import { Screen } from '../../components/Screen';
+import { SheetEntryDetails } from '../../components/SheetEntryCard';
+import { usePicker } from '../../components/usePicker';
+import { formatOptionalClock } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import { buildSheetEntry, NO_DRESSER } from '../../paperwork/sheetEntry';
 import { describeGap } from '../../paperwork/transition';
 import { findWingsPosition } from '../../paperwork/wingsPosition';
 import { describeLooks } from '../../production/looks';
 import { findChange, resolveNames } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
-import { formatOptionalClock } from '../../production/showClock';
-import { joinParts } from '../../production/text';
 import { workspaceUpdated } from '../../store/openProductionSlice';
+import { useAppDispatch, useAppSelector, useProduction } from '../../store/storeHooks';
+import { useSheetScope } from '../../store/useSheetScope';
 import { Button, ButtonRow, IconButton } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { Column, Row } from '../../ui/layout';
@@ -16,14 +24,6 @@ import { OverlayProvider } from '../../ui/OverlayProvider';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
 import { ColorSchemeContext } from '../../ui/theme';
-import { BufferBadge } from '../shared/changeParts';
-import { listChangeOptions } from '../shared/pickerOptions';
-import { Screen } from '../shared/Screen';
-import { SheetEntryDetails } from '../shared/SheetEntryCard';
-import { useAppDispatch, useAppSelector, useProduction } from '../shared/storeHooks';
-import { usePicker } from '../shared/usePicker';
-import { useSheetScope } from '../shared/useSheetScope';
-import { useWakeLock } from '../shared/useWakeLock';
 
 function CurrentChange({
   production,

@@ -1,0 +1,57 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import type { RootParams } from '../commands/routes';
+import { ChangeEditorScreen } from '../screens/change-editor/ChangeEditorScreen';
+import { ReorderScreen } from '../screens/changes/ReorderScreen';
+import { ShiftScreen } from '../screens/changes/ShiftScreen';
+import { ConflictPairsScreen } from '../screens/conflicts/ConflictPairsScreen';
+import { DresserPlanScreen } from '../screens/dresser-plan/DresserPlanScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { ProductionsScreen } from '../screens/productions/ProductionsScreen';
+import { RehearseScreen } from '../screens/rehearse/RehearseScreen';
+import { RunThroughScreen } from '../screens/run-through/RunThroughScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
+import { WingsScreen } from '../screens/wings/WingsScreen';
+import { useColors } from '../ui/theme';
+import { useSetToast } from '../ui/Toast';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+/** Clears the toast when a screen is pushed, because its Undo action belongs to the previous screen. */
+function ScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  const setToast = useSetToast();
+  useEffect(() => setToast(null), [setToast]);
+  return children;
+}
+
+export function RootNavigator(): ReactElement {
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      >
+        <Stack.Screen name="Productions" component={ProductionsScreen} />
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="ChangeEditor" component={ChangeEditorScreen} />
+        <Stack.Screen name="Reorder" component={ReorderScreen} />
+        <Stack.Screen name="Shift" component={ShiftScreen} />
+        <Stack.Screen name="ConflictPairs" component={ConflictPairsScreen} />
+        <Stack.Screen name="Timeline" component={TimelineScreen} />
+        <Stack.Screen name="DresserPlan" component={DresserPlanScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Rehearse" component={RehearseScreen} />
+        <Stack.Screen name="RunThrough" component={RunThroughScreen} />
+        <Stack.Screen name="Wings" component={WingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

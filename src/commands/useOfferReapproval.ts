@@ -1,0 +1,59 @@
+import { approveChanges, listApprovableDrafts, listRevertedChanges } from '../edits/approval';
+import { formatCount } from '../format/text';
+import type { Edit, QuickChange } from '../production/schema';
+import { previewEdit } from '../store/editThunks';
+import { selectProduction } from '../store/selectors';
+import { useAppStore } from '../store/storeHooks';
+import type { Answer } from '../ui/QuestionDialog';
+import { useDialogs } from '../ui/useDialogs';
+import { listApprovalDetails } from './approvalDetails';
+
+type OfferReapproval = (edit: Edit, options?: { includesOtherDrafts: boolean }) => Promise<Edit | null>;
+
+/**
+ * If `edit` returns approved changes to draft, asks whether to approve them again. Resolves to one
+ * edit that includes the answer, so that both are a single undo step, or to null if the user cancels.
+ */
+export function useOfferReapproval(): OfferReapproval {
+  const store = useAppStore();
+  const dialogs = useDialogs();
+  return async (edit, options) => {
+    const preview = store.dispatch(previewEdit(edit));
+    // Committing a rejected edit shows its error.
+    if (!preview.ok) return edit;
+    const next = preview.value;
+    const reverted = listRevertedChanges(selectProduction(store.getState()), next);
+    const drafts = options?.includesOtherDrafts
+      ? next.changes.filter((change) => change.status === 'draft')
+      : reverted;
+    const reapprovable = listApprovableDrafts(reverted);
+    const approvable = listApprovableDrafts(drafts);
+    if (reverted.length === 0 && approvable.length === 0) return edit;
+
+    const answers: Answer<QuickChange[]>[] = [{ label: 'Leave in draft', value: [], variant: 'secondary' }];
+    if (approvable.length > reapprovable.length) {
+      answers.push({
+        label: `Approve ${formatCount(approvable.length, 'complete draft')}`,
+        value: approvable,
+        variant: reapprovable.length > 0 ? 'secondary' : 'primary',
+      });
+    }
+    if (reapprovable.length > 0)
+      answers.push({
+        label: `Re-approve ${formatCount(reapprovable.length, 'change')}`,
+        value: reapprovable,
+      });
+    const selected = await dialogs.askQuestion({
+      title:
+        reverted.length > 0
+          ? `${formatCount(reverted.length, 'approved change')} will return to draft`
+          : 'Approve the drafts too?',
+      message: 'Drafts are left off the run sheet until they are approved.',
+      details: listApprovalDetails(next, drafts),
+      answers,
+    });
+    return selected
+      ? (production, context) => approveChanges(edit(production, context), selected, context)
+      : null;
+  };
+}

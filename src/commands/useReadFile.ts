@@ -1,0 +1,34 @@
+import { ValidationError } from '../production/validationError';
+import { assertImportSize } from '../spreadsheet/import/importFile';
+import { useServices } from '../store/useServices';
+import { useDialogs } from '../ui/useDialogs';
+
+type ReadFile = <Value>(
+  parse: (bytes: Uint8Array) => Value | Promise<Value>,
+) => Promise<{ name: string; content: Value } | null>;
+
+/** Lets the user pick a file and parses it. Resolves to null on cancel, or after showing why it failed. */
+export function useReadFile(): ReadFile {
+  const { files } = useServices();
+  const dialogs = useDialogs();
+  return async (parse) => {
+    try {
+      const file = await files.pickFile();
+      if (!file) return null;
+      assertImportSize(file.byteCount);
+      return {
+        name: file.name,
+        content: await dialogs.runWithProgress('Reading the file…', async () =>
+          parse(await file.readBytes()),
+        ),
+      };
+    } catch (error) {
+      const message =
+        error instanceof ValidationError
+          ? error.message
+          : 'Check that the file is on this device, then try again.';
+      await dialogs.alert('Could not read the file', message);
+      return null;
+    }
+  };
+}

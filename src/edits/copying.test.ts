@@ -1,0 +1,72 @@
+import {
+  addRecords,
+  approveAll,
+  buildProduction,
+  context,
+  listIds,
+  normalizeIds,
+} from '../../test/support/builders';
+import { resolveNames } from '../production/records';
+import { createAttempt, setAttempts } from '../rehearsal/attempts';
+import { saveChange } from './changes';
+import { copyChangeFields, copyToPerformers } from './copying';
+import { duplicateProduction } from './productions';
+
+const approved = approveAll(
+  addRecords(
+    buildProduction([
+      { performer: 'Ada', toLook: 'Finale' },
+      { performer: 'Bo', toLook: 'finale' },
+    ]),
+    'performer',
+    'Cy',
+  ),
+);
+const production = setAttempts(approved, approved.changes[0].id, [
+  createAttempt(approved.changes[0], [21_000], context.now),
+]);
+
+test('a duplicated production keeps everything, statuses and attempts included', () => {
+  expect(normalizeIds(duplicateProduction(production, '', context))).toEqual(normalizeIds(production));
+});
+
+test('a duplicated production shares no id with its original', () => {
+  const originalIds = JSON.stringify(production).match(/id-\d+/g);
+  expect(
+    JSON.stringify(duplicateProduction(production, '', context))
+      .match(/id-\d+/g)
+      .filter((id) => originalIds.includes(id)),
+  ).toEqual([]);
+});
+
+test('the title of a duplicate fits 80 characters without splitting an emoji', () => {
+  expect(duplicateProduction({ ...production, title: '🎭'.repeat(40) }, ' (copy)', context).title).toBe(
+    `${'🎭'.repeat(36)} (copy)`,
+  );
+});
+
+test('a duplicated change is a last draft without attempts', () => {
+  const { changes } = saveChange(
+    production,
+    copyChangeFields(production, production.changes[0], context.createId),
+    context,
+  );
+  expect(changes[2]).toMatchObject({ cueLabel: 'QC 1', cueOrder: 3, status: 'draft', attempts: [] });
+});
+
+test('ensemble copies follow their source, each with the look of its own performer', () => {
+  const copied = copyToPerformers(
+    production,
+    production.changes[0],
+    listIds(production.performers.slice(1)),
+    context,
+  );
+  const describeChange = (change) =>
+    [change.cueLabel, resolveNames(copied, change).performer, resolveNames(copied, change).toLook].join(' ');
+  expect(copied.changes.map(describeChange)).toEqual([
+    'QC 1 Ada Finale',
+    'QC 1 Bo finale',
+    'QC 1 Cy Finale',
+    'QC 2 Bo finale',
+  ]);
+});

@@ -1,7 +1,0 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useServices } from './useServices';
-
-/** Keeps the display on while the calling screen is focused. */
-export function useWakeLock(): void {
-  useFocusEffect(useServices().acquireWakeLock);
-}

@@ -1,0 +1,84 @@
+import { appendChanges } from '../../edits/changes';
+import { getNextCueOrder } from '../../edits/cueOrder';
+import { createRecordResolver } from '../../edits/recordResolver';
+import { normalizeName } from '../../format/text';
+import { getRecordName } from '../../production/records';
+import type { ChangeFields, EditContext, Production, RecordType } from '../../production/schema';
+import { ValidationError } from '../../production/validationError';
+import { describeProblem, type ImportProblem } from './cellReader';
+import type { ImportProposal } from './proposal';
+
+/** Appends the proposed changes as drafts. Throws ValidationError if `proposal` has a blocking problem. */
+export function applyImport(
+  production: Production,
+  proposal: ImportProposal,
+  context: EditContext,
+): Production {
+  const blockingProblem = proposal.problems.find((problem) => problem.isBlocking);
+  if (blockingProblem) throw new ValidationError(describeProblem(blockingProblem));
+  const resolver = createRecordResolver(production, context);
+  const resolveOptionalId = (type: RecordType, name: string, performerId?: string | null): string | null =>
+    name === '' ? null : resolver.resolveId(type, name, performerId ?? undefined);
+  const firstCueOrder = getNextCueOrder(production);
+  const additions = proposal.changes.map((change, index): ChangeFields => {
+    const performerId = resolveOptionalId('performer', change.performer);
+    return {
+      id: context.createId(),
+      cueLabel: change.cueLabel,
+      cueOrder: production.changes.length === 0 ? change.cueOrder : firstCueOrder + index,
+      windowStartSec: change.windowStartSec,
+      windowLengthSec: change.windowLengthSec,
+      performerId,
+      fromLookId: resolveOptionalId('look', change.fromLook, performerId),
+      toLookId: resolveOptionalId('look', change.toLook, performerId),
+      stationId: resolveOptionalId('station', change.station),
+      dresserIds: change.dressers.map((name) => resolver.resolveId('dresser', name)),
+      notes: change.notes,
+      steps: change.steps.map(({ description, durationSec }) => ({
+        id: context.createId(),
+        description,
+        durationSec,
+      })),
+    };
+  });
+  return appendChanges(resolver.getProduction(), additions, context);
+}
+
+function listDuplicateKeys(
+  performer: string,
+  { cueLabel, windowStartSec }: Pick<ChangeFields, 'cueLabel' | 'windowStartSec'>,
+): string[] {
+  const performerKey = normalizeName(performer);
+  const keys = [`${performerKey}\ncue ${normalizeName(cueLabel)}`];
+  if (performer !== '' && windowStartSec !== null) keys.push(`${performerKey}\nstart ${windowStartSec}`);
+  return keys;
+}
+
+/** Flags each proposed change that has the performer, and the cue label or start, of an existing change. */
+export function findLikelyDuplicates(production: Production, proposal: ImportProposal): ImportProblem[] {
+  const labelsByKey = new Map<string, string>();
+  for (const change of production.changes) {
+    for (const key of listDuplicateKeys(getRecordName(production, 'performer', change.performerId), change))
+      labelsByKey.set(key, change.cueLabel);
+  }
+  return proposal.changes.flatMap((change) => {
+    const label = listDuplicateKeys(change.performer, change)
+      .map((key) => labelsByKey.get(key))
+      .find(Boolean);
+    if (label === undefined) return [];
+    return [
+      {
+        rowNumber: change.rowNumber,
+        heading: '',
+        message: `Likely a repeat of ${label}, which is already in this production.`,
+        isBlocking: false,
+      },
+    ];
+  });
+}
+
+/** Removes the changes that start on the rows of `problems`. */
+export function omitRows(proposal: ImportProposal, problems: readonly ImportProblem[]): ImportProposal {
+  const rowNumbers = new Set(problems.map((problem) => problem.rowNumber));
+  return { ...proposal, changes: proposal.changes.filter((change) => !rowNumbers.has(change.rowNumber)) };
+}
