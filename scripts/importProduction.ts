@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { EditContext } from '../src/edits/edit';
 import { createProduction } from '../src/edits/productions';
 import { assertStorable } from '../src/production/integrity';
-import type { EditContext, Production } from '../src/production/schema';
+import type { Production } from '../src/production/schema';
 import { applyImport } from '../src/spreadsheet/import/applyImport';
 import { describeProblem } from '../src/spreadsheet/import/cellReader';
 import { readSpreadsheetFile } from '../src/spreadsheet/import/importFile';

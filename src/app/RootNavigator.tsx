@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { RootParams } from '../commands/routes';
+import { AboutScreen } from '../screens/about/AboutScreen';
 import { ChangeEditorScreen } from '../screens/change-editor/ChangeEditorScreen';
 import { ReorderScreen } from '../screens/changes/ReorderScreen';
 import { ShiftScreen } from '../screens/changes/ShiftScreen';
@@ -16,16 +17,10 @@ import { RunThroughScreen } from '../screens/run-through/RunThroughScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { WingsScreen } from '../screens/wings/WingsScreen';
 import { useColors } from '../ui/theme';
-import { useSetToast } from '../ui/Toast';
+import { ScreenLayout } from './ScreenLayout';
+import { getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator<RootParams>();
-
-/** Clears the toast when a screen is pushed, because its Undo action belongs to the previous screen. */
-function ScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  const setToast = useSetToast();
-  useEffect(() => setToast(null), [setToast]);
-  return children;
-}
 
 export function RootNavigator(): ReactElement {
   const { background } = useColors();
@@ -35,10 +30,11 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={getScreenOptions}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         <Stack.Screen name="Productions" component={ProductionsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="ChangeEditor" component={ChangeEditorScreen} />
         <Stack.Screen name="Reorder" component={ReorderScreen} />

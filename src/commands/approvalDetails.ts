@@ -1,10 +1,7 @@
-import {
-  describeApprovalBlock,
-  hasApprovalIssues,
-  isApprovable,
-  listApprovalIssues,
-} from '../edits/approval';
+import { getChangeName } from '../production/changeNames';
+import { describeApprovalBlock, isApprovable } from '../production/completeness';
 import type { Production, QuickChange } from '../production/schema';
+import { hasApprovalIssues, listApprovalIssues } from '../schedule/changeIssues';
 import type { QuestionDetail } from '../ui/QuestionDialog';
 
 /** Builds the list of an approval confirmation: blocked changes first, then those with issues. */
@@ -16,11 +13,11 @@ export function listApprovalDetails(
   const flagged = changes.filter((change) => isApprovable(change) && hasApprovalIssues(production, change));
   return [
     ...blocked.map((change) => ({
-      heading: `${change.cueLabel} can’t be approved`,
-      listLines: () => [describeApprovalBlock(change)],
+      heading: `${getChangeName(production, change)} can’t be approved`,
+      listLines: () => [describeApprovalBlock(production, change)],
     })),
     ...flagged.map((change) => ({
-      heading: change.cueLabel,
+      heading: getChangeName(production, change),
       listLines: () => listApprovalIssues(production, change),
     })),
   ];

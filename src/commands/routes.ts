@@ -1,10 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Interval, ResourceType } from '../schedule/schedule';
+import type { RecordType } from '../production/schema';
+import type { Interval } from '../schedule/intervals';
+import type { ResourceType } from '../schedule/schedule';
+
+export type TabParams = {
+  /** With `usedRecord`, only the changes that use that record are listed. */
+  Changes: { usedRecord?: { type: RecordType; id: string } } | undefined;
+  Conflicts: undefined;
+  'Run Sheet': undefined;
+  Setup: undefined;
+};
 
 export type RootParams = {
   Productions: undefined;
-  Home: undefined;
+  About: undefined;
+  Home: NavigatorScreenParams<TabParams> | undefined;
   /** A `changeId` that is not in the production starts a new change, prefilled from `sourceId` if given. */
   ChangeEditor: { changeId: string; sourceId?: string };
   Reorder: undefined;
@@ -14,7 +25,8 @@ export type RootParams = {
   /** A null `viewport` is the whole show. */
   Timeline: { laneType: ResourceType; viewport: Interval | null };
   DresserPlan: { absentId?: string };
-  Import: { target: 'new' | 'open' };
+  /** `fileUri` is a file that another app handed over. */
+  Import: { target: 'new' | 'open'; fileUri?: string };
   Export: undefined;
   Rehearse: { changeId: string };
   RunThrough: undefined;

@@ -1,4 +1,5 @@
-import type { EditContext, Production } from '../production/schema';
+import type { EditContext } from '../edits/edit';
+import type { Production } from '../production/schema';
 import { addProduction } from '../store/libraryThunks';
 import { useAppDispatch } from '../store/storeHooks';
 import { useDialogs } from '../ui/useDialogs';

@@ -1,5 +1,6 @@
-import { approveChanges, listApprovableDrafts } from '../edits/approval';
+import { approveChanges } from '../edits/approval';
 import { formatCount } from '../format/text';
+import { listApprovableDrafts } from '../production/completeness';
 import type { Production, QuickChange } from '../production/schema';
 import { useDialogs } from '../ui/useDialogs';
 import { listApprovalDetails } from './approvalDetails';

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
-import type { Edit, Production } from '../production/schema';
+import type { Edit } from '../edits/edit';
+import type { Production } from '../production/schema';
 import { applyEdit, type EditOptions } from '../store/editThunks';
 import { selectProduction } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';

@@ -1,7 +1,7 @@
-import { approveChanges, listApprovableDrafts, listRevertedChanges } from '../edits/approval';
+import { appendApproval, findReapprovalOffer } from '../edits/approval';
+import { previewEdit, type Edit } from '../edits/edit';
 import { formatCount } from '../format/text';
-import type { Edit, QuickChange } from '../production/schema';
-import { previewEdit } from '../store/editThunks';
+import type { QuickChange } from '../production/schema';
 import { selectProduction } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';
 import type { Answer } from '../ui/QuestionDialog';
@@ -18,17 +18,14 @@ export function useOfferReapproval(): OfferReapproval {
   const store = useAppStore();
   const dialogs = useDialogs();
   return async (edit, options) => {
-    const preview = store.dispatch(previewEdit(edit));
+    const previous = selectProduction(store.getState());
+    const preview = previewEdit(previous, edit);
     // Committing a rejected edit shows its error.
     if (!preview.ok) return edit;
     const next = preview.value;
-    const reverted = listRevertedChanges(selectProduction(store.getState()), next);
-    const drafts = options?.includesOtherDrafts
-      ? next.changes.filter((change) => change.status === 'draft')
-      : reverted;
-    const reapprovable = listApprovableDrafts(reverted);
-    const approvable = listApprovableDrafts(drafts);
-    if (reverted.length === 0 && approvable.length === 0) return edit;
+    const offer = findReapprovalOffer(previous, next, options?.includesOtherDrafts ?? false);
+    if (!offer) return edit;
+    const { reverted, reapprovable, drafts, approvable } = offer;
 
     const answers: Answer<QuickChange[]>[] = [{ label: 'Leave in draft', value: [], variant: 'secondary' }];
     if (approvable.length > reapprovable.length) {
@@ -52,8 +49,6 @@ export function useOfferReapproval(): OfferReapproval {
       details: listApprovalDetails(next, drafts),
       answers,
     });
-    return selected
-      ? (production, context) => approveChanges(edit(production, context), selected, context)
-      : null;
+    return selected ? appendApproval(edit, selected) : null;
   };
 }

@@ -1,5 +1,5 @@
+import { assertImportSize } from '../production/fileInput';
 import { ValidationError } from '../production/validationError';
-import { assertImportSize } from '../spreadsheet/import/importFile';
 import { useServices } from '../store/useServices';
 import { useDialogs } from '../ui/useDialogs';
 

@@ -2,13 +2,14 @@ import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { formatClock, formatOptionalClock } from '../format/showClock';
 import { joinParts } from '../format/text';
-import { describeTotals } from '../paperwork/sheetEntry';
+import { resolveNames, type ChangeNames } from '../production/changeNames';
 import { describeLooks } from '../production/looks';
-import { resolveNames, type ChangeNames } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
 import { getMeasuredOverrunSec } from '../rehearsal/attempts';
 import { getConflicts } from '../schedule/conflicts';
-import { describeBuffer, getTiming } from '../schedule/timing';
+import { getTiming } from '../schedule/schedule';
+import type { Timing } from '../schedule/timing';
+import { describeBuffer, describeTotals } from '../schedule/timingText';
 import { TouchableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/layout';
@@ -21,22 +22,23 @@ import { StepBar } from './StepBar';
 /** With `isSelected` defined, the card is a checkbox. */
 type Props = { change: QuickChange; isSelected?: boolean; onPress: (change: QuickChange) => void };
 
-function getWarningText(change: QuickChange): string {
+function getWarningText(change: QuickChange, timing: Timing): string {
   if (change.steps.length === 0) return 'No steps';
-  const overrunSec = getMeasuredOverrunSec(change);
+  const overrunSec = getMeasuredOverrunSec(change, timing);
   return overrunSec === null ? '' : `Latest try overran by ${formatClock(overrunSec)}`;
 }
 
 const CardContent = memo(function CardContent({
   change,
   names,
+  timing,
   isConflicted,
   isSelected,
   onPress,
-}: Props & { names: ChangeNames; isConflicted: boolean }): ReactElement {
+}: Props & { names: ChangeNames; timing: Timing; isConflicted: boolean }): ReactElement {
   const isApproved = change.status === 'approved';
-  const warningText = getWarningText(change);
-  const totalsText = describeTotals(change);
+  const warningText = getWarningText(change, timing);
+  const totalsText = describeTotals(timing);
   const label = joinParts(
     [
       change.cueLabel,
@@ -44,7 +46,7 @@ const CardContent = memo(function CardContent({
       names.performer,
       describeLooks(names),
       totalsText,
-      describeBuffer(getTiming(change)),
+      describeBuffer(timing),
       isConflicted && 'Conflict',
       warningText,
       STATUS_LABELS[change.status],
@@ -60,11 +62,12 @@ const CardContent = memo(function CardContent({
     >
       <CueLine
         change={change}
+        timing={timing}
         prefix={isSelected !== undefined && <Icon name={getCheckboxIcon(isSelected)} />}
         suffix={isConflicted && <Icon name="warning" color="danger" size={17} />}
       />
       <PerformerLine names={names} />
-      <StepBar change={change} />
+      <StepBar timing={timing} />
       <Row wraps spreads gap="xs">
         <Text variant="caption" color="muted">
           {totalsText}
@@ -87,6 +90,7 @@ export function ChangeCard({ production, ...props }: Props & { production: Produ
     <CardContent
       {...props}
       names={resolveNames(production, props.change)}
+      timing={getTiming(production, props.change)}
       isConflicted={getConflicts(production).groupsByChangeId.has(props.change.id)}
     />
   );

@@ -1,65 +1,65 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatCount } from '../format/text';
+import { getChangeName } from '../production/changeNames';
 import type { Production } from '../production/schema';
-import { describeCues, describeResource, type ConflictPair } from '../schedule/conflicts';
+import { describePair, describeResource } from '../schedule/conflictText';
 import { findNewProblems } from '../schedule/problemDiff';
-import { Button } from '../ui/Button';
+import { getTiming } from '../schedule/schedule';
+import { describeBuffer } from '../schedule/timingText';
+import { describeWarning } from '../schedule/warningText';
 import { Column } from '../ui/layout';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
-import type { Tone } from '../ui/theme';
-import { useDialogs } from '../ui/useDialogs';
-import { CueListNotice } from './CueListNotice';
-
-const MAX_INLINE_PAIR_COUNT = 4;
+import { ListNotice } from './ListNotice';
 
 type Props = { previous: Production; next: Production };
 
-function NewProblems({ previous, next, verb, tone }: Props & { verb: string; tone: Tone }): ReactElement {
-  const dialogs = useDialogs();
-  const { overruns, pairs, pairCount } = useMemo(() => findNewProblems(previous, next), [previous, next]);
-  const title = `${formatCount(pairCount, 'conflict')} ${verb}`;
-  const describeOverlap = (pair: ConflictPair): string =>
-    `${describeResource(next, pair)}, ${pair.overlapSec} s`;
-
-  function showAllPairs(): void {
-    const details = pairs.map((pair) => ({
-      heading: describeCues(pair),
-      listLines: () => [describeOverlap(pair)],
-    }));
-    void dialogs.alert(
-      title,
-      pairs.length < pairCount ? `The first ${pairs.length} are listed.` : '',
-      details,
-    );
-  }
-
+function NewProblems({ previous, next, verb }: Props & { verb: 'gained' | 'cleared' }): ReactElement {
+  const { pairs, pairCount, overruns, understaffed, warnings } = findNewProblems(previous, next);
+  const isGain = verb === 'gained';
+  const tone = isGain ? 'danger' : 'success';
+  if (isGain && pairCount + overruns.length + understaffed.length + warnings.length === 0)
+    return <Notice tone="neutral" text="No new conflicts, overruns or warnings" />;
   return (
-    <Column gap="xs">
-      <Notice tone={pairCount > 0 ? tone : 'neutral'} text={title} />
-      {pairs.slice(0, MAX_INLINE_PAIR_COUNT).map((pair, index) => (
-        <Text key={index} variant="caption" color="muted">
-          {describeCues(pair)} · {describeOverlap(pair)}
-        </Text>
-      ))}
-      {pairCount > MAX_INLINE_PAIR_COUNT && (
-        <Button variant="plain" label={`Show all ${verb}`} onPress={showAllPairs} />
-      )}
-      <CueListNotice
-        tone={tone}
+    <>
+      <ListNotice
         title={`${formatCount(overruns.length, 'overrun')} ${verb}`}
-        changes={overruns}
+        tone={tone}
+        items={overruns}
+        describeItem={(change) =>
+          `${getChangeName(next, change)} · ${describeBuffer(getTiming(next, change))}`
+        }
       />
-    </Column>
+      <ListNotice
+        title={`${formatCount(pairCount, 'conflict')} ${verb}`}
+        tone={tone}
+        items={pairs}
+        totalCount={pairCount}
+        describeItem={(pair) =>
+          `${describePair(next, pair)} · ${describeResource(next, pair)}, ${pair.overlapSec} s`
+        }
+      />
+      <ListNotice
+        title={`${formatCount(understaffed.length, 'change')} ${isGain ? 'left' : 'no longer'} short of dressers`}
+        tone={tone}
+        items={understaffed}
+        describeItem={(change) => getChangeName(next, change)}
+      />
+      <ListNotice
+        title={`${formatCount(warnings.length, 'warning')} ${verb}`}
+        tone={isGain ? 'warning' : tone}
+        items={warnings}
+        describeItem={(warning) => describeWarning(next, warning)}
+      />
+    </>
   );
 }
 
-/** Previews the conflicts and overruns that an edit from `previous` to `next` gains and loses. */
+/** Previews the problems that an edit from `previous` to `next` gains and clears. */
 export function ProblemDiff({ previous, next }: Props): ReactElement {
   return (
     <Column>
-      <NewProblems previous={previous} next={next} verb="gained" tone="danger" />
-      <NewProblems previous={next} next={previous} verb="lost" tone="success" />
+      <NewProblems previous={previous} next={next} verb="gained" />
+      <NewProblems previous={next} next={previous} verb="cleared" />
     </Column>
   );
 }

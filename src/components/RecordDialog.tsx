@@ -9,10 +9,9 @@ import {
   describeUsage,
   findDuplicateNameError,
   isLookReassigned,
-  listChangesUsing,
   saveRecord,
-} from '../edits/peopleAndPlaces';
-import { findRecord } from '../production/records';
+} from '../edits/recordEdits';
+import { findRecord, listChangesUsing } from '../production/records';
 import { recordSchemas, type NamedRecord, type RecordType } from '../production/schema';
 import { selectProduction } from '../store/selectors';
 import { useAppSelector } from '../store/storeHooks';
@@ -37,7 +36,7 @@ function createResolver(type: RecordType): Resolver<NamedRecord> {
   const schema: GenericSchema<NamedRecord> = recordSchemas[type];
   return (values, context, options) =>
     valibotResolver(schema)(
-      mapValues(values, (text) => text.trim()),
+      mapValues(values, (value) => (typeof value === 'string' ? value.trim() : value)),
       context,
       options,
     );

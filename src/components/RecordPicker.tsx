@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { createRecord } from '../edits/peopleAndPlaces';
+import { createRecord } from '../edits/recordEdits';
 import { joinParts } from '../format/text';
 import type { NamedRecord, QuickChange, RecordType } from '../production/schema';
 import { useServices } from '../store/useServices';

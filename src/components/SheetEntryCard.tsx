@@ -1,12 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatOptionalClock, formatStepDuration } from '../format/showClock';
-import {
-  describeStation,
-  describeTeam,
-  describeTotals,
-  type NumberedStep,
-  type SheetEntry,
-} from '../paperwork/sheetEntry';
+import { describeStation, type NumberedStep, type SheetEntry } from '../paperwork/sheetEntry';
+import { describeTeam } from '../schedule/staffing';
+import { describeTotals } from '../schedule/timingText';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/layout';
@@ -58,14 +54,14 @@ export function SheetEntryDetails({
         <IconLine icon="location" text={describeStation(entry)} isLarge={isLarge} />
         <IconLine icon="people" text={describeTeam(entry.dressers)} isLarge={isLarge} />
       </Column>
-      <StepBar change={entry.change} />
+      <StepBar timing={entry.timing} />
       <Column gap={isLarge ? 'sm' : 'xs'}>
         {entry.steps.map((step) => (
           <StepLine key={step.number} step={step} isLarge={isLarge} />
         ))}
       </Column>
       <Text variant={isLarge ? 'body' : 'caption'} color="muted">
-        {describeTotals(entry.change)}
+        {describeTotals(entry.timing)}
       </Text>
       {entry.change.notes !== '' && (
         <IconLine icon="document-text" text={entry.change.notes} isLarge={isLarge} />
@@ -86,7 +82,7 @@ export function SheetEntryCard({
 }): ReactElement {
   return (
     <Card role="article" aria-label={entry.change.cueLabel}>
-      <CueLine change={entry.change} />
+      <CueLine change={entry.change} timing={entry.timing} />
       <PerformerLine names={entry} />
       <SheetEntryDetails entry={entry} />
       {children}

@@ -1,15 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatOptionalClock } from '../format/showClock';
+import type { ChangeNames } from '../production/changeNames';
 import { describeLooks } from '../production/looks';
-import type { ChangeNames } from '../production/records';
 import type { QuickChange } from '../production/schema';
-import {
-  describeBuffer,
-  getTiming,
-  type BufferBand,
-  type Timing,
-  type TimingInput,
-} from '../schedule/timing';
+import type { BufferBand, Timing } from '../schedule/timing';
+import { describeBuffer } from '../schedule/timingText';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -17,6 +12,7 @@ import type { Tone } from '../ui/theme';
 
 const BAND_TONES: Record<BufferBand, Tone> = {
   spare: 'success',
+  understaffed: 'neutral',
   tight: 'warning',
   overrun: 'danger',
   untimed: 'neutral',
@@ -29,13 +25,14 @@ export function BufferBadge({ timing, isLarge }: { timing: Timing; isLarge?: boo
 }
 
 type CueLineProps = {
-  change: TimingInput & Pick<QuickChange, 'cueLabel' | 'windowStartSec'>;
+  change: Pick<QuickChange, 'cueLabel' | 'windowStartSec'>;
+  timing: Timing;
   prefix?: ReactNode;
   suffix?: ReactNode;
 };
 
 /** The cue label and start on the left and the buffer on the right. `prefix` and `suffix` are icons. */
-export function CueLine({ change, prefix, suffix }: CueLineProps): ReactElement {
+export function CueLine({ change, timing, prefix, suffix }: CueLineProps): ReactElement {
   return (
     <Row wraps spreads gap="xs">
       <Row wraps>
@@ -44,12 +41,16 @@ export function CueLine({ change, prefix, suffix }: CueLineProps): ReactElement 
         <Text color="muted">{formatOptionalClock(change.windowStartSec, 'Start not timed')}</Text>
         {suffix}
       </Row>
-      <BufferBadge timing={getTiming(change)} />
+      <BufferBadge timing={timing} />
     </Row>
   );
 }
 
-export function PerformerLine({ names }: { names: ChangeNames }): ReactElement {
+export function PerformerLine({
+  names,
+}: {
+  names: Pick<ChangeNames, 'performer' | 'fromLook' | 'toLook'>;
+}): ReactElement {
   const looks = describeLooks(names);
   return (
     <Text>

@@ -1,11 +1,13 @@
 import { approveAll, buildProduction, context, editChange } from '../../test/support/builders';
-import { approveChanges, listApprovalIssues } from './approval';
-import { saveRecord } from './peopleAndPlaces';
+import { SELF_OWNER_ID } from '../production/schema';
+import { listApprovalIssues } from '../schedule/changeIssues';
+import { approveChanges } from './approval';
+import { saveRecord } from './recordEdits';
 
 const production = approveAll(
   buildProduction([
     { fromLook: 'Maid', toLook: 'Queen', dressers: ['Kim', 'Sam'], steps: [10, 20] },
-    { station: 'SL' },
+    { station: 'SL', exitArea: 'Upstage' },
   ]),
 );
 const [change, otherChange] = production.changes;
@@ -21,12 +23,18 @@ test.each([
   ['the to-look', { toLookId: null }],
   ['a step description', { steps: [{ ...firstStep, description: 'Hat' }, secondStep] }],
   ['a step duration', { steps: [{ ...firstStep, durationSec: 11 }, secondStep] }],
+  ['a step owner', { steps: [{ ...firstStep, ownerId: SELF_OWNER_ID }, secondStep] }],
+  ['step grouping', { steps: [firstStep, { ...secondStep, isWithPrevious: true }] }],
+  ['the turn', { waitSec: 0 }],
+  ['the exit side', { exitAreaId: otherChange.exitAreaId }],
+  ['the entrance side', { entranceAreaId: otherChange.exitAreaId }],
+  ['"Dresses self"', { dresserIds: [], isSelfChange: true }],
   ['the step order', { steps: [secondStep, firstStep] }],
 ])('editing %s returns a change to draft', (_, fields) => {
   expect(editChange(production, 0, fields).changes[0].status).toBe('draft');
 });
 
-test.each([{ notes: 'Mind the train' }, { cueLabel: 'LX 1' }, { cueOrder: 9 }])(
+test.each([{ notes: 'Mind the train' }, { cueLabel: 'LX 1' }, { cueOrder: 9 }, { section: 'Act 2' }])(
   'editing %j keeps the approval',
   (fields) => {
     expect(editChange(production, 0, fields).changes).toContainEqual({ ...change, ...fields });
@@ -63,7 +71,7 @@ test('the confirmation lists overruns, conflicts, warnings and missing times', (
   ]);
   expect(listApprovalIssues(conflicted, conflicted.changes[0])).toEqual([
     'Overrun by 0:05',
-    'Conflict: dresser Kim is shared with QC 2 for 0:30',
+    'Conflict: dresser Kim is shared with QC 2 (Ada) for 0:30',
     'Warning: Ada is in QC 1 and QC 2, which overlap',
     '1 step not timed',
   ]);

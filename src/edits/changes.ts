@@ -1,27 +1,24 @@
+import { pick } from 'es-toolkit/object';
+import type { Attempt } from '../production/attemptSchema';
+import {
+  diffChange,
+  EMPTY_CHANGE_FIELDS,
+  isApprovalReverted,
+  pickChangeFields,
+} from '../production/changeFields';
+import { LIMIT_MESSAGES, MAX_TEAM_SIZE } from '../production/limits';
 import { findLookError } from '../production/looks';
-import { findChange } from '../production/records';
-import type { Attempt, ChangeFields, EditContext, Production, QuickChange, Step } from '../production/schema';
+import { findChange, findRecord } from '../production/records';
+import type { ChangeFields, Production, QuickChange } from '../production/schema';
+import { canTakeTurn, mapStepOwners } from '../production/steps';
 import { ValidationError } from '../production/validationError';
-import { isSamePlan } from './approval';
 import { getNextCueOrder, insertInCueOrder } from './cueOrder';
+import type { EditContext } from './edit';
 
 export type ChangePatch = Pick<ChangeFields, 'id'> & Partial<Omit<ChangeFields, 'cueOrder'>>;
 
 export function createBlankChange(production: Production, id: string): ChangeFields {
-  return {
-    id,
-    cueLabel: '',
-    cueOrder: getNextCueOrder(production),
-    windowStartSec: null,
-    windowLengthSec: null,
-    performerId: null,
-    fromLookId: null,
-    toLookId: null,
-    stationId: null,
-    dresserIds: [],
-    notes: '',
-    steps: [],
-  };
+  return { ...EMPTY_CHANGE_FIELDS, id, cueOrder: getNextCueOrder(production) };
 }
 
 /** Rewrites each `stepId` in `attempts` through `stepIdMap`. An id that is not in the map becomes null. */
@@ -35,29 +32,19 @@ export function remapAttemptSteps(
   }));
 }
 
-function unlinkDeletedSteps(previous: QuickChange, steps: readonly Step[]): Attempt[] {
-  if (previous.steps === steps) return previous.attempts;
-  return remapAttemptSteps(previous.attempts, new Map(steps.map((step) => [step.id, step.id])));
-}
-
-/** A literal gives every change one hidden class. With a spread, each pass over the changes is twice as slow. */
-function createDraft(fields: ChangeFields, attempts: Attempt[], context: EditContext): QuickChange {
+/** Settles the fields that depend on others, so that no caller has to. */
+function normalizeFields(production: Production, fields: ChangeFields): ChangeFields {
+  const dresserIds = fields.dresserIds.filter((id) => !findRecord(production, 'dresser', id)?.isOut);
+  const isSelfChange = fields.isSelfChange && fields.dresserIds.length === 0;
+  const steps = mapStepOwners(fields.steps, (id) => (dresserIds.includes(id) ? id : null));
+  if (steps[0]?.isWithPrevious) steps[0] = { ...steps[0], isWithPrevious: false };
   return {
-    id: fields.id,
-    cueLabel: fields.cueLabel,
-    cueOrder: fields.cueOrder,
-    windowStartSec: fields.windowStartSec,
-    windowLengthSec: fields.windowLengthSec,
-    performerId: fields.performerId,
-    fromLookId: fields.fromLookId,
-    toLookId: fields.toLookId,
-    stationId: fields.stationId,
-    dresserIds: fields.dresserIds,
-    notes: fields.notes,
-    steps: fields.steps,
-    attempts,
-    status: 'draft',
-    updatedAt: context.now,
+    ...fields,
+    dresserIds,
+    isSelfChange,
+    teamSize: isSelfChange ? 0 : Math.max(fields.teamSize, fields.dresserIds.length),
+    waitSec: canTakeTurn(fields) ? fields.waitSec : null,
+    steps,
   };
 }
 
@@ -65,19 +52,28 @@ function createDraft(fields: ChangeFields, attempts: Attempt[], context: EditCon
 function buildChange(
   production: Production,
   previous: QuickChange | undefined,
-  fields: ChangeFields,
+  input: ChangeFields,
   context: EditContext,
 ): QuickChange {
+  const fields = normalizeFields(production, input);
   const lookError = findLookError(production, fields);
   if (lookError) throw new ValidationError(lookError);
-  if (!previous) return createDraft(fields, [], context);
-  if (!isSamePlan(previous, fields)) {
-    return createDraft(fields, unlinkDeletedSteps(previous, fields.steps), context);
-  }
-  const { cueLabel, cueOrder, notes } = fields;
-  if (cueLabel === previous.cueLabel && cueOrder === previous.cueOrder && notes === previous.notes)
-    return previous;
-  return { ...previous, cueLabel, cueOrder, notes, updatedAt: context.now };
+  if (fields.teamSize > Math.max(MAX_TEAM_SIZE, previous?.teamSize ?? 0))
+    throw new ValidationError(LIMIT_MESSAGES.teamSize);
+  if (!previous)
+    return { ...pickChangeFields(fields), attempts: [], status: 'draft', updatedAt: context.now };
+
+  const changedFields = diffChange(previous, fields);
+  if (changedFields.length === 0) return previous;
+  return {
+    ...previous,
+    ...pick(fields, changedFields),
+    attempts: changedFields.includes('steps')
+      ? remapAttemptSteps(previous.attempts, new Map(fields.steps.map((step) => [step.id, step.id])))
+      : previous.attempts,
+    status: isApprovalReverted(changedFields) ? 'draft' : previous.status,
+    updatedAt: context.now,
+  };
 }
 
 /** Creates or replaces one change. A duplicate cue order shifts later cues by 1. */

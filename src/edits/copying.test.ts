@@ -6,7 +6,7 @@ import {
   listIds,
   normalizeIds,
 } from '../../test/support/builders';
-import { resolveNames } from '../production/records';
+import { resolveNames } from '../production/changeNames';
 import { createAttempt, setAttempts } from '../rehearsal/attempts';
 import { saveChange } from './changes';
 import { copyChangeFields, copyToPerformers } from './copying';

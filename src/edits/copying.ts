@@ -1,11 +1,14 @@
+import { pickChangeFields } from '../production/changeFields';
 import { getRecordName } from '../production/records';
-import type { ChangeFields, EditContext, Production, QuickChange, Step } from '../production/schema';
+import type { ChangeFields, Production, QuickChange, Step } from '../production/schema';
+import { createStep } from '../production/steps';
 import { saveChange } from './changes';
 import { getNextCueOrder } from './cueOrder';
+import type { EditContext } from './edit';
 import { createRecordResolver } from './recordResolver';
 
 export function copySteps(steps: readonly Step[], createId: EditContext['createId']): Step[] {
-  return steps.map((step) => ({ ...step, id: createId() }));
+  return steps.map((step) => createStep(step, createId));
 }
 
 /** Returns the fields of a new last change that equals `source`, without its status and attempts. */
@@ -14,9 +17,8 @@ export function copyChangeFields(
   source: QuickChange,
   createId: EditContext['createId'],
 ): ChangeFields {
-  const { attempts, status, updatedAt, ...fields } = source;
   return {
-    ...fields,
+    ...pickChangeFields(source),
     id: createId(),
     cueOrder: getNextCueOrder(production),
     steps: copySteps(source.steps, createId),

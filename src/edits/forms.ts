@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit/object';
 import * as v from 'valibot';
 import { CLOCK_FORMAT_MESSAGE, formatOptionalClock, parseClock } from '../format/showClock';
+import { pickChangeFields } from '../production/changeFields';
+import { fieldSchemas } from '../production/fieldSchemas';
 import { hasDistinctLooks, SAME_LOOK_MESSAGE } from '../production/looks';
-import { fieldSchemas, type ChangeFields, type Step } from '../production/schema';
-import { hasMissingTime } from '../schedule/timing';
+import { changeFieldsSchema, stepSchema, type ChangeFields, type Step } from '../production/schema';
 
 const trimmedText = v.pipe(v.string(), v.trim());
 /** Text that is not a whole number becomes NaN, which the next schema rejects with its own message. */
@@ -47,24 +48,18 @@ function defineChangeForm(isUntimed: boolean): v.GenericSchema<ChangeFormValues,
   );
   const defineTime = (field: keyof typeof timeTextSchemas): v.GenericSchema<string, number | null> =>
     v.lazy((text) => (isUntimed && String(text).trim() === '' ? emptyTime : timeTextSchemas[field]));
-  const optionalId = v.nullable(v.string());
   return v.pipe(
     v.object({
-      id: v.string(),
+      ...changeFieldsSchema.entries,
       isUntimed: v.boolean(),
       cueLabel: v.pipe(trimmedText, fieldSchemas.cueLabel),
       cueOrder: v.pipe(integerText, fieldSchemas.cueOrder),
       windowStartSec: defineTime('windowStartSec'),
       windowLengthSec: defineTime('windowLengthSec'),
-      performerId: optionalId,
-      fromLookId: optionalId,
-      toLookId: optionalId,
-      stationId: optionalId,
-      dresserIds: v.array(v.string()),
       notes: v.pipe(trimmedText, fieldSchemas.notes),
       steps: v.array(
         v.object({
-          id: v.string(),
+          ...stepSchema.entries,
           description: v.pipe(trimmedText, fieldSchemas.stepDescription),
           durationSec: defineTime('durationSec'),
         }),
@@ -75,7 +70,7 @@ function defineChangeForm(isUntimed: boolean): v.GenericSchema<ChangeFormValues,
       ['toLookId'],
     ),
     v.transform((values) => omit(values, ['isUntimed'])),
-  );
+  ) as v.GenericSchema<ChangeFormValues, ChangeFields>;
 }
 
 const changeFormSchemas = { timed: defineChangeForm(false), untimed: defineChangeForm(true) };
@@ -91,17 +86,14 @@ export function toStepFormValues(step: Step): StepFormValues {
 }
 
 export function toChangeFormValues(fields: ChangeFields): ChangeFormValues {
-  const { id, cueLabel, performerId, fromLookId, toLookId, stationId, dresserIds, notes } = fields;
+  const times = [
+    fields.windowStartSec,
+    fields.windowLengthSec,
+    ...fields.steps.map((step) => step.durationSec),
+  ];
   return {
-    id,
-    cueLabel,
-    performerId,
-    fromLookId,
-    toLookId,
-    stationId,
-    dresserIds,
-    notes,
-    isUntimed: hasMissingTime(fields),
+    ...pickChangeFields(fields),
+    isUntimed: times.includes(null),
     cueOrder: String(fields.cueOrder),
     windowStartSec: formatOptionalClock(fields.windowStartSec, ''),
     windowLengthSec: formatOptionalClock(fields.windowLengthSec, ''),

@@ -1,7 +1,13 @@
-import { truncateText } from '../format/text';
+import { joinParts, normalizeName, truncateText } from '../format/text';
 import { MAX_LENGTH } from '../production/limits';
-import { SCHEMA_VERSION, type EditContext, type Production, type QuickChange } from '../production/schema';
+import { mapReferences } from '../production/references';
+import { SCHEMA_VERSION, type Production, type QuickChange } from '../production/schema';
+import { mapStepOwners } from '../production/steps';
 import { remapAttemptSteps } from './changes';
+import { copySteps } from './copying';
+import type { EditContext } from './edit';
+
+const MAX_TITLE_NOTE_LENGTH = 45;
 
 export type ProductionDetails = Pick<Production, 'title' | 'venue'>;
 
@@ -18,6 +24,8 @@ export function createProduction({ title, venue }: ProductionDetails, context: E
     looks: [],
     stations: [],
     dressers: [],
+    areas: [],
+    walks: [],
     changes: [],
   };
 }
@@ -28,37 +36,48 @@ export function renameProduction(production: Production, { title, venue }: Produ
     : { ...production, title, venue };
 }
 
-/** Copies a production with new ids throughout. The title is truncated so that `titleSuffix` fits. */
-export function duplicateProduction(
-  production: Production,
-  titleSuffix: string,
-  context: EditContext,
-): Production {
+/** Returns "`title` (`note`)", numbered if that is among `existingTitles`. `title` is truncated to fit. */
+export function createDistinctTitle(title: string, note: string, existingTitles: readonly string[]): string {
+  const takenKeys = new Set(existingTitles.map(normalizeName));
+  for (let number = 1; ; number += 1) {
+    const suffix = ` (${joinParts([truncateText(note, MAX_TITLE_NOTE_LENGTH), number > 1 && String(number)], ' ')})`;
+    const candidate = truncateText(title, MAX_LENGTH.title - suffix.length) + suffix;
+    if (!takenKeys.has(normalizeName(candidate))) return candidate;
+  }
+}
+
+/** Copies a production with new ids throughout. */
+export function duplicateProduction(production: Production, title: string, context: EditContext): Production {
   const idMap = new Map<string, string>();
   const mapId = (id: string): string => {
     const newId = idMap.get(id) ?? context.createId();
     idMap.set(id, newId);
     return newId;
   };
-  const mapOptionalId = (id: string | null): string | null => (id === null ? null : mapId(id));
   const copyWithNewId = <Item extends { id: string }>(item: Item): Item => ({ ...item, id: mapId(item.id) });
-  const copyChange = (change: QuickChange): QuickChange => ({
-    ...copyWithNewId(change),
-    performerId: mapOptionalId(change.performerId),
-    fromLookId: mapOptionalId(change.fromLookId),
-    toLookId: mapOptionalId(change.toLookId),
-    stationId: mapOptionalId(change.stationId),
-    dresserIds: change.dresserIds.map(mapId),
-    steps: change.steps.map(copyWithNewId),
-    attempts: remapAttemptSteps(change.attempts, idMap),
-  });
-  const title = truncateText(production.title, MAX_LENGTH.title - titleSuffix.length) + titleSuffix;
+  const copyChange = (change: QuickChange): QuickChange => {
+    const steps = copySteps(mapStepOwners(change.steps, mapId), context.createId);
+    const stepIdMap = new Map(change.steps.map((step, index) => [step.id, steps[index].id]));
+    return {
+      ...copyWithNewId(mapReferences(change, mapId)),
+      steps,
+      attempts: remapAttemptSteps(change.attempts, stepIdMap),
+    };
+  };
   return {
     ...createProduction({ title, venue: production.venue }, context),
     performers: production.performers.map(copyWithNewId),
     looks: production.looks.map((look) => ({ ...copyWithNewId(look), performerId: mapId(look.performerId) })),
-    stations: production.stations.map(copyWithNewId),
+    stations: production.stations.map((station) => ({
+      ...copyWithNewId(station),
+      areaId: station.areaId && mapId(station.areaId),
+    })),
     dressers: production.dressers.map(copyWithNewId),
+    areas: production.areas.map(copyWithNewId),
+    walks: production.walks.map((walk) => ({
+      ...walk,
+      areaIds: [mapId(walk.areaIds[0]), mapId(walk.areaIds[1])],
+    })),
     changes: production.changes.map(copyChange),
   };
 }
@@ -70,6 +89,8 @@ export function restoreProduction(
   context: EditContext,
 ): Production {
   const { createdAt, lastBackupAt } = backup;
-  const titleSuffix = existingTitles.includes(backup.title) ? ' (restored)' : '';
-  return { ...duplicateProduction(backup, titleSuffix, context), createdAt, lastBackupAt };
+  const title = existingTitles.includes(backup.title)
+    ? createDistinctTitle(backup.title, 'restored', existingTitles)
+    : backup.title;
+  return { ...duplicateProduction(backup, title, context), createdAt, lastBackupAt };
 }

@@ -1,9 +1,10 @@
-import { getRecords, RECORD_TYPES } from '../production/records';
-import type { EditContext, NamedRecord, Production, RecordType } from '../production/schema';
+import { getRecords, getUniqueNameKey, RECORD_TYPES } from '../production/records';
+import type { NamedRecord, Production, RecordType } from '../production/schema';
 import { ValidationError } from '../production/validationError';
-import { createRecord, findNameError, getUniqueNameKey } from './peopleAndPlaces';
+import type { EditContext } from './edit';
+import { createRecord, findNameError } from './recordEdits';
 
-type RecordResolver = {
+export type RecordResolver = {
   /** Returns the id of the record called `name`, creating the record if there is none. */
   resolveId: (type: RecordType, name: string, performerId?: string) => string;
   /** Returns the production with the records created so far. */
@@ -17,6 +18,7 @@ export function createRecordResolver(production: Production, context: EditContex
     look: [],
     station: [],
     dresser: [],
+    area: [],
   };
   const idsByKey = new Map<string, string>();
   for (const type of RECORD_TYPES) {

@@ -1,8 +1,9 @@
 import { formatClock, formatClockRange } from '../format/showClock';
 import { isInRange, WINDOW_START_RANGE } from '../production/limits';
-import type { EditContext, Production } from '../production/schema';
+import type { Production } from '../production/schema';
 import { ValidationError } from '../production/validationError';
 import { patchChanges, type ChangePatch } from './changes';
+import type { EditContext } from './edit';
 
 /**
  * Adds `offsetSec` to the window start of each change in `changeIds` that has one.

@@ -39,13 +39,17 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export const MAX_LISTED_ITEM_COUNT = 6;
 
-/** Formats "A, B and C". Items beyond MAX_LISTED_ITEM_COUNT are summarized as "and 5 more". */
+/**
+ * Formats "A, B and C". Items beyond MAX_LISTED_ITEM_COUNT are summarized as "and 5 more".
+ * Pass `totalCount` when `items` holds only the first of them.
+ */
 export function formatList<Item>(
   items: readonly Item[],
   formatItem: (item: Item) => string = String,
+  totalCount = items.length,
 ): string {
   const parts = items.slice(0, MAX_LISTED_ITEM_COUNT).map((item) => formatItem(item));
-  if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);
+  if (totalCount > parts.length) parts.push(`${totalCount - parts.length} more`);
   if (parts.length < 2) return parts.join('');
   return `${parts.slice(0, -1).join(', ')} and ${parts[parts.length - 1]}`;
 }

@@ -46,7 +46,7 @@ test.each([
   SAFETY_REMINDER,
   'Everyone',
   '−0:05 Overrun',
-  'Conflict: dresser Kim is shared with QC 2 for 0:10',
+  'Conflict: dresser Kim is shared with QC 2 (Bo) for 0:10',
   'Start not timed: conflicts not checked',
 ])('the run sheet prints %p', (text) => {
   expect(renderHtml('run')).toContain(text);

@@ -1,10 +1,11 @@
-import { describeMissingTimes } from '../edits/approval';
-import { formatClock, formatOptionalClock } from '../format/showClock';
 import { splitParts } from '../format/text';
-import { findRecord, resolveNames, type ChangeNames } from '../production/records';
+import { resolveNames, type ChangeNames } from '../production/changeNames';
+import { findRecord } from '../production/records';
 import type { Production, QuickChange, Step } from '../production/schema';
-import { describeChangeConflicts } from '../schedule/conflicts';
-import { getTiming, type Timing, type TimingInput } from '../schedule/timing';
+import { describeMissingTimes } from '../schedule/changeIssues';
+import { describeChangeConflicts } from '../schedule/conflictText';
+import { getTiming } from '../schedule/schedule';
+import type { Timing } from '../schedule/timing';
 
 /** `cumulativeSec` is null from the first untimed step onward. */
 export type NumberedStep = Step & { number: number; cumulativeSec: number | null };
@@ -23,23 +24,24 @@ export type SheetEntry = ChangeNames & {
 
 export const NO_DRESSER = 'No dresser';
 
-export function numberSteps(steps: readonly Step[]): NumberedStep[] {
-  let cumulativeSec: number | null = 0;
-  return steps.map(({ id, description, durationSec }, index) => {
-    cumulativeSec = cumulativeSec === null || durationSec === null ? null : cumulativeSec + durationSec;
-    return { id, description, durationSec, number: index + 1, cumulativeSec };
-  });
+export function numberSteps(steps: readonly Step[], { stepSpans }: Timing): NumberedStep[] {
+  return steps.map((step, index) => ({
+    ...step,
+    number: index + 1,
+    cumulativeSec: stepSpans[index].isEndKnown ? stepSpans[index].endSec : null,
+  }));
 }
 
 export function buildSheetEntry(production: Production, change: QuickChange): SheetEntry {
   const garmentNotes = findRecord(production, 'look', change.toLookId)?.garmentNotes ?? '';
+  const timing = getTiming(production, change);
   return {
     ...resolveNames(production, change),
     change,
-    timing: getTiming(change),
-    steps: numberSteps(change.steps),
+    timing,
+    steps: numberSteps(change.steps, timing),
     stationLocation: findRecord(production, 'station', change.stationId)?.locationNote ?? '',
-    alerts: [...describeChangeConflicts(production, change), ...describeMissingTimes(change)],
+    alerts: [...describeChangeConflicts(production, change), ...describeMissingTimes(production, change)],
     presets: splitParts(garmentNotes, '\n'),
   };
 }
@@ -47,12 +49,4 @@ export function buildSheetEntry(production: Production, change: QuickChange): Sh
 export function describeStation({ station, stationLocation }: SheetEntry): string {
   if (station === '') return 'No station';
   return stationLocation ? `${station} (${stationLocation})` : station;
-}
-
-export function describeTeam(dresserNames: readonly string[]): string {
-  return dresserNames.join(', ') || NO_DRESSER;
-}
-
-export function describeTotals(change: TimingInput): string {
-  return `Total ${formatClock(getTiming(change).totalSec)} · Window ${formatOptionalClock(change.windowLengthSec, 'not timed')}`;
 }

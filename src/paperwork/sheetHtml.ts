@@ -1,17 +1,12 @@
 import { formatOptionalClock, formatStepDuration } from '../format/showClock';
 import { joinParts } from '../format/text';
 import { describeLooks } from '../production/looks';
-import { describeBuffer } from '../schedule/timing';
+import { describeTeam } from '../schedule/staffing';
+import { describeBuffer, describeTotals } from '../schedule/timingText';
 import { buildHtml, type Html } from './html';
 import type { PageSetup } from './paper';
 import type { Sheet, SheetItem, SheetSection } from './sheet';
-import {
-  describeStation,
-  describeTeam,
-  describeTotals,
-  type NumberedStep,
-  type SheetEntry,
-} from './sheetEntry';
+import { describeStation, type NumberedStep, type SheetEntry } from './sheetEntry';
 import { SAFETY_REMINDER } from './sheetScope';
 import { buildStylesheet } from './sheetStyles';
 import type { Transition } from './transition';
@@ -53,7 +48,7 @@ function renderItem({ entry, transition }: SheetItem, stamp: Html, isStationShee
   const { change, timing } = entry;
   return buildHtml`<article>
 <div class="title"><h2>${change.cueLabel} <span>${formatOptionalClock(change.windowStartSec)}</span></h2>
-<p>${describeTotals(change)} · <b class="${timing.band}">Buffer ${describeBuffer(timing)}</b></p></div>
+<p>${describeTotals(timing)} · <b class="${timing.band}">Buffer ${describeBuffer(timing)}</b></p></div>
 <div class="${!hasLongSteps(entry) && 'columns'}"><div>
 <p class="performer"><b>${entry.performer || 'No performer'}</b></p>
 <p>${describeLooks(entry)}</p>

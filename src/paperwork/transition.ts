@@ -2,7 +2,7 @@ import { formatClock } from '../format/showClock';
 import { getRecordName } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
 import { getWindow } from '../schedule/schedule';
-import { isStationMove } from '../schedule/warnings';
+import { isStationMove } from '../schedule/walks';
 
 /** What follows a change on one person's track. `moveText` is empty when the station stays the same. */
 export type Transition = { gapText: string; moveText: string };

@@ -2,14 +2,8 @@ import type { ChangePatch } from '../edits/changes';
 import { getRecords } from '../production/records';
 import type { NamedRecord, Production, QuickChange } from '../production/schema';
 import type { ConflictPair } from '../schedule/conflicts';
-import {
-  getOverlapSec,
-  getSchedule,
-  getWindow,
-  isOverlapping,
-  type Interval,
-  type ResourceType,
-} from '../schedule/schedule';
+import { getOverlapSec, isOverlapping, type Interval } from '../schedule/intervals';
+import { getSchedule, getWindow, type ResourceType } from '../schedule/schedule';
 
 /** Maps the id of each resource that is booked during `interval` to the first change that books it. */
 export function findBusyResources(

@@ -1,14 +1,15 @@
-import { memoizeByChanges } from '../production/records';
-import { getSchedule, type Interval } from '../schedule/schedule';
+import { memoizeByLists } from '../production/memoize';
+import type { Interval } from '../schedule/intervals';
+import { getSchedule, SCHEDULE_LISTS } from '../schedule/schedule';
 
 type DemandSegment = Interval & { dresserCount: number };
 
 /** The number of dressers needed over time. `peak` is the earliest segment with the highest count. */
 type DresserDemand = { segments: DemandSegment[]; peak: DemandSegment | null };
 
-export const getDresserDemand = memoizeByChanges((changes): DresserDemand => {
+export const getDresserDemand = memoizeByLists(SCHEDULE_LISTS, (production): DresserDemand => {
   const deltasByTime = new Map<number, number>();
-  for (const { change, startSec, endSec } of getSchedule({ changes }).bookings) {
+  for (const { change, startSec, endSec } of getSchedule(production).bookings) {
     // A change with an empty team still needs one dresser to be approved.
     const teamSize = Math.max(1, change.dresserIds.length);
     deltasByTime.set(startSec, (deltasByTime.get(startSec) ?? 0) + teamSize);

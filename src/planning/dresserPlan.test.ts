@@ -10,7 +10,7 @@ import {
 } from '../../test/support/builders';
 import { scorePlan } from '../../test/support/planScore';
 import { importSample, readExpected } from '../../test/support/samples';
-import { resolveNames } from '../production/records';
+import { resolveNames } from '../production/changeNames';
 import { getConflicts } from '../schedule/conflicts';
 import { applyPlan, planDressers, planSubstitution, summarizePlan } from './dresserPlan';
 

@@ -1,8 +1,10 @@
-import { isSameTeam } from '../edits/approval';
 import { patchChanges } from '../edits/changes';
-import type { EditContext, Production, QuickChange } from '../production/schema';
+import type { EditContext } from '../edits/edit';
+import { isSameTeam } from '../production/changeFields';
+import type { Production, QuickChange } from '../production/schema';
 import { getConflicts } from '../schedule/conflicts';
-import { getSchedule, getWindow, groupOverlappingBookings } from '../schedule/schedule';
+import { findOverlapGroups } from '../schedule/intervals';
+import { getSchedule, getWindow } from '../schedule/schedule';
 import { searchExactly } from './exactSearch';
 import { searchLocally } from './localSearch';
 import type { Search, Task } from './task';
@@ -36,7 +38,7 @@ export function* planDressers(production: Production, absentIds: readonly string
 
   const teamsByChange = new Map<QuickChange, string[]>();
   let isCutShort = false;
-  for (const { bookings } of groupOverlappingBookings(staffedBookings)) {
+  for (const { items: bookings } of findOverlapGroups(staffedBookings, 1)) {
     if (!bookings.some(({ change }) => needsPlanning(change))) continue;
     const tasks = bookings.map(({ startSec, endSec, change }): Task => ({
       startSec,

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import { isOverlapping } from '../schedule/schedule';
+import { isOverlapping } from '../schedule/intervals';
 import { solveRelaxation, type RelaxedSolution } from './integerProgram';
 import type { Search, Task, Teams } from './task';
 

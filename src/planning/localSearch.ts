@@ -1,5 +1,5 @@
 import { maxBy, sortBy } from 'es-toolkit/array';
-import { isOverlapping } from '../schedule/schedule';
+import { isOverlapping } from '../schedule/intervals';
 import { searchExactly } from './exactSearch';
 import type { Search, Task, Teams } from './task';
 

@@ -1,4 +1,4 @@
-import type { Interval } from '../schedule/schedule';
+import type { Interval } from '../schedule/intervals';
 
 /** A timed change as the solver sees it. Lists of tasks are sorted by start. */
 export type Task = Interval & {

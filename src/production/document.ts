@@ -1,14 +1,13 @@
 import * as v from 'valibot';
 import { validateProduction } from './integrity';
+import { migrateDocument } from './migrations/migrate';
 import { SCHEMA_VERSION, type Production } from './schema';
-import { catchValidationError } from './validationError';
+import { ValidationError } from './validationError';
 
-type DocumentResult =
-  | { ok: true; production: Production }
-  | { ok: false; reason: 'newerVersion' }
-  | { ok: false; reason: 'damaged'; detail?: string };
+export type DocumentResult =
+  { ok: true; production: Production } | { ok: false; reason: 'newerVersion' | 'damaged' };
 
-const versionSchema = v.object({ schemaVersion: v.pipe(v.number(), v.integer()) });
+const versionSchema = v.object({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -19,30 +18,18 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** Parses a stored production or a backup file. Both have the same format. */
-export function parseDocument(text: string): DocumentResult {
-  const json = parseJson(text);
+/** Migrates and validates the JSON of a stored production or of a backup file. */
+export function readDocument(json: unknown): DocumentResult {
   if (!v.is(versionSchema, json)) return { ok: false, reason: 'damaged' };
   if (json.schemaVersion > SCHEMA_VERSION) return { ok: false, reason: 'newerVersion' };
-  const result = catchValidationError(() => validateProduction(json));
-  return result.ok
-    ? { ok: true, production: result.value }
-    : { ok: false, reason: 'damaged', detail: result.message };
+  try {
+    return { ok: true, production: validateProduction(migrateDocument(json, json.schemaVersion)) };
+  } catch (error) {
+    if (error instanceof ValidationError || v.isValiError(error)) return { ok: false, reason: 'damaged' };
+    throw error;
+  }
 }
 
-/** The timestamps come first because `getDocumentFingerprint` reads them from the prefix. */
-export function serializeDocument({
-  schemaVersion,
-  updatedAt,
-  lastBackupAt,
-  ...content
-}: Production): string {
-  return JSON.stringify({ schemaVersion, updatedAt, lastBackupAt, ...content });
-}
-
-const FINGERPRINT_PREFIX_LENGTH = 100;
-
-/** Identifies a revision of a serialized document without parsing it. */
-export function getDocumentFingerprint(text: string): string {
-  return `${text.length}:${text.slice(0, FINGERPRINT_PREFIX_LENGTH).replace(/\D/g, '')}`;
+export function parseDocument(text: string): DocumentResult {
+  return readDocument(parseJson(text));
 }

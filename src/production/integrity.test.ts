@@ -1,5 +1,6 @@
 import { buildProduction, editChange } from '../../test/support/builders';
-import { assertStorable, countDocumentBytes } from './integrity';
+import { assertStorable } from './integrity';
+import { countDocumentBytes } from './serialization';
 
 const repeatItem = (item, length) => Array.from({ length }, () => item);
 

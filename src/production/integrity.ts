@@ -1,38 +1,60 @@
-import { weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { describeApprovalBlock, isApprovable } from '../edits/approval';
-import { getUniqueNameKey } from '../edits/peopleAndPlaces';
-import { countUtf8Bytes } from '../format/text';
+import { getChangeName } from './changeNames';
+import { describeApprovalBlock, isApprovable } from './completeness';
 import { LIMIT_MESSAGES, MAX_CHANGE_COUNT, MAX_DOCUMENT_BYTES } from './limits';
 import { findLookError } from './looks';
-import { indexChangesById } from './records';
+import { memoizeByIdentity, memoizeByLists } from './memoize';
+import {
+  findRecord,
+  getUniqueNameKey,
+  indexChangesById,
+  RECORD_LISTS,
+  RECORD_TYPES,
+  type RecordLists,
+} from './records';
+import { listReferencedIds } from './references';
 import {
   changeSchema,
   productionHeaderSchema,
   recordSchemas,
+  SELF_OWNER_ID,
+  walkSchema,
   type NamedRecord,
   type Production,
   type QuickChange,
 } from './schema';
+import { countDocumentBytes } from './serialization';
+import { canTakeTurn } from './steps';
 import { ValidationError } from './validationError';
 
 function hasUniqueValues(values: readonly string[]): boolean {
   return values.length < 2 || new Set(values).size === values.length;
 }
 
-/** Caches the result of `schema` by object identity, so an edit revalidates only what it replaced. */
-function cacheValidation<Value>(schema: v.GenericSchema<Value>): v.GenericSchema<Value> {
-  const findError = weakMapMemoize(
-    (value: unknown) => v.safeParse(schema, value, { abortEarly: true }).issues?.[0].message,
-  );
-  return v.custom<Value>(
-    (value) => findError(value) === undefined,
-    (issue) => findError(issue.input) ?? issue.message,
-  );
+function parseOrThrow<Value>(schema: v.GenericSchema<unknown, Value>, input: unknown): Value {
+  const result = v.safeParse(schema, input, { abortEarly: true });
+  if (!result.success) throw new ValidationError(result.issues[0].message);
+  return result.output;
 }
 
-function defineRecordList<Item extends NamedRecord>(schema: v.GenericSchema<Item>): v.GenericSchema<Item[]> {
-  return cacheValidation(
+/** Remembers valid objects by identity, so an edit revalidates only what it replaced. */
+function createCachedParser<Value extends object>(
+  schema: v.GenericSchema<unknown, Value>,
+): (input: unknown) => Value {
+  const validObjects = new WeakSet<Value>();
+  return (input) => {
+    const candidate = input as Value;
+    if (validObjects.has(candidate)) return candidate;
+    const output = parseOrThrow(schema, input);
+    validObjects.add(candidate).add(output);
+    return output;
+  };
+}
+
+function createRecordListParser<Item extends NamedRecord>(
+  schema: v.GenericSchema<unknown, Item>,
+): (input: unknown) => Item[] {
+  return createCachedParser(
     v.pipe(
       v.array(schema),
       v.check(
@@ -44,96 +66,123 @@ function defineRecordList<Item extends NamedRecord>(schema: v.GenericSchema<Item
   );
 }
 
-function hasConsistentIds({ dresserIds, steps, attempts }: QuickChange): boolean {
+function isConsistent(change: QuickChange): boolean {
+  const { dresserIds, teamSize, steps, attempts } = change;
   const stepIds = steps.map((step) => step.id);
   return (
     hasUniqueValues(dresserIds) &&
     hasUniqueValues(stepIds) &&
+    teamSize >= dresserIds.length &&
+    !(change.isSelfChange && teamSize > 0) &&
+    (change.waitSec === null || canTakeTurn(change)) &&
+    steps.every(
+      ({ ownerId }) => ownerId === null || ownerId === SELF_OWNER_ID || dresserIds.includes(ownerId),
+    ) &&
     attempts.every((attempt) =>
       attempt.steps.every(({ stepId }) => stepId === null || stepIds.includes(stepId)),
     )
   );
 }
 
-const productionSchema: v.GenericSchema<Production> = v.strictObject({
-  ...productionHeaderSchema.entries,
-  performers: defineRecordList(recordSchemas.performer),
-  looks: defineRecordList(recordSchemas.look),
-  stations: defineRecordList(recordSchemas.station),
-  dressers: defineRecordList(recordSchemas.dresser),
-  changes: v.pipe(
-    v.array(
-      cacheValidation(
-        v.pipe(changeSchema, v.check(hasConsistentIds, 'A change has a repeated or missing id')),
-      ),
+const parsePerformers = createRecordListParser(recordSchemas.performer);
+const parseLooks = createRecordListParser(recordSchemas.look);
+const parseStations = createRecordListParser(recordSchemas.station);
+const parseDressers = createRecordListParser(recordSchemas.dresser);
+const parseAreas = createRecordListParser(recordSchemas.area);
+const parseWalks = createCachedParser(
+  v.pipe(
+    v.array(walkSchema),
+    v.check(
+      (walks) =>
+        hasUniqueValues(
+          walks.flatMap(({ areaIds: [first, second] }) => [`${first} ${second}`, `${second} ${first}`]),
+        ),
+      'A walk must join two different sides, once',
     ),
-    v.maxLength(MAX_CHANGE_COUNT, LIMIT_MESSAGES.changeCount),
   ),
+);
+const parseChange = createCachedParser(
+  v.pipe(changeSchema, v.check(isConsistent, 'A change’s team, steps and tries do not agree')),
+);
+
+const unparsedList = v.custom<unknown[]>(Array.isArray);
+const outlineSchema = v.strictObject({
+  ...productionHeaderSchema.entries,
+  ...v.entriesFromList([...RECORD_LISTS, 'walks'], unparsedList),
+  changes: v.pipe(unparsedList, v.maxLength(MAX_CHANGE_COUNT, LIMIT_MESSAGES.changeCount)),
 });
 
-function collectIds(records: readonly NamedRecord[]): Set<string> {
-  return new Set(records.map((record) => record.id));
+function findChangeError(records: RecordLists, change: QuickChange): string | null {
+  const isResolved = RECORD_TYPES.every((type) =>
+    listReferencedIds(change, type).every((id) => findRecord(records, type, id)),
+  );
+  if (!isResolved) return `${change.cueLabel} uses a person, look or place that does not exist`;
+  if (change.dresserIds.some((id) => findRecord(records, 'dresser', id)?.isOut))
+    return `${getChangeName(records, change)} has a dresser who is out`;
+  if (change.status === 'approved' && !isApprovable(change)) return describeApprovalBlock(records, change);
+  return findLookError(records, change);
 }
 
+const getChangeValidator = memoizeByLists(RECORD_LISTS, (records) =>
+  memoizeByIdentity((change: QuickChange) => findChangeError(records, change)),
+);
+
+const findRecordError = memoizeByLists([...RECORD_LISTS, 'walks'], (production): string | null => {
+  if (!production.looks.every((look) => findRecord(production, 'performer', look.performerId)))
+    return 'A look has no performer';
+  const areaIds = [
+    ...production.stations.flatMap((station) => station.areaId ?? []),
+    ...production.walks.flatMap((walk) => walk.areaIds),
+  ];
+  return areaIds.every((id) => findRecord(production, 'area', id))
+    ? null
+    : 'A station or walk uses a side that does not exist';
+});
+
 function findReferenceError(production: Production): string | null {
-  const [performerIds, stationIds, dresserIds] = [
-    production.performers,
-    production.stations,
-    production.dressers,
-  ].map(collectIds);
-  if (!production.looks.every((look) => performerIds.has(look.performerId))) return 'A look has no performer';
   if (indexChangesById(production).size !== production.changes.length) return 'Two changes have the same id';
+  const validateChange = getChangeValidator(production);
   let previousCueOrder = 0;
   for (const change of production.changes) {
     if (change.cueOrder <= previousCueOrder)
       return `Cue order ${change.cueOrder} is repeated or out of sequence`;
     previousCueOrder = change.cueOrder;
-    const isResolved =
-      (change.performerId === null || performerIds.has(change.performerId)) &&
-      (change.stationId === null || stationIds.has(change.stationId)) &&
-      change.dresserIds.every((id) => dresserIds.has(id));
-    if (!isResolved) return `${change.cueLabel} uses a performer, station or dresser that does not exist`;
-    if (change.status === 'approved' && !isApprovable(change)) return describeApprovalBlock(change);
-    const lookError = findLookError(production, change);
-    if (lookError) return lookError;
+    const error = validateChange(change);
+    if (error) return error;
   }
-  return null;
+  return findRecordError(production);
 }
 
-/** The one definition of a valid production, shared by loading and saving. Throws ValidationError. */
-export function validateProduction(value: unknown): Production {
-  const result = v.safeParse(productionSchema, value, { abortEarly: true });
-  if (!result.success) throw new ValidationError(result.issues[0].message);
-  const referenceError = findReferenceError(result.output);
-  if (referenceError) throw new ValidationError(referenceError);
-  return result.output;
-}
-
-const countJsonBytes = weakMapMemoize((value: object) => countUtf8Bytes(JSON.stringify(value)));
-
-/** Computes the stored size from cached parts. `lastBackupAt` always counts, so a backup never exceeds the limit. */
-export function countDocumentBytes(production: Production): number {
-  const { performers, looks, stations, dressers, changes, createdAt } = production;
-  const skeleton = {
-    ...production,
-    lastBackupAt: createdAt,
-    performers: [],
-    looks: [],
-    stations: [],
-    dressers: [],
-    changes: [],
+function parseStructure(value: unknown): Production {
+  const outline = parseOrThrow(outlineSchema, value);
+  return {
+    ...outline,
+    performers: parsePerformers(outline.performers),
+    looks: parseLooks(outline.looks),
+    stations: parseStations(outline.stations),
+    dressers: parseDressers(outline.dressers),
+    areas: parseAreas(outline.areas),
+    walks: parseWalks(outline.walks),
+    changes: outline.changes.map(parseChange),
   };
-  const commaCount = Math.max(0, changes.length - 1);
-  let byteCount = countJsonBytes(skeleton) + commaCount;
-  for (const records of [performers, looks, stations, dressers])
-    byteCount += countJsonBytes(records) - '[]'.length;
-  for (const change of changes) byteCount += countJsonBytes(change);
-  return byteCount;
+}
+
+function assertReferences(production: Production): void {
+  const error = findReferenceError(production);
+  if (error) throw new ValidationError(error);
+}
+
+/** Turns the JSON of a current document into a production. Throws ValidationError. */
+export function validateProduction(json: unknown): Production {
+  const production = parseStructure(json);
+  assertReferences(production);
+  return production;
 }
 
 /** Throws ValidationError unless `production` can be written and loaded again. */
 export function assertStorable(production: Production): void {
-  validateProduction(production);
+  parseStructure(production);
+  assertReferences(production);
   if (countDocumentBytes(production) > MAX_DOCUMENT_BYTES)
     throw new ValidationError(LIMIT_MESSAGES.documentBytes);
 }

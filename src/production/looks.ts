@@ -1,4 +1,4 @@
-import { findRecord } from './records';
+import { findRecord, type RecordLists } from './records';
 import type { ChangeFields, Look, Production } from './schema';
 
 type LookSelection = Pick<ChangeFields, 'performerId' | 'fromLookId' | 'toLookId'>;
@@ -10,14 +10,14 @@ export function hasDistinctLooks({ fromLookId, toLookId }: Omit<LookSelection, '
 }
 
 function isLookOfPerformer(
-  production: Production,
+  production: RecordLists<'look'>,
   lookId: string | null,
   performerId: string | null,
 ): boolean {
   return lookId === null || findRecord(production, 'look', lookId)?.performerId === performerId;
 }
 
-export function findLookError(production: Production, selection: LookSelection): string | null {
+export function findLookError(production: RecordLists<'look'>, selection: LookSelection): string | null {
   if (!hasDistinctLooks(selection)) return SAME_LOOK_MESSAGE;
   const { performerId, fromLookId, toLookId } = selection;
   const isOwned =
@@ -31,15 +31,24 @@ export function listPerformerLooks(production: Production, performerId: string |
 }
 
 /** Returns the to-look of the performer's last change before `cueOrder`. */
-export function findPreviousToLookId(
-  production: Production,
-  performerId: string,
-  cueOrder: number,
-): string | null {
+function findPreviousToLookId(production: Production, performerId: string, cueOrder: number): string | null {
   const earlierChanges = production.changes.filter(
     (change) => change.performerId === performerId && change.cueOrder < cueOrder,
   );
   return earlierChanges.at(-1)?.toLookId ?? null;
+}
+
+/** Changing the performer clears both looks. Given `cueOrder`, the from-look is what they wear at that cue. */
+export function selectPerformer(
+  production: Production,
+  performerId: string | null,
+  cueOrder: number | null,
+): LookSelection {
+  const fromLookId =
+    performerId === null || cueOrder === null
+      ? null
+      : findPreviousToLookId(production, performerId, cueOrder);
+  return { performerId, fromLookId, toLookId: null };
 }
 
 /** Returns an empty string when both look names are empty. */

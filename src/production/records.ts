@@ -1,22 +1,34 @@
-import { lruMemoize, weakMapMemoize } from 'reselect';
 import { joinParts, normalizeName } from '../format/text';
-import type { NamedRecord, Production, QuickChange, RecordOfType, RecordType } from './schema';
+import { memoizeByIdentity, memoizeByLists } from './memoize';
+import { listReferencedIds } from './references';
+import type { Dresser, NamedRecord, Production, QuickChange, RecordOfType, RecordType } from './schema';
 
-export const RECORD_TYPES: readonly RecordType[] = ['performer', 'look', 'station', 'dresser'];
+export const RECORD_TYPES: readonly RecordType[] = ['performer', 'look', 'station', 'dresser', 'area'];
+export const RECORD_LISTS = ['performers', 'looks', 'stations', 'dressers', 'areas'] as const;
+export type RecordLists<Type extends RecordType = RecordType> = Pick<Production, `${Type}s`>;
+
+/** What the user reads. */
+export const RECORD_NOUNS: Record<RecordType, string> = {
+  performer: 'performer',
+  look: 'look',
+  station: 'station',
+  dresser: 'dresser',
+  area: 'side',
+};
 
 export function getRecords<Type extends RecordType>(
-  production: Production,
+  production: RecordLists<Type>,
   type: Type,
 ): RecordOfType<Type>[] {
   return production[`${type}s`];
 }
 
-const indexRecordsById = weakMapMemoize(
+const indexRecordsById = memoizeByIdentity(
   (records: readonly NamedRecord[]) => new Map(records.map((record) => [record.id, record])),
 );
 
 export function findRecord<Type extends RecordType>(
-  production: Production,
+  production: RecordLists<Type>,
   type: Type,
   id: string | null,
 ): RecordOfType<Type> | undefined {
@@ -32,7 +44,11 @@ export function findRecordByName<Item extends NamedRecord>(
 }
 
 /** Returns an empty string when `id` is null. */
-export function getRecordName(production: Production, type: RecordType, id: string | null): string {
+export function getRecordName<Type extends RecordType>(
+  production: RecordLists<Type>,
+  type: Type,
+  id: string | null,
+): string {
   return findRecord(production, type, id)?.name ?? '';
 }
 
@@ -47,20 +63,11 @@ export function describeRecord(production: Production, record: NamedRecord): str
   ]);
 }
 
-/**
- * Memoizes a value derived from all changes. The cache is bounded, where a weak one would retain a
- * result for every undo snapshot. Three entries cover the previous, current and previewed state.
- */
-export function memoizeByChanges<Value>(
-  derive: (changes: readonly QuickChange[]) => Value,
-): (production: { changes: readonly QuickChange[] }) => Value {
-  const getCachedValue = lruMemoize(derive, { maxSize: 3 });
-  return (production) => getCachedValue(production.changes);
-}
-
-export const indexChangesById = memoizeByChanges(
-  (changes) => new Map(changes.map((change) => [change.id, change])),
-);
+export const indexChangesById = memoizeByLists(['changes'], ({ changes }) => {
+  const changesById = new Map<string, QuickChange>();
+  for (const change of changes) changesById.set(change.id, change);
+  return changesById;
+});
 
 export function findChange(
   production: Production,
@@ -69,20 +76,15 @@ export function findChange(
   return changeId ? indexChangesById(production).get(changeId) : undefined;
 }
 
-export type ChangeNames = {
-  performer: string;
-  fromLook: string;
-  toLook: string;
-  station: string;
-  dressers: string[];
-};
+export function listPresentDressers(production: Production): Dresser[] {
+  return production.dressers.filter((dresser) => !dresser.isOut);
+}
 
-export function resolveNames(production: Production, change: QuickChange): ChangeNames {
-  return {
-    performer: getRecordName(production, 'performer', change.performerId),
-    fromLook: getRecordName(production, 'look', change.fromLookId),
-    toLook: getRecordName(production, 'look', change.toLookId),
-    station: getRecordName(production, 'station', change.stationId),
-    dressers: change.dresserIds.map((id) => getRecordName(production, 'dresser', id)),
-  };
+export function listChangesUsing(production: Production, type: RecordType, id: string): QuickChange[] {
+  return production.changes.filter((change) => listReferencedIds(change, type).includes(id));
+}
+
+/** Returns the key that is unique among records of one type. Looks are unique per performer. */
+export function getUniqueNameKey(record: NamedRecord): string {
+  return `${'performerId' in record ? record.performerId : ''}:${normalizeName(record.name)}`;
 }

@@ -1,4 +1,5 @@
 import { approveAll, buildProduction, context, editChange } from '../../test/support/builders';
+import { getTiming } from '../schedule/schedule';
 import {
   applyMeasuredDurations,
   createAttempt,
@@ -69,5 +70,7 @@ test.each([
   [64, 4],
   [60, null],
 ])('a latest attempt of %i s has a measured overrun of %p', (totalSec, expected) => {
-  expect(getMeasuredOverrunSec(recordAttempts([30, 90], [30, totalSec]).changes[0])).toBe(expected);
+  const rehearsed = recordAttempts([30, 90], [30, totalSec]);
+  const [change] = rehearsed.changes;
+  expect(getMeasuredOverrunSec(change, getTiming(rehearsed, change))).toBe(expected);
 });

@@ -1,9 +1,11 @@
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { patchChanges } from '../edits/changes';
+import type { EditContext } from '../edits/edit';
+import type { Attempt } from '../production/attemptSchema';
 import { isInRange, MAX_ATTEMPT_COUNT, STEP_DURATION_RANGE } from '../production/limits';
-import type { Attempt, EditContext, Production, QuickChange, Step } from '../production/schema';
-import { getTiming } from '../schedule/timing';
+import type { Production, QuickChange, Step } from '../production/schema';
+import type { Timing } from '../schedule/timing';
 import { roundToSeconds } from './stopwatch';
 
 /** `splitsMs[i]` is the elapsed time at which step i ended. */
@@ -41,10 +43,13 @@ export function getAttemptTotalSec(attempt: Attempt): number {
 }
 
 /** Returns by how many seconds the latest attempt exceeds the window, if the planned steps fit it. */
-export function getMeasuredOverrunSec(change: QuickChange): number | null {
+export function getMeasuredOverrunSec(
+  change: QuickChange,
+  { bufferSec, totalSec, isOverrun }: Timing,
+): number | null {
   const latest = change.attempts.at(-1);
-  if (!latest || change.windowLengthSec === null || getTiming(change).isOverrun) return null;
-  const overrunSec = getAttemptTotalSec(latest) - change.windowLengthSec;
+  if (!latest || bufferSec === null || isOverrun) return null;
+  const overrunSec = getAttemptTotalSec(latest) - totalSec - bufferSec;
   return overrunSec > 0 ? overrunSec : null;
 }
 

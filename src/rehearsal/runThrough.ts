@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { patchChanges } from '../edits/changes';
+import type { EditContext } from '../edits/edit';
 import { isInRange, WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../production/limits';
 import { findChange } from '../production/records';
-import type { EditContext, Production, QuickChange } from '../production/schema';
+import type { Production, QuickChange } from '../production/schema';
 import { getElapsedMs, roundToSeconds, startStopwatch, stopwatchSchema } from './stopwatch';
 
 const markSchema = v.object({

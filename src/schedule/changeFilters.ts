@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../format/text';
 import { getRecords, RECORD_TYPES } from '../production/records';
 import type { NamedRecord, Production, QuickChange } from '../production/schema';
 import { getConflicts } from './conflicts';
-import { getTiming } from './timing';
+import { getSchedule } from './schedule';
 
 export const CHANGE_FILTERS = ['All', 'Overrun', 'Conflicted', 'Draft', 'Approved'] as const;
 export type ChangeFilter = (typeof CHANGE_FILTERS)[number];
@@ -13,7 +13,7 @@ export function filterChanges(production: Production, filter: ChangeFilter): Qui
     case 'All':
       return production.changes;
     case 'Overrun':
-      return production.changes.filter((change) => getTiming(change).isOverrun);
+      return getSchedule(production).overruns;
     case 'Conflicted': {
       const { groupsByChangeId } = getConflicts(production);
       return production.changes.filter((change) => groupsByChangeId.has(change.id));

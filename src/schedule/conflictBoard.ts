@@ -1,6 +1,6 @@
 import type { Production, QuickChange } from '../production/schema';
-import { filterChanges } from './changeFilters';
-import { getConflicts, isFullyChecked, listPairs, type ConflictGroup, type ConflictPair } from './conflicts';
+import { getConflicts, listPairs, type ConflictGroup, type ConflictPair } from './conflicts';
+import { getSchedule } from './schedule';
 import { getWarnings, type Warning } from './warnings';
 
 const MAX_UNFOLDED_PAIR_COUNT = 3;
@@ -30,15 +30,12 @@ export function buildBoard(production: Production): Board {
   const warnings = getWarnings(production);
   return {
     conflicts: { title: 'Conflicts', count: pairCount, items: groups.flatMap(listGroupItems) },
-    overruns: buildChangeSection('Overrun', filterChanges(production, 'Overrun')),
+    overruns: buildChangeSection('Overrun', getSchedule(production).overruns),
     warnings: {
       title: 'Warnings',
       count: warnings.length,
       items: warnings.map((warning) => ({ type: 'warning', warning })),
     },
-    unchecked: buildChangeSection(
-      'Not fully checked',
-      production.changes.filter((change) => !isFullyChecked(change)),
-    ),
+    unchecked: buildChangeSection('Not fully checked', getSchedule(production).unchecked),
   };
 }

@@ -1,23 +1,19 @@
-import { formatClock } from '../format/showClock';
-import { formatList } from '../format/text';
-import { getRecordName, memoizeByChanges } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
+import { memoizeByIdentity, memoizeByLists } from '../production/memoize';
+import type { QuickChange } from '../production/schema';
+import { appendToGroup } from './grouping';
 import {
-  appendToGroup,
+  countAtMost,
   findFirstStartIndex,
+  findOverlapGroups,
+  findOverloads,
   getOverlapSec,
-  getSchedule,
-  getWindow,
-  groupOverlappingBookings,
-  isOverlapping,
-  type Booking,
-  type OverlapGroup,
-} from './schedule';
-import { hasMissingTime } from './timing';
+  type Interval,
+} from './intervals';
+import { getCapacity, getSchedule, SCHEDULE_LISTS, type Booking } from './schedule';
 
 export type ConflictResource = { resourceType: 'station' | 'dresser'; resourceId: string };
 
-/** `changeA` has the lower cue order. `startSec` is when the overlap begins. */
+/** `changeA` has the lower cue order. `startSec` is when the overlap of the two bookings begins. */
 export type ConflictPair = ConflictResource & {
   changeA: QuickChange;
   changeB: QuickChange;
@@ -25,43 +21,59 @@ export type ConflictPair = ConflictResource & {
   overlapSec: number;
 };
 
-/**
- * Transitively overlapping bookings of one resource. Pairs are counted here and enumerated on
- * demand, because 1,000 mutually overlapping changes make 499,500 pairs.
- */
-export type ConflictGroup = ConflictResource & OverlapGroup & { pairCount: number };
+/** The part of a booking in which it competes for its resource. Two bookings conflict when their claims overlap. */
+export type Claim = Interval & { booking: Booking };
 
-type Conflicts = {
+/**
+ * Transitively overlapping claims on one resource, sorted by start. Pairs are counted here and
+ * enumerated on demand, because 1,000 mutually overlapping changes make 499,500 pairs.
+ */
+export type ConflictGroup = ConflictResource & Interval & { claims: Claim[]; pairCount: number };
+
+export type Conflicts = {
   groups: ConflictGroup[];
   pairCount: number;
   groupsByChangeId: Map<string, ConflictGroup[]>;
 };
 
-function countPairs(bookings: readonly Booking[]): number {
-  return bookings.reduce(
-    (count, booking, index) => count + findFirstStartIndex(bookings, booking.endSec) - index - 1,
+/** Where a resource takes several changes, a booking claims only from its first overloaded second to its last. */
+function listClaims(bookings: readonly Booking[], capacity: number): Claim[] {
+  if (capacity === 1)
+    return bookings.map((booking) => ({ startSec: booking.startSec, endSec: booking.endSec, booking }));
+  const overloads = findOverloads(bookings, capacity);
+  const claims: Claim[] = [];
+  let firstIndex = 0;
+  for (const booking of bookings) {
+    while (firstIndex < overloads.length && overloads[firstIndex].endSec <= booking.startSec) firstIndex += 1;
+    const lastIndex = findFirstStartIndex(overloads, booking.endSec) - 1;
+    if (lastIndex < firstIndex) continue;
+    claims.push({
+      startSec: Math.max(booking.startSec, overloads[firstIndex].startSec),
+      endSec: Math.min(booking.endSec, overloads[lastIndex].endSec),
+      booking,
+    });
+  }
+  return claims;
+}
+
+function countPairs(claims: readonly Claim[]): number {
+  return claims.reduce(
+    (count, claim, index) => count + findFirstStartIndex(claims, claim.endSec) - index - 1,
     0,
   );
 }
 
-export const getConflicts = memoizeByChanges((changes): Conflicts => {
-  const { byResource } = getSchedule({ changes });
+export const getConflicts = memoizeByLists(SCHEDULE_LISTS, (production): Conflicts => {
+  const { byResource } = getSchedule(production);
   const conflicts: Conflicts = { groups: [], pairCount: 0, groupsByChangeId: new Map() };
   for (const resourceType of ['station', 'dresser'] as const) {
-    for (const [resourceId, resourceBookings] of byResource[resourceType]) {
-      for (const { startSec, endSec, bookings } of groupOverlappingBookings(resourceBookings)) {
-        if (bookings.length < 2) continue;
-        const group = {
-          resourceType,
-          resourceId,
-          startSec,
-          endSec,
-          bookings,
-          pairCount: countPairs(bookings),
-        };
+    for (const [resourceId, bookings] of byResource[resourceType]) {
+      const capacity = getCapacity(production, resourceType, resourceId);
+      for (const { startSec, endSec, items: claims } of findOverlapGroups(listClaims(bookings, capacity))) {
+        const group = { resourceType, resourceId, startSec, endSec, claims, pairCount: countPairs(claims) };
         conflicts.groups.push(group);
         conflicts.pairCount += group.pairCount;
-        for (const { change } of bookings) appendToGroup(conflicts.groupsByChangeId, change.id, group);
+        for (const { booking } of claims) appendToGroup(conflicts.groupsByChangeId, booking.change.id, group);
       }
     }
   }
@@ -89,47 +101,47 @@ export function createPair(
 export function listPairs(groups: readonly ConflictGroup[], maxCount = Infinity): ConflictPair[] {
   const pairs: ConflictPair[] = [];
   for (const group of groups) {
-    const { bookings } = group;
-    for (let index = 0; index < bookings.length; index += 1) {
-      const endIndex = findFirstStartIndex(bookings, bookings[index].endSec);
+    const { claims } = group;
+    for (let index = 0; index < claims.length; index += 1) {
+      const endIndex = findFirstStartIndex(claims, claims[index].endSec);
       for (let otherIndex = index + 1; otherIndex < endIndex; otherIndex += 1) {
         if (pairs.length >= maxCount) return pairs;
-        pairs.push(createPair(group, bookings[index], bookings[otherIndex]));
+        pairs.push(createPair(group, claims[index].booking, claims[otherIndex].booking));
       }
     }
   }
   return pairs;
 }
 
-/** False when a missing time, station or dresser could hide a conflict or an overrun. */
-export function isFullyChecked(change: QuickChange): boolean {
-  return !hasMissingTime(change) && change.stationId !== null && change.dresserIds.length > 0;
-}
+const indexGroup = memoizeByIdentity(({ claims }: ConflictGroup) => ({
+  indexesByChangeId: new Map(claims.map(({ booking }, index) => [booking.change.id, index])),
+  sortedEndsSec: claims.map((claim) => claim.endSec).sort((first, second) => first - second),
+}));
 
-export function describeResource(
-  production: Production,
-  { resourceType, resourceId }: ConflictResource,
-): string {
-  return `${resourceType === 'station' ? 'Station' : 'Dresser'}: ${getRecordName(production, resourceType, resourceId)}`;
-}
+/** `bookings` holds some or all of the `count` bookings that conflict with `own`, in start order. */
+type ConflictingBookings = { own: Booking; bookings: Booking[]; count: number };
 
-/** Returns one sentence for each resource that `change` shares with an overlapping change. */
-export function describeChangeConflicts(production: Production, change: QuickChange): string[] {
-  const interval = getWindow(change);
-  const groups = getConflicts(production).groupsByChangeId.get(change.id);
-  if (!interval || !groups) return [];
-  return groups.map(({ resourceType, resourceId, bookings }) => {
-    const others = bookings.filter(
-      (booking) => booking.change !== change && isOverlapping(booking, interval),
-    );
-    const cues = formatList(
-      others,
-      (other) => `${other.change.cueLabel} for ${formatClock(getOverlapSec(other, interval))}`,
-    );
-    return `Conflict: ${resourceType} ${getRecordName(production, resourceType, resourceId)} is shared with ${cues}`;
-  });
-}
-
-export function describeCues({ changeA, changeB }: ConflictPair): string {
-  return `${changeA.cueLabel} and ${changeB.cueLabel}`;
+/** Finds what the change `changeId` conflicts with in `group`, listing at most `maxCount` bookings. */
+export function findConflictingBookings(
+  group: ConflictGroup,
+  changeId: string,
+  maxCount: number,
+): ConflictingBookings {
+  const { claims } = group;
+  const { indexesByChangeId, sortedEndsSec } = indexGroup(group);
+  const ownIndex = indexesByChangeId.get(changeId);
+  if (ownIndex === undefined) throw new Error(`changeId ${changeId} has no claim in the conflict group`);
+  const own = claims[ownIndex];
+  const earlierCount = ownIndex - countAtMost(sortedEndsSec, own.startSec);
+  const laterCount = findFirstStartIndex(claims, own.endSec) - ownIndex - 1;
+  const earlier: Claim[] = [];
+  for (let index = ownIndex - 1; earlier.length < Math.min(earlierCount, maxCount); index -= 1) {
+    if (claims[index].endSec > own.startSec) earlier.unshift(claims[index]);
+  }
+  const later = claims.slice(ownIndex + 1, ownIndex + 1 + Math.min(laterCount, maxCount - earlier.length));
+  return {
+    own: own.booking,
+    bookings: [...earlier, ...later].map((claim) => claim.booking),
+    count: earlierCount + laterCount,
+  };
 }

@@ -1,60 +1,130 @@
-import { indexChangesById } from '../production/records';
+import { differenceBy } from 'es-toolkit/array';
+import { memoizeByIdentity } from '../production/memoize';
 import type { Production, QuickChange } from '../production/schema';
-import { createPair, getConflicts, type ConflictGroup, type ConflictPair } from './conflicts';
-import { getResourceIds, getWindow, isOverlapping, type Interval } from './schedule';
-import { getTiming } from './timing';
+import {
+  createPair,
+  getConflicts,
+  type Claim,
+  type ConflictGroup,
+  type ConflictPair,
+  type Conflicts,
+} from './conflicts';
+import { countAtMost, isOverlapping, type Interval } from './intervals';
+import { getSchedule } from './schedule';
+import { getWarnings, type Warning } from './warnings';
 
 const MAX_LISTED_PAIR_COUNT = 200;
 
 /** `pairs` holds at most MAX_LISTED_PAIR_COUNT of the `pairCount` conflicts. */
-type NewProblems = { overruns: QuickChange[]; pairs: ConflictPair[]; pairCount: number };
+export type NewConflicts = { pairs: ConflictPair[]; pairCount: number };
+export type NewProblems = NewConflicts & {
+  overruns: QuickChange[];
+  understaffed: QuickChange[];
+  warnings: Warning[];
+};
 
-/** Returns the interval for which `change` held the resource of `group`, or null if it did not. */
-function getHeldInterval(change: QuickChange | undefined, group: ConflictGroup): Interval | null {
-  return change && getResourceIds(change, group.resourceType).includes(group.resourceId)
-    ? getWindow(change)
-    : null;
+const indexClaims = memoizeByIdentity(
+  ({ claims }: ConflictGroup) => new Map(claims.map((claim) => [claim.booking.change.id, claim])),
+);
+
+/** Returns the claims that the changes of `group` had on its resource in `previous`. */
+function listPreviousClaims(group: ConflictGroup, previous: Conflicts): Interval[] {
+  return group.claims.map(({ booking: { change } }, index) => {
+    const previousGroup = previous.groupsByChangeId
+      .get(change.id)
+      ?.find(({ resourceId }) => resourceId === group.resourceId);
+    // A change that had no claim gets a unique negative interval, which overlaps nothing.
+    return (
+      (previousGroup && indexClaims(previousGroup).get(change.id)) ?? { startSec: -index - 1, endSec: -index }
+    );
+  });
 }
 
+function isUnchanged({ resourceId, claims }: ConflictGroup, previous: Conflicts): boolean {
+  const isSameClaim = ({ booking, startSec, endSec }: Claim, index: number): boolean =>
+    booking === claims[index].booking &&
+    startSec === claims[index].startSec &&
+    endSec === claims[index].endSec;
+  return (previous.groupsByChangeId.get(claims[0].booking.change.id) ?? []).some(
+    (other) =>
+      other.resourceId === resourceId &&
+      other.claims.length === claims.length &&
+      other.claims.every(isSameClaim),
+  );
+}
+
+function insertSorted(values: number[], value: number): void {
+  values.splice(countAtMost(values, value), 0, value);
+}
+
+function removeSorted(values: number[], value: number): void {
+  values.splice(countAtMost(values, value) - 1, 1);
+}
+
+/** Sweeps the claims in start order, and counts the open ones whose previous claim missed that of each. */
 function collectNewPairs(
   group: ConflictGroup,
-  previousChanges: Map<string, QuickChange>,
-  problems: NewProblems,
+  previousClaims: readonly Interval[],
+  result: NewConflicts,
 ): void {
-  const { bookings } = group;
-  if (bookings.every(({ change }) => previousChanges.get(change.id) === change)) return;
-  const previousIntervals = bookings.map(({ change }) =>
-    getHeldInterval(previousChanges.get(change.id), group),
+  const { claims } = group;
+  const indexesByEnd = [...claims.keys()].sort(
+    (first, second) => claims[first].endSec - claims[second].endSec,
   );
-  const isModified = bookings.map(
-    ({ startSec, endSec }, index) =>
-      previousIntervals[index]?.startSec !== startSec || previousIntervals[index]?.endSec !== endSec,
-  );
-  bookings.forEach((booking, index) => {
-    if (!isModified[index]) return;
-    const previous = previousIntervals[index];
-    for (let otherIndex = 0; otherIndex < bookings.length; otherIndex += 1) {
-      // A pair of two modified bookings is visited once, from its lower index.
-      if (otherIndex <= index && isModified[otherIndex]) continue;
-      const otherPrevious = previousIntervals[otherIndex];
-      if (previous && otherPrevious && isOverlapping(previous, otherPrevious)) continue;
-      if (!isOverlapping(booking, bookings[otherIndex])) continue;
-      problems.pairCount += 1;
-      if (problems.pairCount <= MAX_LISTED_PAIR_COUNT)
-        problems.pairs.push(createPair(group, booking, bookings[otherIndex]));
+  const openStartsSec: number[] = [];
+  const openEndsSec: number[] = [];
+  let closedCount = 0;
+  claims.forEach((claim, index) => {
+    for (; claims[indexesByEnd[closedCount]].endSec <= claim.startSec; closedCount += 1) {
+      const closed = previousClaims[indexesByEnd[closedCount]];
+      removeSorted(openStartsSec, closed.startSec);
+      removeSorted(openEndsSec, closed.endSec);
     }
+    const previous = previousClaims[index];
+    const oldPairCount =
+      countAtMost(openStartsSec, previous.endSec - 1) - countAtMost(openEndsSec, previous.startSec);
+    result.pairCount += openStartsSec.length - oldPairCount;
+    const listedCount = Math.min(result.pairCount, MAX_LISTED_PAIR_COUNT);
+    for (let otherIndex = 0; result.pairs.length < listedCount; otherIndex += 1) {
+      if (isOverlapping(claim, claims[otherIndex]) && !isOverlapping(previous, previousClaims[otherIndex]))
+        result.pairs.push(createPair(group, claim.booking, claims[otherIndex].booking));
+    }
+    insertSorted(openStartsSec, previous.startSec);
+    insertSorted(openEndsSec, previous.endSec);
   });
 }
 
-/** Finds the overruns and conflicts of `next` that `previous` lacks. Swap the arguments for resolved ones. */
+export function findNewConflicts(previous: Production, next: Production): NewConflicts {
+  const previousConflicts = getConflicts(previous);
+  const result: NewConflicts = { pairs: [], pairCount: 0 };
+  for (const group of getConflicts(next).groups) {
+    if (!isUnchanged(group, previousConflicts))
+      collectNewPairs(group, listPreviousClaims(group, previousConflicts), result);
+  }
+  return result;
+}
+
+export function findNewOverruns(previous: Production, next: Production): QuickChange[] {
+  return differenceBy(getSchedule(next).overruns, getSchedule(previous).overruns, (change) => change.id);
+}
+
+function getWarningKey(warning: Warning): string {
+  const dresserId = warning.type === 'shortTravel' ? warning.dresserId : '';
+  const resourceId = warning.type === 'overrunDelay' ? warning.resourceId : dresserId;
+  return [warning.type, resourceId, ...warning.changes.map((change) => change.id).sort()].join(' ');
+}
+
+/** Finds the problems of `next` that `previous` lacks. Swap the arguments for resolved ones. */
 export function findNewProblems(previous: Production, next: Production): NewProblems {
-  const previousChanges = indexChangesById(previous);
-  const overruns = next.changes.filter((change) => {
-    const previousChange = previousChanges.get(change.id);
-    if (previousChange === change || !getTiming(change).isOverrun) return false;
-    return !previousChange || !getTiming(previousChange).isOverrun;
-  });
-  const problems: NewProblems = { overruns, pairs: [], pairCount: 0 };
-  for (const group of getConflicts(next).groups) collectNewPairs(group, previousChanges, problems);
-  return problems;
+  const previousTeamSizes = new Map(
+    getSchedule(previous).understaffed.map((change) => [change.id, change.dresserIds.length]),
+  );
+  return {
+    ...findNewConflicts(previous, next),
+    overruns: findNewOverruns(previous, next),
+    understaffed: getSchedule(next).understaffed.filter(
+      (change) => change.dresserIds.length < (previousTeamSizes.get(change.id) ?? Infinity),
+    ),
+    warnings: differenceBy(getWarnings(next), getWarnings(previous), getWarningKey),
+  };
 }

@@ -1,29 +1,48 @@
-import { memoizeByChanges } from '../production/records';
-import type { QuickChange } from '../production/schema';
+import { memoizeByIdentity, memoizeByLists } from '../production/memoize';
+import { findRecord } from '../production/records';
+import type { ChangeFields, Production, QuickChange } from '../production/schema';
+import { appendToGroup } from './grouping';
+import type { Interval } from './intervals';
+import { getStaffingProblem } from './staffing';
+import { computeTiming, type Timing } from './timing';
+import { getPerformerWalks, VENUE_LISTS, type Venue } from './walks';
 
-/** The half-open interval [startSec, endSec): a dresser free at 11:00 can start at 11:00. */
-export type Interval = { startSec: number; endSec: number };
-/** The window of a change whose start and length are both known. */
-export type Booking = Interval & { change: QuickChange };
 export type ResourceType = 'station' | 'dresser' | 'performer';
-export type Schedule = {
-  /** Sorted by start, then cue order, as is every list in `byResource`. */
-  bookings: Booking[];
-  byResource: Record<ResourceType, Map<string, Booking[]>>;
+
+/**
+ * When a change with a known start and length holds a resource. Its dressers and station are booked
+ * for `work` if it has a turn, and otherwise for `window`. Its performer is always booked for `window`.
+ */
+export type Booking = Interval & {
+  change: QuickChange;
+  timing: Timing;
+  /** From the exit to the entrance. */
+  window: Interval;
+  /** From the start of the first step to the end of the last. */
+  work: Interval;
+  /** When the resource is really free: `endSec`, or later if the steps run past it. */
+  releaseSec: number;
 };
 
-export function getWindow(change: Pick<QuickChange, 'windowStartSec' | 'windowLengthSec'>): Interval | null {
+export type Schedule = {
+  /** The bookings of dressers and stations. Sorted by start, then cue order, as is every list in `byResource`. */
+  bookings: Booking[];
+  byResource: Record<ResourceType, Map<string, Booking[]>>;
+  /** In cue order, with or without a start. */
+  overruns: QuickChange[];
+  /** The changes that have no dresser or are short-handed, in cue order. */
+  understaffed: QuickChange[];
+  /** The changes in which a missing time, station or dresser could hide a conflict or an overrun. */
+  unchecked: QuickChange[];
+};
+
+/** The lists that a schedule, and so anything derived from one, depends on. */
+export const SCHEDULE_LISTS = ['changes', ...VENUE_LISTS] as const;
+export type ScheduleInput = Pick<Production, (typeof SCHEDULE_LISTS)[number]>;
+
+export function getWindow(change: Pick<ChangeFields, 'windowStartSec' | 'windowLengthSec'>): Interval | null {
   if (change.windowStartSec === null || change.windowLengthSec === null) return null;
   return { startSec: change.windowStartSec, endSec: change.windowStartSec + change.windowLengthSec };
-}
-
-/** Positive when the intervals overlap; otherwise the negated gap between them. */
-export function getOverlapSec(first: Interval, second: Interval): number {
-  return Math.min(first.endSec, second.endSec) - Math.max(first.startSec, second.startSec);
-}
-
-export function isOverlapping(first: Interval, second: Interval): boolean {
-  return first.startSec < second.endSec && second.startSec < first.endSec;
 }
 
 export function getResourceIds(change: QuickChange, type: ResourceType): readonly string[] {
@@ -32,66 +51,90 @@ export function getResourceIds(change: QuickChange, type: ResourceType): readonl
   return id === null ? [] : [id];
 }
 
-export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
+/** How many changes the resource takes at once. */
+export function getCapacity(venue: Venue, type: ResourceType, id: string): number {
+  return type === 'station' ? (findRecord(venue, 'station', id)?.capacity ?? 1) : 1;
 }
 
-function groupByResource(bookings: readonly Booking[], type: ResourceType): Map<string, Booking[]> {
-  const groups = new Map<string, Booking[]>();
-  for (const booking of bookings) {
-    for (const id of getResourceIds(booking.change, type)) appendToGroup(groups, id, booking);
-  }
-  return groups;
-}
+type ResolvedChange = {
+  timing: Timing;
+  isUnderstaffed: boolean;
+  isChecked: boolean;
+  booking: Booking | null;
+  performerBooking: Booking | null;
+};
 
-export const getSchedule = memoizeByChanges((changes): Schedule => {
-  const bookings: Booking[] = [];
-  for (const change of changes) {
-    const interval = getWindow(change);
-    if (interval) bookings.push({ startSec: interval.startSec, endSec: interval.endSec, change });
-  }
-  bookings.sort(
-    (first, second) => first.startSec - second.startSec || first.change.cueOrder - second.change.cueOrder,
-  );
+function resolveChange(venue: Venue, change: QuickChange): ResolvedChange {
+  const { windowLengthSec, steps, waitSec } = change;
+  const staffingProblem = getStaffingProblem(change);
+  const isUnderstaffed = staffingProblem !== null;
+  const timing = computeTiming({
+    windowLengthSec,
+    steps,
+    waitSec,
+    isUnderstaffed,
+    ...getPerformerWalks(venue, change),
+  });
+  const window = getWindow(change);
+  if (!window) return { timing, isUnderstaffed, isChecked: false, booking: null, performerBooking: null };
+  const workStartSec = window.startSec + timing.leadSec;
+  const work = { startSec: workStartSec, endSec: workStartSec + timing.totalSec };
+  const createBooking = ({ startSec, endSec }: Interval): Booking => ({
+    startSec,
+    endSec,
+    change,
+    timing,
+    window,
+    work,
+    releaseSec: Math.max(endSec, work.endSec),
+  });
+  const performerBooking = createBooking(window);
+  const isChecked = timing.isFullyTimed && change.stationId !== null && staffingProblem !== 'noDresser';
   return {
-    bookings,
-    byResource: {
-      station: groupByResource(bookings, 'station'),
-      dresser: groupByResource(bookings, 'dresser'),
-      performer: groupByResource(bookings, 'performer'),
-    },
+    timing,
+    isUnderstaffed,
+    isChecked,
+    booking: waitSec === null ? performerBooking : createBooking(work),
+    performerBooking,
   };
+}
+
+const getResolver = memoizeByLists(VENUE_LISTS, (venue) =>
+  memoizeByIdentity((change: QuickChange) => resolveChange(venue, change)),
+);
+
+/** `change` need not be a member of the production, so an unsaved or proposed one can be timed. */
+export function getTiming(venue: Venue, change: QuickChange): Timing {
+  return getResolver(venue)(change).timing;
+}
+
+/** Returns when `change` books its dressers and station, or null without a start and a length. */
+export function getBooking(venue: Venue, change: QuickChange): Booking | null {
+  return getResolver(venue)(change).booking;
+}
+
+function compareBookings(first: Booking, second: Booking): number {
+  return first.startSec - second.startSec || first.change.cueOrder - second.change.cueOrder;
+}
+
+export const getSchedule = memoizeByLists(SCHEDULE_LISTS, (production): Schedule => {
+  const resolve = getResolver(production);
+  const byResource: Schedule['byResource'] = { station: new Map(), dresser: new Map(), performer: new Map() };
+  const schedule: Schedule = { bookings: [], byResource, overruns: [], understaffed: [], unchecked: [] };
+  for (const change of production.changes) {
+    const { timing, isUnderstaffed, isChecked, booking, performerBooking } = resolve(change);
+    if (timing.isOverrun) schedule.overruns.push(change);
+    if (isUnderstaffed) schedule.understaffed.push(change);
+    if (!isChecked) schedule.unchecked.push(change);
+    if (booking) schedule.bookings.push(booking);
+    if (performerBooking && change.performerId !== null)
+      appendToGroup(byResource.performer, change.performerId, performerBooking);
+  }
+  for (const bookings of byResource.performer.values()) bookings.sort(compareBookings);
+  for (const booking of schedule.bookings.sort(compareBookings)) {
+    const { stationId, dresserIds } = booking.change;
+    if (stationId !== null) appendToGroup(byResource.station, stationId, booking);
+    for (const id of dresserIds) appendToGroup(byResource.dresser, id, booking);
+  }
+  return schedule;
 });
-
-/** A connected component of the overlap graph, with the interval that it spans. */
-export type OverlapGroup = Interval & { bookings: Booking[] };
-
-/** Partitions `bookings`, which must be sorted by start, into connected components. */
-export function groupOverlappingBookings(bookings: readonly Booking[]): OverlapGroup[] {
-  const groups: OverlapGroup[] = [];
-  let current: OverlapGroup | undefined;
-  for (const booking of bookings) {
-    if (current && booking.startSec < current.endSec) {
-      current.bookings.push(booking);
-      current.endSec = Math.max(current.endSec, booking.endSec);
-    } else {
-      current = { startSec: booking.startSec, endSec: booking.endSec, bookings: [booking] };
-      groups.push(current);
-    }
-  }
-  return groups;
-}
-
-/** Binary search for the index of the first booking that starts at or after `timeSec`. */
-export function findFirstStartIndex(bookings: readonly Booking[], timeSec: number): number {
-  let low = 0;
-  let high = bookings.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (bookings[middle].startSec < timeSec) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}

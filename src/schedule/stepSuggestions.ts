@@ -1,5 +1,5 @@
 import { normalizeName } from '../format/text';
-import { memoizeByChanges } from '../production/records';
+import { memoizeByLists } from '../production/memoize';
 import type { Production } from '../production/schema';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -12,7 +12,7 @@ export type StepSuggestion = {
 };
 
 /** Lists distinct steps, most used first, each with its last known duration. */
-const listUsedSteps = memoizeByChanges((changes): StepSuggestion[] => {
+const listUsedSteps = memoizeByLists(['changes'], ({ changes }): StepSuggestion[] => {
   const keysByDescription = new Map<string, string>();
   const suggestions = new Map<string, StepSuggestion>();
   for (const { steps } of changes) {

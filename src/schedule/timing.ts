@@ -1,57 +1,71 @@
-import { weakMapMemoize } from 'reselect';
-import { formatClock, NOT_TIMED } from '../format/showClock';
-import { formatCount } from '../format/text';
-import type { ChangeFields, Step } from '../production/schema';
+import { timeSteps, type StepSpan, type StepTimeInput } from './stepTimes';
+import type { PerformerWalks } from './walks';
 
-const MIN_SPARE_BUFFER_SEC = 10;
+export const MIN_SPARE_BUFFER_SEC = 10;
 
-export type BufferBand = 'spare' | 'tight' | 'overrun' | 'untimed';
-export type TimingInput = { windowLengthSec: number | null; steps: readonly Pick<Step, 'durationSec'>[] };
-export type Timing = {
-  /** Sum of the timed steps. */
+/** Only "spare" is an all-clear. "understaffed" has the time to spare, but not the team. */
+export type BufferBand = 'spare' | 'understaffed' | 'tight' | 'overrun' | 'untimed';
+
+export type TimingInput = Partial<PerformerWalks> & {
+  windowLengthSec: number | null;
+  steps: readonly StepTimeInput[];
+  waitSec?: number | null;
+  isUnderstaffed?: boolean;
+};
+
+export type Timing = PerformerWalks & {
+  windowLengthSec: number | null;
+  /** Seconds from the exit to the first step: the walk in and the wait. */
+  leadSec: number;
+  stepSpans: StepSpan[];
+  /** A lower bound while `untimedStepCount` is positive. */
   totalSec: number;
-  /** Null without a window length. An upper bound while `untimedStepCount` is positive. */
+  /** Null without a window length. An upper bound while a step or walk is not timed. */
   bufferSec: number | null;
   isOverrun: boolean;
   untimedStepCount: number;
+  hasUntimedWalk: boolean;
+  /** True when there are steps, and every step and walk has a time. */
+  isFullyTimed: boolean;
   band: BufferBand;
 };
 
-function getBufferBand(bufferSec: number | null, untimedStepCount: number): BufferBand {
+function getBufferBand(bufferSec: number | null, isFullyTimed: boolean, isUnderstaffed: boolean): BufferBand {
   if (bufferSec !== null && bufferSec < 0) return 'overrun';
-  if (bufferSec === null || untimedStepCount > 0) return 'untimed';
-  return bufferSec >= MIN_SPARE_BUFFER_SEC ? 'spare' : 'tight';
+  if (bufferSec === null || !isFullyTimed) return 'untimed';
+  if (bufferSec < MIN_SPARE_BUFFER_SEC) return 'tight';
+  return isUnderstaffed ? 'understaffed' : 'spare';
 }
 
-export const getTiming = weakMapMemoize(({ windowLengthSec, steps }: TimingInput): Timing => {
-  let totalSec = 0;
-  let untimedStepCount = 0;
-  for (const { durationSec } of steps) {
-    if (durationSec === null) untimedStepCount += 1;
-    else totalSec += durationSec;
-  }
-  const bufferSec = windowLengthSec === null ? null : windowLengthSec - totalSec;
-  const band = getBufferBand(bufferSec, untimedStepCount);
-  return { totalSec, bufferSec, isOverrun: band === 'overrun', untimedStepCount, band };
-});
-
-export function hasMissingTime(change: ChangeFields): boolean {
-  return (
-    change.windowStartSec === null ||
-    change.windowLengthSec === null ||
-    getTiming(change).untimedStepCount > 0
-  );
-}
-
-const BAND_LABELS = { spare: 'spare', tight: 'tight', overrun: 'Overrun' };
-
-export function describeUntimedSteps(untimedStepCount: number): string {
-  return `${formatCount(untimedStepCount, 'step')} not timed`;
-}
-
-export function describeBuffer({ bufferSec, band, untimedStepCount }: Timing): string {
-  if (bufferSec === null) return NOT_TIMED;
-  if (band === 'untimed') return describeUntimedSteps(untimedStepCount);
-  const text = `${formatClock(bufferSec)} ${BAND_LABELS[band]}`;
-  return untimedStepCount > 0 ? `${text}, ${describeUntimedSteps(untimedStepCount)}` : text;
+/** For a change of a production, call `getTiming`, which resolves the walks and caches the result. */
+export function computeTiming({
+  windowLengthSec,
+  steps,
+  walkInSec = 0,
+  walkOutSec = 0,
+  waitSec,
+  isUnderstaffed = false,
+}: TimingInput): Timing {
+  const { stepSpans, totalSec } = timeSteps(steps);
+  const untimedStepCount = steps.filter((step) => step.durationSec === null).length;
+  const hasUntimedWalk = walkInSec === null || walkOutSec === null;
+  const leadSec = (walkInSec ?? 0) + (waitSec ?? 0);
+  const bufferSec =
+    windowLengthSec === null ? null : windowLengthSec - leadSec - totalSec - (walkOutSec ?? 0);
+  const isFullyTimed = steps.length > 0 && untimedStepCount === 0 && !hasUntimedWalk;
+  const band = getBufferBand(bufferSec, isFullyTimed, isUnderstaffed);
+  return {
+    windowLengthSec,
+    walkInSec,
+    walkOutSec,
+    leadSec,
+    stepSpans,
+    totalSec,
+    bufferSec,
+    isOverrun: band === 'overrun',
+    untimedStepCount,
+    hasUntimedWalk,
+    isFullyTimed,
+    band,
+  };
 }

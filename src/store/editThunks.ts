@@ -1,7 +1,7 @@
-import { assertStorable } from '../production/integrity';
-import type { Edit, EditContext, Production } from '../production/schema';
-import { catchValidationError, type Result } from '../production/validationError';
-import { findNewProblems } from '../schedule/problemDiff';
+import { runEdit, type Edit, type EditContext } from '../edits/edit';
+import type { Production } from '../production/schema';
+import type { Result } from '../production/validationError';
+import { findNewConflicts, findNewOverruns } from '../schedule/problemDiff';
 import type { Services } from '../services';
 import { productionEdited } from './openProductionSlice';
 import { selectProduction } from './selectors';
@@ -16,20 +16,6 @@ export function flushWrites(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { repository }) => repository.flush();
 }
 
-/** Computes and validates the result of `edit` on the open production without applying it. */
-export function previewEdit(edit: Edit): AppThunk<Result<Production>> {
-  return (_dispatch, getState, { services }) =>
-    catchValidationError(() => {
-      const previous = selectProduction(getState());
-      const context = createEditContext(services);
-      const edited = edit(previous, context);
-      if (edited === previous) return previous;
-      const next = { ...edited, updatedAt: context.now };
-      assertStorable(next);
-      return next;
-    });
-}
-
 /** Set `isDebounced` for edits that come in quick succession. Other edits are written at once. */
 export type EditOptions = { isDebounced?: boolean };
 
@@ -41,12 +27,14 @@ export function applyEdit(
 ): AppThunk<Result<Production>> {
   return (dispatch, getState, { services }) => {
     const previous = selectProduction(getState());
-    const result = dispatch(previewEdit(edit));
+    const result = runEdit(previous, edit, createEditContext(services));
     if (!result.ok || result.value === previous) return result;
-    const { overruns, pairCount } = findNewProblems(previous, result.value);
+    const isWorse =
+      findNewOverruns(previous, result.value).length > 0 ||
+      findNewConflicts(previous, result.value).pairCount > 0;
     dispatch(productionEdited({ production: result.value, description }));
     if (!options.isDebounced) void dispatch(flushWrites());
-    if (overruns.length > 0 || pairCount > 0) services.triggerWarningHaptic();
+    if (isWorse) services.triggerWarningHaptic();
     return result;
   };
 }

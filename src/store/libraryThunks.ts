@@ -1,7 +1,8 @@
+import type { EditContext } from '../edits/edit';
 import { buildDefaultName, buildFileName } from '../paperwork/fileName';
-import { serializeDocument } from '../production/document';
 import { assertStorable } from '../production/integrity';
-import type { EditContext, Production } from '../production/schema';
+import type { Production } from '../production/schema';
+import { serializeDocument } from '../production/serialization';
 import { catchValidationError, type Result } from '../production/validationError';
 import type { Services } from '../services';
 import { createEditContext } from './editThunks';

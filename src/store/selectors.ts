@@ -26,3 +26,7 @@ export function selectRedoDescription(state: RootState): string | undefined {
 export function selectHasFailedWrite(state: RootState): boolean {
   return state.library.hasFailedWrite;
 }
+
+export const selectTitles = createSelector([selectLibraryEntries], (entries) =>
+  entries.flatMap((entry) => entry.summary?.title ?? []),
+);

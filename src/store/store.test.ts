@@ -120,7 +120,7 @@ describe('a document that cannot be opened', () => {
     ['damaged', '{"schemaVersion":1'],
     ['damaged', '{"schemaVersion":1}'],
     ['damaged', JSON.stringify(production)],
-    ['newerVersion', '{"schemaVersion":2}'],
+    ['newerVersion', '{"schemaVersion":99}'],
   ])('is flagged as %s and left intact, while others load', async (failure, text) => {
     app.storage.values.set('production:other', text);
     const restarted = await launchStore(app.storage);

@@ -1,19 +1,30 @@
 import * as v from 'valibot';
-import { sheetFilterSchema } from '../paperwork/sheetScope';
+import { EVERYONE_KEY, paperworkStateEntries } from '../paperwork/paperworkState';
 import { parseJson } from '../production/document';
 import { runThroughSchema } from '../rehearsal/runThrough';
 
 const workspaceSchema = v.object({
-  sheetFilter: v.fallback(sheetFilterSchema, null),
-  wingsChangeId: v.fallback(v.nullable(v.string()), null),
-  runThrough: v.fallback(v.nullable(runThroughSchema), null),
+  ...paperworkStateEntries,
+  runThrough: v.nullish(runThroughSchema, null),
 });
 
 /** Per-production state that survives a restart but is outside the document, undo and backups. */
 export type Workspace = v.InferOutput<typeof workspaceSchema>;
 
-export const EMPTY_WORKSPACE: Workspace = { sheetFilter: null, wingsChangeId: null, runThrough: null };
+export const EMPTY_WORKSPACE: Workspace = v.parse(workspaceSchema, {});
+
+/** Format 1 had one Wings position, which belonged to the track of the stored filter. */
+const workspaceV1Schema = v.pipe(
+  v.object({ ...workspaceSchema.entries, wingsChangeId: v.string() }),
+  v.transform(({ wingsChangeId, ...workspace }) => ({
+    ...workspace,
+    wingsPositions: { [workspace.sheetFilter?.id ?? EVERYONE_KEY]: wingsChangeId },
+  })),
+);
 
 export function parseWorkspace(text: string | null): Workspace {
-  return v.parse(v.fallback(workspaceSchema, EMPTY_WORKSPACE), parseJson(text ?? ''));
+  return v.parse(
+    v.fallback(v.union([workspaceV1Schema, workspaceSchema]), EMPTY_WORKSPACE),
+    parseJson(text ?? ''),
+  );
 }

@@ -1,13 +1,7 @@
 import { getRecords } from '../production/records';
 import type { Production } from '../production/schema';
-import {
-  getResourceIds,
-  getSchedule,
-  type Booking,
-  type Interval,
-  type ResourceType,
-} from '../schedule/schedule';
-import { getTiming } from '../schedule/timing';
+import type { Interval } from '../schedule/intervals';
+import { getResourceIds, getSchedule, type Booking, type ResourceType } from '../schedule/schedule';
 
 /** `isOverlapping` is true when the block's window overlaps another in its lane. */
 export type Block = Booking & { actualEndSec: number; rowIndex: number; isOverlapping: boolean };
@@ -15,15 +9,15 @@ export type Block = Booking & { actualEndSec: number; rowIndex: number; isOverla
 export type Lane = { id: string; name: string; blocks: Block[] };
 
 /** When the steps end: after the window if the change overruns. */
-export function getActualEndSec({ change, startSec, endSec }: Booking): number {
-  return Math.max(endSec, startSec + getTiming(change).totalSec);
+export function getActualEndSec({ releaseSec }: Booking): number {
+  return releaseSec;
 }
 
 function stackBookings(bookings: readonly Booking[], isSharedResource: boolean): Block[] {
   const rowEndsSec: number[] = [];
   let latestEndSec = 0;
   return bookings.map((booking, index) => {
-    const { change, startSec, endSec } = booking;
+    const { startSec, endSec } = booking;
     const freeRowIndex = rowEndsSec.findIndex((rowEndSec) => rowEndSec <= startSec);
     const rowIndex = freeRowIndex === -1 ? rowEndsSec.length : freeRowIndex;
     const isOverlapping =
@@ -31,7 +25,7 @@ function stackBookings(bookings: readonly Booking[], isSharedResource: boolean):
       (startSec < latestEndSec || endSec > (bookings.at(index + 1)?.startSec ?? Infinity));
     rowEndsSec[rowIndex] = getActualEndSec(booking);
     latestEndSec = Math.max(latestEndSec, endSec);
-    return { change, startSec, endSec, actualEndSec: rowEndsSec[rowIndex], rowIndex, isOverlapping };
+    return { ...booking, actualEndSec: rowEndsSec[rowIndex], rowIndex, isOverlapping };
   });
 }
 

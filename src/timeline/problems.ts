@@ -1,8 +1,10 @@
 import { formatClock } from '../format/showClock';
 import { formatCount } from '../format/text';
 import type { Production } from '../production/schema';
-import { describeResource, getConflicts } from '../schedule/conflicts';
-import { getSchedule, type Interval, type ResourceType } from '../schedule/schedule';
+import { getConflicts } from '../schedule/conflicts';
+import { describeResource } from '../schedule/conflictText';
+import type { Interval } from '../schedule/intervals';
+import { getSchedule, type ResourceType } from '../schedule/schedule';
 import { getActualEndSec } from './lanes';
 
 /** `laneType` is the lane type in which the problem is visible, or null if it is visible in all. */

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
-import { memoizeByChanges } from '../production/records';
-import { getSchedule, type Interval } from '../schedule/schedule';
+import { memoizeByLists } from '../production/memoize';
+import type { Interval } from '../schedule/intervals';
+import { getSchedule, SCHEDULE_LISTS } from '../schedule/schedule';
 import { getActualEndSec } from './lanes';
 
 const MIN_SPAN_SEC = 10;
@@ -13,8 +14,8 @@ export function getSpanSec({ startSec, endSec }: Interval): number {
 }
 
 /** The interval that shows every timed change. */
-export const getShowBounds = memoizeByChanges((changes): Interval => {
-  const { bookings } = getSchedule({ changes });
+export const getShowBounds = memoizeByLists(SCHEDULE_LISTS, (production): Interval => {
+  const { bookings } = getSchedule(production);
   return {
     startSec: Math.max(0, (bookings.at(0)?.startSec ?? 0) - PADDING_SEC),
     endSec: Math.max(0, ...bookings.map(getActualEndSec)) + PADDING_SEC,

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './Button';
+import { acceptTap } from './tapGuard';
 import { Text } from './Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from './theme';
 
@@ -37,7 +38,12 @@ export function Dialog({ title, onDismiss, buttons, children }: Props): ReactEle
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss?.()} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => acceptTap(event) && onDismiss?.()}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="dialog"
         aria-modal

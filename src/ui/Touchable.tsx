@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { acceptTap } from './tapGuard';
 import { MIN_TARGET_SIZE } from './theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { label: string; style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  /** Lets quick taps repeat, as on Next, zoom and undo. */
+  isRepeatable?: boolean;
+};
 
-/** The base of every control: a role, a label, a minimum size and pressed feedback. */
-export function Touchable({ label, style, ...props }: TouchableProps): ReactElement {
+/** The base of every control: a role, a label, a minimum size, pressed feedback and the double-tap guard. */
+export function Touchable({ label, style, isRepeatable, onPress, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
+      onPress={(event) => acceptTap(event, isRepeatable) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

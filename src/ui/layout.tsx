@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACE } from './theme';
@@ -38,9 +38,14 @@ export function useGutter(): number {
   return Math.max(SPACE.lg, (useSafeWidth() - MAX_CONTENT_WIDTH) / 2);
 }
 
+/** Null outside a SplitView. */
+export const PaneWidthContext = createContext<number | null>(null);
+
+/** Returns the width of the enclosing pane, or else of the safe area. */
 export function useSafeWidth(): number {
   const { left, right } = useSafeAreaInsets();
-  return useWindowDimensions().width - left - right;
+  const { width } = useWindowDimensions();
+  return useContext(PaneWidthContext) ?? width - left - right;
 }
 
 const gapStyles = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));

@@ -99,7 +99,7 @@ test.describe('with performers, stations and dressers', () => {
     await addChange(app, { label: 'LX 2', start: '10:30', performer: 'Bo', dresser: 'Sam' });
     await app.openTab('Conflicts');
     await expect(app.getControl(/ s overlap/)).toHaveAccessibleName(
-      'Station: SR, 30 s overlap, LX 1 and LX 2, from 10:30',
+      'Station: SR, 30 s overlap, LX 1 (Ada) and LX 2 (Bo), from 10:30',
     );
   });
 
@@ -114,7 +114,7 @@ test.describe('with performers, stations and dressers', () => {
     await addChange(app, { dresser: null });
     await app.openChange('LX 1');
     await app.tap('Approve');
-    await expect(app.getText('LX 1 needs at least one dresser.')).toBeVisible();
+    await expect(app.getText('LX 1 (Ada) needs at least one dresser.')).toBeVisible();
     expect(await app.readStoredProductions()).toMatchObject([{ changes: [{ status: 'draft' }] }]);
   });
 

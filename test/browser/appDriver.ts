@@ -1,6 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { serializeDocument } from '../../src/production/document';
+import { setTimeout as delay } from 'node:timers/promises';
+import { parseDocument } from '../../src/production/document';
+import { serializeDocument } from '../../src/production/serialization';
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../../src/ui/tapGuard';
+
+const DOUBLE_TAP_GAP_MS = 150;
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -10,6 +15,7 @@ export class AppDriver {
   readonly page: Page;
   tapCount = 0;
   keystrokeCount = 0;
+  lastTap = { x: 0, y: 0, timeMs: 0 };
 
   constructor(page: Page) {
     this.page = page;
@@ -36,13 +42,58 @@ export class AppDriver {
     return this.getControl(groupName, 'group').getByRole(role, { name, exact: true });
   }
 
+  async getCenter(locator: Locator) {
+    // A trial click waits until the control is stable and scrolls it into view.
+    await locator.click({ trial: true });
+    const box = await locator.boundingBox();
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+
+  /** A tap near the previous one waits, as a finger would, so that the app does not take it for a double tap. */
+  async waitForTapGuard(point) {
+    const { x, y, timeMs } = this.lastTap;
+    if (Math.hypot(point.x - x, point.y - y) > DOUBLE_TAP_RADIUS + 2) return;
+    await delay(Math.max(0, timeMs + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+  }
+
   async tapLocator(locator: Locator) {
     this.tapCount += 1;
+    const point = await this.getCenter(locator);
+    await this.waitForTapGuard(point);
     await locator.click();
+    this.lastTap = { ...point, timeMs: Date.now() };
+  }
+
+  /** Clicks one point twice. The events are stamped 150 ms apart, however slowly the machine delivers them. */
+  async doubleTapLocator(locator: Locator) {
+    const point = await this.getCenter(locator);
+    await this.waitForTapGuard(point);
+    const session = await this.page.context().newCDPSession(this.page);
+    const startMs = Date.now();
+    for (const offsetMs of [0, DOUBLE_TAP_GAP_MS]) {
+      const event = {
+        ...point,
+        button: 'left',
+        clickCount: 1,
+        timestamp: (startMs + offsetMs) / 1000,
+      } as const;
+      await session.send('Input.dispatchMouseEvent', { ...event, type: 'mousePressed' });
+      await session.send('Input.dispatchMouseEvent', { ...event, type: 'mouseReleased' });
+      await delay(DOUBLE_TAP_GAP_MS);
+    }
+    this.lastTap = { ...point, timeMs: Date.now() };
+  }
+
+  doubleTap(name: Name, role: Role = 'button') {
+    return this.doubleTapLocator(this.getControl(name, role));
   }
 
   tap(name: Name, role: Role = 'button') {
     return this.tapLocator(this.getControl(name, role));
+  }
+
+  tapFirst(name: Name, role: Role = 'button') {
+    return this.tapLocator(this.getControl(name, role).first());
   }
 
   openTab(name: string) {
@@ -73,7 +124,7 @@ export class AppDriver {
   }
 
   async openProduction(title: string) {
-    await this.page.getByRole('button', { name: `${title}, ` }).click();
+    await this.tapLocator(this.page.getByRole('button', { name: `${title}, ` }));
     await expect(this.getControl('Production menu')).toBeVisible();
   }
 
@@ -90,12 +141,11 @@ export class AppDriver {
     await this.reloadAndOpen(production.title);
   }
 
-  readStoredProductions() {
-    return this.page.evaluate(() =>
-      Object.entries(localStorage)
-        .filter(([key]) => key.startsWith('production:'))
-        .map(([, text]) => JSON.parse(text)),
-    );
+  async readStoredProductions() {
+    const entries = await this.page.evaluate(() => Object.entries(localStorage));
+    return entries
+      .filter(([key]) => key.startsWith('production:'))
+      .map(([, text]) => parseDocument(text).production);
   }
 
   async addStep(number: number, description: string, seconds: string) {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { hasApprovalIssues, listApprovalIssues } from '../../src/edits/approval';
 import { patchChanges } from '../../src/edits/changes';
 import { shiftWindows } from '../../src/edits/shift';
 import { findConflictFix } from '../../src/planning/availability';
 import { getDresserDemand } from '../../src/planning/demand';
+import { hasApprovalIssues, listApprovalIssues } from '../../src/schedule/changeIssues';
 import { getConflicts, listPairs } from '../../src/schedule/conflicts';
 import { findNewProblems } from '../../src/schedule/problemDiff';
 import { defineProduction } from '../support/arbitraries';

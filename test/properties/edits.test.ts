@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { describeProduction } from '../../scripts/describeProduction';
 import { importProduction } from '../../scripts/importProduction';
 import { restoreProduction } from '../../src/edits/productions';
-import { countDocumentBytes } from '../../src/production/integrity';
+import { countDocumentBytes } from '../../src/production/serialization';
 import { renderCsv } from '../../src/spreadsheet/export/sheetCsv';
-import { readBackupFile } from '../../src/spreadsheet/import/importFile';
+import { readBackupFile } from '../../src/store/backupFile';
 import { applyEdit, flushWrites } from '../../src/store/editThunks';
 import { addProduction, openProduction, shareBackup } from '../../src/store/libraryThunks';
 import { editRedone, editUndone } from '../../src/store/openProductionSlice';
@@ -48,13 +48,14 @@ test('any sequence of edits keeps cue orders unique', () =>
 
 test('any sequence of edits leaves no dangling id', () =>
   checkAfterEdits((app) => {
-    const { performers, looks, stations, dressers, changes } = app.getPresent();
+    const { performers, looks, stations, dressers, areas, changes } = app.getPresent();
     const definedIds = listIds([
       app.getPresent(),
       ...performers,
       ...looks,
       ...stations,
       ...dressers,
+      ...areas,
       ...changes,
       ...changes.flatMap((change) => change.steps),
     ]);
@@ -94,7 +95,13 @@ test('CSV export then import keeps every column', () =>
     const changes = app
       .getPresent()
       .changes.filter((change) => change.steps.length > 0)
-      .map((change) => ({ ...change, notes: '' }));
+      .map((change) => ({
+        ...change,
+        notes: '',
+        status: 'draft',
+        attempts: [],
+        teamSize: change.dresserIds.length,
+      }));
     fc.pre(changes.length > 0);
     const imported = await importProduction(Buffer.from(renderCsv(app.getPresent(), changes)), 'Imported');
     expect(describeProduction(imported.production)).toEqual(

@@ -1,9 +1,10 @@
-import { approveChanges, listApprovableDrafts } from '../../src/edits/approval';
+import { approveChanges } from '../../src/edits/approval';
 import { saveChange } from '../../src/edits/changes';
+import { appendNamedChanges } from '../../src/edits/namedChanges';
 import { createProduction } from '../../src/edits/productions';
-import { addRecordsFromText } from '../../src/edits/recordResolver';
+import { addRecordsFromText, createRecordResolver } from '../../src/edits/recordResolver';
+import { listApprovableDrafts } from '../../src/production/completeness';
 import { findRecordByName, getRecords } from '../../src/production/records';
-import { applyImport } from '../../src/spreadsheet/import/applyImport';
 
 let lastId = 0;
 export const context = { now: '2027-01-08T19:30:00.000Z', createId: () => `id-${(lastId += 1)}` };
@@ -29,11 +30,31 @@ export function buildProduction(changes = [{}], title = 'Test show') {
     ),
     ...fields,
   }));
-  return applyImport(
-    createProduction({ title, venue: '' }, context),
-    { changes: proposed, problems: [], skippedRows: [] },
-    context,
-  );
+  return appendNamedChanges(createProduction({ title, venue: '' }, context), proposed, context);
+}
+
+/** Sets up places by name, as in `{ stations: { Booth: { area: 'SL', capacity: 2 } }, walks: { 'SL|SR': 14 } }`. */
+export function setVenue(production, { stations = {}, walks = {} }) {
+  const resolver = createRecordResolver(production, context);
+  const resolveAreaId = (name) => resolver.resolveId('area', name);
+  const stationFields = Object.entries(stations).map(([name, { area, capacity = 1 }]) => ({
+    id: resolver.resolveId('station', name),
+    areaId: area ? resolveAreaId(area) : null,
+    capacity,
+  }));
+  const resolvedWalks = Object.entries(walks).map(([names, durationSec]) => ({
+    areaIds: names.split('|').map(resolveAreaId),
+    durationSec,
+  }));
+  const next = resolver.getProduction();
+  return {
+    ...next,
+    walks: resolvedWalks,
+    stations: next.stations.map((station) => ({
+      ...station,
+      ...stationFields.find(({ id }) => id === station.id),
+    })),
+  };
 }
 
 export function approveAll(production) {

@@ -6,6 +6,7 @@ import type { ChangeFormValues } from '../../edits/forms';
 import { formatList, joinParts } from '../../format/text';
 import { findChange, getRecordName } from '../../production/records';
 import type { Production, Step } from '../../production/schema';
+import { createStep } from '../../production/steps';
 import { suggestSteps } from '../../schedule/stepSuggestions';
 import { useServices } from '../../store/useServices';
 import { Button, ButtonRow } from '../../ui/Button';
@@ -52,14 +53,14 @@ export function AddStepControls({
           grows
           icon="add"
           label="Add step"
-          onPress={() => onAdd([{ id: createId(), description: '', durationSec: null }])}
+          onPress={() => onAdd([createStep({ description: '', durationSec: null }, createId)])}
         />
         <Button grows icon="copy-outline" label="Copy steps" onPress={copyFromChange} />
       </ButtonRow>
       <SuggestionChips
         verb="Add"
         suggestions={suggestions}
-        onSelect={({ description, durationSec }) => onAdd([{ id: createId(), description, durationSec }])}
+        onSelect={(suggestion) => onAdd([createStep(suggestion, createId)])}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { RecordPicker } from '../../components/RecordPicker';
 import { parseTimeField, type ChangeFormValues } from '../../edits/forms';
 import { findBusyResources } from '../../planning/availability';
-import { findPreviousToLookId, listPerformerLooks } from '../../production/looks';
+import { listPerformerLooks, selectPerformer } from '../../production/looks';
 import type { Production, QuickChange } from '../../production/schema';
 import { getWindow, type ResourceType } from '../../schedule/schedule';
 import { Field } from '../../ui/Field';
@@ -31,7 +31,7 @@ const Pickers = memo(function Pickers({
   isNew,
   ...windowFields
 }: Props & WindowFields): ReactElement {
-  const { getValues } = useFormContext<ChangeFormValues>();
+  const { getValues, setValue } = useFormContext<ChangeFormValues>();
   const performer = useSingleSelection('performerId');
   const fromLook = useSingleSelection('fromLookId');
   const toLook = useSingleSelection('toLookId');
@@ -45,12 +45,14 @@ const Pickers = memo(function Pickers({
 
   function changePerformer(ids: string[]): void {
     if (ids[0] === performerId) return;
-    const lookId = canPrefillLookRef.current
-      ? findPreviousToLookId(production, ids[0], Number(getValues('cueOrder')))
-      : null;
+    const { fromLookId } = selectPerformer(
+      production,
+      ids[0] ?? null,
+      canPrefillLookRef.current ? Number(getValues('cueOrder')) : null,
+    );
     canPrefillLookRef.current = false;
     performer.onChange(ids);
-    fromLook.onChange(lookId === null ? [] : [lookId]);
+    fromLook.onChange(fromLookId === null ? [] : [fromLookId]);
     toLook.onChange([]);
   }
 
@@ -94,7 +96,10 @@ const Pickers = memo(function Pickers({
         records={production.dressers}
         busyChanges={findBusy('dresser')}
         selectedIds={dressers.value}
-        onChange={dressers.onChange}
+        onChange={(ids) => {
+          setValue('teamSize', ids.length);
+          dressers.onChange(ids);
+        }}
       />
     </>
   );

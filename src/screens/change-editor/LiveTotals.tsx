@@ -5,7 +5,8 @@ import { BufferBadge } from '../../components/changeParts';
 import { StepBar } from '../../components/StepBar';
 import { parseTimeField, type ChangeFormValues } from '../../edits/forms';
 import { formatClock, formatOptionalClock } from '../../format/showClock';
-import { describeBuffer, getTiming, type TimingInput } from '../../schedule/timing';
+import { computeTiming, type TimingInput } from '../../schedule/timing';
+import { describeBuffer } from '../../schedule/timingText';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
@@ -41,10 +42,10 @@ function parseTimingInput({ windowLengthSec, steps }: ChangeFormValues): TimingI
 
 export function LiveTotals(): ReactElement {
   const change = useWatch({ compute: parseTimingInput });
-  const timing = getTiming(change);
+  const timing = computeTiming(change);
   return (
     <Column>
-      <StepBar change={change} />
+      <StepBar timing={timing} />
       <Row wraps gap="none" style={styles.figures}>
         <Figure label="Total" value={formatClock(timing.totalSec)} />
         <Figure label="Window" value={formatOptionalClock(change.windowLengthSec, '–')} />

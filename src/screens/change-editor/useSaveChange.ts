@@ -1,12 +1,13 @@
 import { listApprovalDetails } from '../../commands/approvalDetails';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { describeApprovalBlock, isApprovable, isSamePlan, setStatus } from '../../edits/approval';
+import { setStatus } from '../../edits/approval';
 import { saveChange } from '../../edits/changes';
 import { findCueOrderDuplicate } from '../../edits/cueOrder';
+import { previewEdit, type Edit } from '../../edits/edit';
+import { diffChange, isApprovalReverted } from '../../production/changeFields';
+import { describeApprovalBlock, isApprovable } from '../../production/completeness';
 import { findChange } from '../../production/records';
-import type { ChangeFields, Edit, Production, QuickChange } from '../../production/schema';
-import { previewEdit } from '../../store/editThunks';
-import { useAppDispatch } from '../../store/storeHooks';
+import type { ChangeFields, Production, QuickChange } from '../../production/schema';
 import { useDialogs } from '../../ui/useDialogs';
 
 export type OnSaved = (change: QuickChange, saved: Production) => unknown;
@@ -26,13 +27,12 @@ function describeSave(production: Production, fields: ChangeFields, status?: Qui
     return status === 'approved' ? `Approved ${fields.cueLabel}` : `Returned ${fields.cueLabel} to draft`;
   const stored = findChange(production, fields.id);
   if (!stored) return `Added ${fields.cueLabel}`;
-  return stored.status === 'approved' && !isSamePlan(stored, fields)
+  return stored.status === 'approved' && isApprovalReverted(diffChange(stored, fields))
     ? `Edited ${fields.cueLabel}, now a draft`
     : `Edited ${fields.cueLabel}`;
 }
 
 export function useSaveChange(production: Production): SaveChange {
-  const dispatch = useAppDispatch();
   const dialogs = useDialogs();
   const commitEdit = useCommitEdit();
 
@@ -47,7 +47,7 @@ export function useSaveChange(production: Production): SaveChange {
   }
 
   async function confirmIssues(fields: ChangeFields, edit: Edit): Promise<boolean> {
-    const preview = dispatch(previewEdit(edit));
+    const preview = previewEdit(production, edit);
     // Committing a rejected edit shows its error.
     if (!preview.ok) return true;
     const details = listApprovalDetails(
@@ -66,7 +66,7 @@ export function useSaveChange(production: Production): SaveChange {
       return status ? setStatus(saved, [fields.id], status, context) : saved;
     };
     if (status === 'approved' && !isApprovable(fields)) {
-      await dialogs.alert('Can’t approve yet', describeApprovalBlock(fields));
+      await dialogs.alert('Can’t approve yet', describeApprovalBlock(production, fields));
       return;
     }
     if (!(await confirmCueOrder(fields))) return;

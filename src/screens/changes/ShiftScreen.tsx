@@ -1,16 +1,15 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../commands/routes';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { useEditPreview } from '../../commands/useEditPreview';
 import { useOfferReapproval } from '../../commands/useOfferReapproval';
 import { listChangeOptions } from '../../components/pickerOptions';
 import { ProblemDiff } from '../../components/ProblemDiff';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
+import { previewEdit } from '../../edits/edit';
 import { shiftWindows } from '../../edits/shift';
 import { CLOCK_FORMAT_MESSAGE, formatClock, parseClock } from '../../format/showClock';
 import { formatCount } from '../../format/text';
-import type { Edit } from '../../production/schema';
 import { useProduction } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
@@ -47,12 +46,8 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>): ReactE
   const amountSec = parseClock(amountText);
   const offsetSec = (amountSec ?? 0) * (direction === 'later' ? 1 : -1);
   const previewOffsetSec = useDeferredValue(offsetSec);
-  const preview = useEditPreview(
-    useCallback<Edit>(
-      (current, context) =>
-        previewOffsetSec === 0 ? current : shiftWindows(current, timedIds, previewOffsetSec, context),
-      [timedIds, previewOffsetSec],
-    ),
+  const preview = previewEdit(production, (current, context) =>
+    shiftWindows(current, timedIds, previewOffsetSec, context),
   );
 
   async function applyShift(): Promise<void> {

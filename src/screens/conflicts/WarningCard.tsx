@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useOpenChange } from '../../commands/useOpenChange';
 import type { Production } from '../../production/schema';
-import { describeWarning, WARNING_TITLES, type Warning } from '../../schedule/warnings';
+import type { Warning } from '../../schedule/warnings';
+import { describeWarning, WARNING_TITLES } from '../../schedule/warningText';
 import { TouchableCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';

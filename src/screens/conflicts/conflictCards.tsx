@@ -7,14 +7,10 @@ import { patchChanges } from '../../edits/changes';
 import { formatClock, formatClockRange } from '../../format/showClock';
 import { formatCount, formatList } from '../../format/text';
 import { findConflictFix, type ConflictFix } from '../../planning/availability';
+import { getChangeName } from '../../production/changeNames';
 import type { Production } from '../../production/schema';
-import {
-  describeCues,
-  describeResource,
-  type ConflictGroup,
-  type ConflictPair,
-  type ConflictResource,
-} from '../../schedule/conflicts';
+import type { ConflictGroup, ConflictPair, ConflictResource } from '../../schedule/conflicts';
+import { describePair, describeResource } from '../../schedule/conflictText';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -74,7 +70,7 @@ export const PairCard = memo(function PairCard({
         production={production}
         resource={pair}
         badgeText={`${pair.overlapSec} s overlap`}
-        detail={`${describeCues(pair)}, from ${formatClock(pair.startSec)}`}
+        detail={`${describePair(production, pair)}, from ${formatClock(pair.startSec)}`}
         onPress={() => openChange(pair.changeA)}
       />
       {fix ? (
@@ -96,10 +92,10 @@ export function GroupCard({
   group: ConflictGroup;
 }): ReactElement {
   const navigation = useRootNavigation();
-  const { resourceId, startSec, endSec, bookings, pairCount } = group;
+  const { resourceId, startSec, endSec, claims, pairCount } = group;
   const openPairs = (): void =>
     navigation.navigate('ConflictPairs', { resourceId, interval: { startSec, endSec } });
-  const detail = `${formatList(bookings, ({ change }) => change.cueLabel)}, ${formatClockRange(startSec, endSec)}`;
+  const detail = `${formatList(claims, ({ booking }) => getChangeName(production, booking.change))}, ${formatClockRange(startSec, endSec)}`;
   return (
     <Card>
       <ConflictSummary

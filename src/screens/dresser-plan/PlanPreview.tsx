@@ -1,13 +1,13 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useEditPreview } from '../../commands/useEditPreview';
+import { type ReactElement, type ReactNode } from 'react';
 import { CueListNotice } from '../../components/CueListNotice';
 import { ProblemDiff } from '../../components/ProblemDiff';
+import { previewEdit } from '../../edits/edit';
 import { formatOptionalClock } from '../../format/showClock';
 import { formatCount } from '../../format/text';
 import { NO_DRESSER } from '../../paperwork/sheetEntry';
 import { applyPlan, summarizePlan, type DresserPlan, type Reassignment } from '../../planning/dresserPlan';
 import { getRecordName } from '../../production/records';
-import type { Edit, Production } from '../../production/schema';
+import type { Production } from '../../production/schema';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -55,9 +55,7 @@ export function PlanPreview({
   plan,
 }: PlanContext & { plan: DresserPlan }): ReactElement {
   const applyPlanTo = useApplyPlan(production, plan, absentId);
-  const preview = useEditPreview(
-    useCallback<Edit>((current, context) => applyPlan(current, plan, context), [plan]),
-  );
+  const preview = previewEdit(production, (current, context) => applyPlan(current, plan, context));
   const { unstaffed, shortHanded, unchecked } = summarizePlan(production, plan);
   const isEmpty = plan.reassignments.length === 0;
   return (
@@ -73,16 +71,19 @@ export function PlanPreview({
               <Notice tone="warning" text="The search was cut short, so this plan may not be the best." />
             )}
             <CueListNotice
+              production={production}
               tone="danger"
               title={`${formatCount(unstaffed.length, 'change')} left with nobody, which can’t be approved`}
               changes={unstaffed}
             />
             <CueListNotice
+              production={production}
               tone="warning"
               title={`${formatCount(shortHanded.length, 'change')} short-handed`}
               changes={shortHanded}
             />
             <CueListNotice
+              production={production}
               tone="neutral"
               title={`${formatCount(unchecked.length, 'change')} not timed, so unchecked`}
               changes={unchecked}

@@ -3,12 +3,15 @@ import { useRootNavigation } from '../../commands/routes';
 import { useAddProduction } from '../../commands/useAddProduction';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { useOfferReapproval } from '../../commands/useOfferReapproval';
-import { joinCueLabels } from '../../components/CueListNotice';
-import { deleteRecord } from '../../edits/peopleAndPlaces';
-import { duplicateProduction } from '../../edits/productions';
+import type { Edit, EditContext } from '../../edits/edit';
+import { createDistinctTitle, duplicateProduction } from '../../edits/productions';
+import { deleteRecord } from '../../edits/recordEdits';
 import { formatCount } from '../../format/text';
 import { applyPlan, summarizePlan, type DresserPlan } from '../../planning/dresserPlan';
-import type { Edit, EditContext, Production } from '../../production/schema';
+import { formatChangeNames } from '../../production/changeNames';
+import type { Production } from '../../production/schema';
+import { selectTitles } from '../../store/selectors';
+import { useAppSelector } from '../../store/storeHooks';
 import { useDialogs } from '../../ui/useDialogs';
 
 export function useApplyPlan(
@@ -18,6 +21,7 @@ export function useApplyPlan(
 ): (target: 'production' | 'copy') => Promise<void> {
   const navigation = useRootNavigation();
   const dialogs = useDialogs();
+  const titles = useAppSelector(selectTitles);
   const addProduction = useAddProduction();
   const commitEdit = useCommitEdit();
   const offerReapproval = useOfferReapproval();
@@ -27,7 +31,11 @@ export function useApplyPlan(
     const planned = edit(production, context);
     const withoutAbsent =
       absentId === undefined ? planned : deleteRecord(planned, 'dresser', absentId, context);
-    return duplicateProduction(withoutAbsent, ` (${format(new Date(context.now), 'd MMM')})`, context);
+    return duplicateProduction(
+      withoutAbsent,
+      createDistinctTitle(production.title, format(new Date(context.now), 'd MMM'), titles),
+      context,
+    );
   }
 
   return async (target) => {
@@ -43,7 +51,7 @@ export function useApplyPlan(
     navigation.popTo('Home');
     const { unstaffed } = summarizePlan(production, plan);
     if (unstaffed.length === 0) return;
-    const message = `${joinCueLabels(unstaffed)}\n\nThey stay in draft. Tracks, station sheets and the Wings view list them under “No dresser”.`;
+    const message = `${formatChangeNames(production, unstaffed)}\n\nThey stay in draft. Tracks, station sheets and the Wings view list them under “No dresser”.`;
     await dialogs.alert(`${formatCount(unstaffed.length, 'change')} left with nobody`, message);
   };
 }

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { planDressers, type DresserPlan } from '../../planning/dresserPlan';
 import type { Production } from '../../production/schema';
-import { findFirstStartIndex, getSchedule } from '../../schedule/schedule';
+import { findFirstStartIndex } from '../../schedule/intervals';
+import { getSchedule } from '../../schedule/schedule';
 import { waitForPaint } from '../../ui/waitForPaint';
 
 const TIME_SLICE_MS = 40;

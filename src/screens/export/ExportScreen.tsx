@@ -125,6 +125,7 @@ export function ExportScreen(): ReactElement {
           <Chip label="Everyone" isSelected={filter === null} onPress={() => setFilter(null)} />
         </ChipField>
         <CueListNotice
+          production={production}
           tone="warning"
           title={`${formatCount(omittedDrafts.length, 'draft')} left out`}
           changes={omittedDrafts}

@@ -45,10 +45,16 @@ export function HeaderActions(): ReactElement {
   return (
     <>
       {redoDescription !== undefined && (
-        <IconButton label={`Redo: ${redoDescription}`} icon="arrow-redo-outline" onPress={redoEdit} />
+        <IconButton
+          isRepeatable
+          label={`Redo: ${redoDescription}`}
+          icon="arrow-redo-outline"
+          onPress={redoEdit}
+        />
       )}
       <IconButton
         label={undoDescription ? `Undo: ${undoDescription}` : 'Nothing to undo'}
+        isRepeatable
         icon="arrow-undo-outline"
         disabled={!undoDescription}
         onPress={undoEdit}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
+import type { TabParams } from '../../commands/routes';
 import { useLeaveGuard } from '../../commands/useLeaveGuard';
 import { Screen } from '../../components/Screen';
 import { flushWrites } from '../../store/editThunks';
@@ -13,9 +14,9 @@ import { RunSheetTab } from '../run-sheet/RunSheetTab';
 import { SetupTab } from '../setup/SetupTab';
 import { HeaderActions } from './HeaderActions';
 import { RunThroughBanner } from './RunThroughBanner';
-import { TabBar, type TabName } from './TabBar';
+import { TabBar } from './TabBar';
 
-const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeScreen(): ReactElement | null {
   const dispatch = useAppDispatch();

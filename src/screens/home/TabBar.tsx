@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { TabParams } from '../../commands/routes';
 import { formatCount } from '../../format/text';
-import { filterChanges } from '../../schedule/changeFilters';
-import { getConflicts } from '../../schedule/conflicts';
+import { countProblems } from '../../schedule/changeIssues';
 import { useProduction } from '../../store/storeHooks';
 import { Icon } from '../../ui/Icon';
 import { Row, useGutter } from '../../ui/layout';
@@ -20,13 +20,11 @@ const TAB_ICONS = {
 } as const;
 const MAX_BADGE_COUNT = 99;
 
-export type TabName = keyof typeof TAB_ICONS;
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const gutter = useGutter();
   const production = useProduction();
-  const problemCount = getConflicts(production).pairCount + filterChanges(production, 'Overrun').length;
+  const problemCount = countProblems(production);
   return (
     <View>
       <Toast />
@@ -36,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={[styles.bar, { paddingBottom: insets.bottom, paddingHorizontal: gutter - SPACE.lg }]}
       >
         {state.routes.map((route, index) => {
-          const name = route.name as TabName;
+          const name = route.name as keyof TabParams;
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'muted';
           const hasBadge = name === 'Conflicts' && problemCount > 0;

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAddProduction } from '../../commands/useAddProduction';
-import { duplicateProduction } from '../../edits/productions';
+import { createDistinctTitle, duplicateProduction } from '../../edits/productions';
 import { describeLastBackup, formatDateTime } from '../../format/dateText';
 import { formatCount, joinParts } from '../../format/text';
 import type { Production } from '../../production/schema';
 import type { LibraryEntry } from '../../store/librarySlice';
+import { selectTitles } from '../../store/selectors';
+import { useAppSelector } from '../../store/storeHooks';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Spinner } from '../../ui/Spinner';
@@ -18,6 +20,7 @@ import { useProductionCommands } from './useProductionCommands';
 
 export const ProductionCard = memo(function ProductionCard({ entry }: { entry: LibraryEntry }): ReactElement {
   const dialogs = useDialogs();
+  const titles = useAppSelector(selectTitles);
   const addProduction = useAddProduction();
   const { editDetails, shareBackupFile } = useProductionCommands();
   const { title, runWhenOpen, showProduction, confirmDeletion } = useEntryCommands(entry);
@@ -31,7 +34,9 @@ export const ProductionCard = memo(function ProductionCard({ entry }: { entry: L
 
   function addDuplicate(production: Production): Promise<unknown> {
     return dialogs.runWithProgress('Duplicating…', () =>
-      addProduction((context) => duplicateProduction(production, ' (copy)', context)),
+      addProduction((context) =>
+        duplicateProduction(production, createDistinctTitle(production.title, 'copy', titles), context),
+      ),
     );
   }
 

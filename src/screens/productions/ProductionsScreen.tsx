@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
+import type { ScreenProps } from '../../commands/routes';
 import { Screen } from '../../components/Screen';
 import { loadLibrary, verifyLibrary } from '../../store/libraryThunks';
 import { selectLibraryEntries } from '../../store/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
-import { Button, ButtonRow } from '../../ui/Button';
+import { Button, ButtonRow, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
 import { List } from '../../ui/List';
@@ -16,7 +17,7 @@ import { FailedProductionCard } from './FailedProductionCard';
 import { ProductionCard } from './ProductionCard';
 import { useNewProductionCommands } from './useNewProductionCommands';
 
-export function ProductionsScreen(): ReactElement {
+export function ProductionsScreen({ navigation }: ScreenProps<'Productions'>): ReactElement {
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
   const status = useAppSelector((state) => state.library.status);
@@ -68,7 +69,17 @@ export function ProductionsScreen(): ReactElement {
   }
 
   return (
-    <Screen isRoot title="Productions">
+    <Screen
+      isRoot
+      title="Productions"
+      actions={
+        <IconButton
+          label="About"
+          icon="information-circle-outline"
+          onPress={() => navigation.navigate('About')}
+        />
+      }
+    >
       <List
         data={entries}
         keyExtractor={(entry) => entry.id}

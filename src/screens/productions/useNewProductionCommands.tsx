@@ -1,10 +1,11 @@
 import { useRootNavigation } from '../../commands/routes';
 import { useAddProduction } from '../../commands/useAddProduction';
 import { useReadFile } from '../../commands/useReadFile';
+import type { EditContext } from '../../edits/edit';
 import { createProduction, restoreProduction, type ProductionDetails } from '../../edits/productions';
-import type { EditContext, Production } from '../../production/schema';
-import { readBackupFile } from '../../spreadsheet/import/importFile';
+import type { Production } from '../../production/schema';
 import { createSampleProduction } from '../../spreadsheet/import/sampleProduction';
+import { readBackupFile } from '../../store/backupFile';
 import { selectLibraryEntries } from '../../store/selectors';
 import { useAppStore } from '../../store/storeHooks';
 import { useShowOverlay } from '../../ui/OverlayProvider';

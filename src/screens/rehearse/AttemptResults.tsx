@@ -17,7 +17,7 @@ import {
   type StepMeasurement,
 } from '../../rehearsal/attempts';
 import { roundToSeconds } from '../../rehearsal/stopwatch';
-import { getTiming } from '../../schedule/timing';
+import { computeTiming } from '../../schedule/timing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
@@ -98,7 +98,7 @@ export function AttemptResults({ change }: { change: QuickChange }): ReactElemen
         <Row wraps spreads>
           <Text variant="heading">Latest try {formatClock(latestSec)}</Text>
           <BufferBadge
-            timing={getTiming({
+            timing={computeTiming({
               windowLengthSec: change.windowLengthSec,
               steps: [{ durationSec: latestSec }],
             })}

@@ -5,6 +5,7 @@ import { formatClock, formatStepDuration } from '../../format/showClock';
 import type { QuickChange } from '../../production/schema';
 import { getSplitDurationMs } from '../../rehearsal/attempts';
 import { roundToSeconds } from '../../rehearsal/stopwatch';
+import { computeTiming } from '../../schedule/timing';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
@@ -57,10 +58,10 @@ export function StopwatchFace({
     <>
       <Countdown windowLengthSec={change.windowLengthSec} elapsedSec={elapsedSec} />
       <StepBar
-        change={{
+        timing={computeTiming({
           windowLengthSec: change.windowLengthSec,
           steps: measuredSec.map((durationSec) => ({ durationSec })),
-        }}
+        })}
       />
       <Card>
         {change.steps.slice(firstIndex, firstIndex + VISIBLE_STEP_COUNT).map((step, offset) => {

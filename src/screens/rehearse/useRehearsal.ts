@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useCommitEdit } from '../../commands/useCommitEdit';
+import type { Attempt } from '../../production/attemptSchema';
 import { findChange } from '../../production/records';
-import type { Attempt, QuickChange } from '../../production/schema';
+import type { QuickChange } from '../../production/schema';
 import { createAttempt, setAttempts } from '../../rehearsal/attempts';
 import { getElapsedMs, startStopwatch, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
 import { useServices } from '../../store/useServices';

@@ -1,21 +1,20 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { useEditPreview } from '../../commands/useEditPreview';
 import { useOfferReapproval } from '../../commands/useOfferReapproval';
 import { BufferBadge } from '../../components/changeParts';
 import { ProblemDiff } from '../../components/ProblemDiff';
+import { previewEdit, type Edit } from '../../edits/edit';
 import { formatClock, formatClockRange, formatWindow } from '../../format/showClock';
 import { formatCount } from '../../format/text';
 import { WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../../production/limits';
-import type { Edit } from '../../production/schema';
 import {
   applyMeasuredWindows,
   isAlreadyPlanned,
   listMeasuredWindows,
   type MeasuredWindow,
 } from '../../rehearsal/runThrough';
-import { getTiming } from '../../schedule/timing';
+import { computeTiming } from '../../schedule/timing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -58,7 +57,10 @@ function MeasuredWindowCard({
         <Text variant="strong">Measured: {formatWindow(startSec, lengthSec)}</Text>
         {isApplicable && (
           <BufferBadge
-            timing={getTiming({ windowLengthSec: lengthSec ?? change.windowLengthSec, steps: change.steps })}
+            timing={computeTiming({
+              windowLengthSec: lengthSec ?? change.windowLengthSec,
+              steps: change.steps,
+            })}
           />
         )}
       </Row>
@@ -88,7 +90,7 @@ export function RunReview({ production, run, onChange }: RunPhaseProps): ReactEl
     (current, context) => applyMeasuredWindows(current, selected, context),
     [selected],
   );
-  const preview = useEditPreview(applySelected);
+  const preview = previewEdit(production, applySelected);
   const countText = formatCount(selected.length, 'window');
 
   async function applyWindows(): Promise<void> {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { useCommitEdit } from '../../commands/useCommitEdit';
+import { previewEdit, type Edit } from '../../edits/edit';
 import { addRecordsFromText } from '../../edits/recordResolver';
 import { formatCount } from '../../format/text';
 import { getRecords } from '../../production/records';
-import { recordSchemas, type Edit, type RecordType } from '../../production/schema';
-import { previewEdit } from '../../store/editThunks';
+import { recordSchemas, type RecordType } from '../../production/schema';
 import { selectProduction } from '../../store/selectors';
 import { useAppStore } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
@@ -35,7 +35,7 @@ export function PasteNamesDialog({
   const addNames = form.handleSubmit((values) => {
     const edit: Edit = (production, context) =>
       addRecordsFromText(production, type, values.names, values.performerId, context);
-    const preview = store.dispatch(previewEdit(edit));
+    const preview = previewEdit(selectProduction(store.getState()), edit);
     if (!preview.ok) return form.setError('names', { message: preview.message });
     const addedCount =
       getRecords(preview.value, type).length - getRecords(selectProduction(store.getState()), type).length;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { deleteRecord, describeUsage, listChangesUsing } from '../../edits/peopleAndPlaces';
+import { deleteRecord, describeUsage } from '../../edits/recordEdits';
 import { formatCount, joinParts } from '../../format/text';
 import { listPerformerLooks } from '../../production/looks';
-import { describeRecord } from '../../production/records';
+import { describeRecord, listChangesUsing } from '../../production/records';
 import type { NamedRecord, Production, RecordType } from '../../production/schema';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';

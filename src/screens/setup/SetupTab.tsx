@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecordDialog } from '../../components/RecordDialog';
-import { createRecord } from '../../edits/peopleAndPlaces';
+import { createRecord } from '../../edits/recordEdits';
 import { getRecords } from '../../production/records';
 import type { NamedRecord, Production, RecordType } from '../../production/schema';
 import { useProduction } from '../../store/storeHooks';
@@ -19,14 +19,16 @@ import { PasteNamesDialog } from './PasteNamesDialog';
 import { PerformerField } from './PerformerField';
 import { RecordRow } from './RecordRow';
 
-const TYPE_LABELS: Record<RecordType, string> = {
+type ListedType = Exclude<RecordType, 'area'>;
+
+const TYPE_LABELS: Record<ListedType, string> = {
   performer: 'Performers',
   look: 'Looks',
   station: 'Stations',
   dresser: 'Dressers',
 };
 
-const EMPTY_STATES: Record<RecordType, { icon: IconName; message: string }> = {
+const EMPTY_STATES: Record<ListedType, { icon: IconName; message: string }> = {
   performer: { icon: 'person-outline', message: 'Add everyone who has a quick change.' },
   look: { icon: 'shirt-outline', message: 'A look is one costume of one performer.' },
   station: { icon: 'location-outline', message: 'Add each booth, wing or crossover where changes happen.' },
@@ -44,7 +46,7 @@ export function SetupTab(): ReactElement {
   const production = useProduction();
   const showOverlay = useShowOverlay();
   const { createId } = useServices();
-  const [type, setType] = useState<RecordType>('performer');
+  const [type, setType] = useState<ListedType>('performer');
   const defaultPerformerId = production.performers.length === 1 ? production.performers[0].id : '';
 
   function editRecord(record: NamedRecord, isNew: boolean): void {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatClock } from '../../format/showClock';
 import { getDresserDemand } from '../../planning/demand';
-import { isOverlapping } from '../../schedule/schedule';
+import { isOverlapping } from '../../schedule/intervals';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';

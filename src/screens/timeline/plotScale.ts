@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import type { Interval } from '../../schedule/schedule';
+import type { Interval } from '../../schedule/intervals';
 import { getSpanSec, listTicks } from '../../timeline/viewport';
 
 const MIN_TICK_SPACING = 54;

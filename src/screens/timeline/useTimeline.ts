@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import type { RootParams } from '../../commands/routes';
 import type { Production } from '../../production/schema';
-import type { Interval, ResourceType } from '../../schedule/schedule';
+import type { Interval } from '../../schedule/intervals';
+import type { ResourceType } from '../../schedule/schedule';
 import { buildLanes, clipLanes, type Lane } from '../../timeline/lanes';
 import { listProblems } from '../../timeline/problems';
 import { focusViewport, getShowBounds, panViewport, zoomViewport } from '../../timeline/viewport';

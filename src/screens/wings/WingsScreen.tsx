@@ -7,11 +7,13 @@ import { SheetEntryDetails } from '../../components/SheetEntryCard';
 import { usePicker } from '../../components/usePicker';
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
+import { EVERYONE_KEY } from '../../paperwork/paperworkState';
 import { buildSheetEntry, NO_DRESSER } from '../../paperwork/sheetEntry';
 import { describeGap } from '../../paperwork/transition';
 import { findWingsPosition } from '../../paperwork/wingsPosition';
+import { resolveNames } from '../../production/changeNames';
 import { describeLooks } from '../../production/looks';
-import { findChange, resolveNames } from '../../production/records';
+import { findChange } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import { workspaceUpdated } from '../../store/openProductionSlice';
 import { useAppDispatch, useAppSelector, useProduction } from '../../store/storeHooks';
@@ -84,14 +86,17 @@ function Wings(): ReactElement {
   const dispatch = useAppDispatch();
   const picker = usePicker();
   const scope = useSheetScope(production);
-  const rememberedId = useAppSelector((state) => state.openProduction.workspace.wingsChangeId);
+  const positions = useAppSelector((state) => state.openProduction.workspace.wingsPositions);
+  const trackKey = scope.filter?.id ?? EVERYONE_KEY;
+  const rememberedId = positions[trackKey] ?? null;
   const { current, previous, next, index, count } = findWingsPosition(
     scope,
     findChange(production, rememberedId),
   );
 
   function showChange(changeId: string | undefined): void {
-    if (changeId !== undefined) dispatch(workspaceUpdated({ wingsChangeId: changeId }));
+    if (changeId !== undefined)
+      dispatch(workspaceUpdated({ wingsPositions: { ...positions, [trackKey]: changeId } }));
   }
 
   async function pickChange(title: string, changes: QuickChange[]): Promise<void> {

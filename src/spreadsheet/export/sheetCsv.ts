@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import { formatClockWithHours } from '../../format/showClock';
 import { numberSteps } from '../../paperwork/sheetEntry';
-import { resolveNames } from '../../production/records';
+import { resolveNames } from '../../production/changeNames';
 import type { Production, QuickChange } from '../../production/schema';
-import { getTiming } from '../../schedule/timing';
+import { getTiming } from '../../schedule/schedule';
 import { CSV_COLUMNS, escapeFormula } from '../csvFormat';
 
 /** Spreadsheets read m:ss as h:mm, so the hours are always written. */
@@ -13,7 +13,7 @@ function formatWindowCell(seconds: number | null): string {
 
 function buildRows(production: Production, change: QuickChange): (string | number)[][] {
   const { performer, fromLook, toLook, station, dressers } = resolveNames(production, change);
-  const { bufferSec, untimedStepCount } = getTiming(change);
+  const timing = getTiming(production, change);
   const changeCells = [
     change.cueOrder,
     escapeFormula(change.cueLabel),
@@ -21,8 +21,8 @@ function buildRows(production: Production, change: QuickChange): (string | numbe
     formatWindowCell(change.windowLengthSec),
     ...[performer, fromLook, toLook, station, dressers.join('; ')].map(escapeFormula),
   ];
-  const bufferCell = bufferSec === null || untimedStepCount > 0 ? '' : bufferSec;
-  return numberSteps(change.steps).map((step) => [
+  const bufferCell = timing.isFullyTimed ? (timing.bufferSec ?? '') : '';
+  return numberSteps(change.steps, timing).map((step) => [
     ...changeCells,
     step.number,
     escapeFormula(step.description),

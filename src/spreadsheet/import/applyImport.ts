@@ -1,9 +1,8 @@
-import { appendChanges } from '../../edits/changes';
-import { getNextCueOrder } from '../../edits/cueOrder';
-import { createRecordResolver } from '../../edits/recordResolver';
+import type { EditContext } from '../../edits/edit';
+import { appendNamedChanges } from '../../edits/namedChanges';
 import { normalizeName } from '../../format/text';
 import { getRecordName } from '../../production/records';
-import type { ChangeFields, EditContext, Production, RecordType } from '../../production/schema';
+import type { ChangeFields, Production } from '../../production/schema';
 import { ValidationError } from '../../production/validationError';
 import { describeProblem, type ImportProblem } from './cellReader';
 import type { ImportProposal } from './proposal';
@@ -16,32 +15,7 @@ export function applyImport(
 ): Production {
   const blockingProblem = proposal.problems.find((problem) => problem.isBlocking);
   if (blockingProblem) throw new ValidationError(describeProblem(blockingProblem));
-  const resolver = createRecordResolver(production, context);
-  const resolveOptionalId = (type: RecordType, name: string, performerId?: string | null): string | null =>
-    name === '' ? null : resolver.resolveId(type, name, performerId ?? undefined);
-  const firstCueOrder = getNextCueOrder(production);
-  const additions = proposal.changes.map((change, index): ChangeFields => {
-    const performerId = resolveOptionalId('performer', change.performer);
-    return {
-      id: context.createId(),
-      cueLabel: change.cueLabel,
-      cueOrder: production.changes.length === 0 ? change.cueOrder : firstCueOrder + index,
-      windowStartSec: change.windowStartSec,
-      windowLengthSec: change.windowLengthSec,
-      performerId,
-      fromLookId: resolveOptionalId('look', change.fromLook, performerId),
-      toLookId: resolveOptionalId('look', change.toLook, performerId),
-      stationId: resolveOptionalId('station', change.station),
-      dresserIds: change.dressers.map((name) => resolver.resolveId('dresser', name)),
-      notes: change.notes,
-      steps: change.steps.map(({ description, durationSec }) => ({
-        id: context.createId(),
-        description,
-        durationSec,
-      })),
-    };
-  });
-  return appendChanges(resolver.getProduction(), additions, context);
+  return appendNamedChanges(production, proposal.changes, context);
 }
 
 function listDuplicateKeys(

@@ -1,4 +1,4 @@
-import { findNameError } from '../../edits/peopleAndPlaces';
+import { findNameError } from '../../edits/recordEdits';
 import { formatClockRange } from '../../format/showClock';
 import { joinParts, truncateText } from '../../format/text';
 import { isInRange, type TimeRange } from '../../production/limits';

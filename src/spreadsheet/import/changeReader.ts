@@ -1,5 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
+import type { NamedChange, NamedStep } from '../../edits/namedChanges';
 import { formatCount, normalizeName } from '../../format/text';
+import type { ChangeNames } from '../../production/changeNames';
 import {
   isInRange,
   LIMIT_MESSAGES,
@@ -9,20 +11,19 @@ import {
   WINDOW_LENGTH_RANGE,
   WINDOW_START_RANGE,
 } from '../../production/limits';
-import type { ChangeNames } from '../../production/records';
-import type { ChangeFields, Step } from '../../production/schema';
+import type { ChangeFields } from '../../production/schema';
 import type { Cell, CellReader } from './cellReader';
 import { isPlaceholder, splitDressers, splitLooks, splitSteps } from './cellText';
 import type { Row } from './columns';
 import type { ColumnField } from './headers';
 import { isSameText } from './rowGroups';
 
-type ProposedStep = Omit<Step, 'id'>;
 type WindowFields = Pick<ChangeFields, 'windowStartSec' | 'windowLengthSec'>;
 
 /** A change read from a table, with names in place of ids. An empty name means none. */
-export type ProposedChange = ChangeNames &
-  WindowFields & { rowNumber: number; cueLabel: string; notes: string; steps: ProposedStep[] };
+export type ProposedChange = NamedChange &
+  Omit<ChangeNames, 'exitArea' | 'entranceArea'> &
+  WindowFields & { rowNumber: number; cueLabel: string; notes: string; steps: NamedStep[] };
 
 const WINDOW_END_RANGE = {
   ...WINDOW_START_RANGE,
@@ -130,7 +131,7 @@ function readDressers(reader: CellReader, rows: readonly Row[]): string[] {
   return uniqBy(names.filter(Boolean), normalizeName);
 }
 
-function readRowSteps(reader: CellReader, row: Row, firstRow: Row): ProposedStep[] {
+function readRowSteps(reader: CellReader, row: Row, firstRow: Row): NamedStep[] {
   const stepCell = reader.getCell(row, 'step');
   const isInLengthColumn = hasStepTimeInLengthColumn(reader, row, firstRow);
   const durationCell = reader.getCell(row, isInLengthColumn ? 'length' : 'stepDuration');
@@ -140,7 +141,7 @@ function readRowSteps(reader: CellReader, row: Row, firstRow: Row): ProposedStep
   }
   if (isInLengthColumn)
     reader.reportProblem(durationCell, 'This is read as the time of the step on this row.');
-  const readStep = (description: Cell, duration: Cell): ProposedStep => ({
+  const readStep = (description: Cell, duration: Cell): NamedStep => ({
     description: reader.readLabel(description, MAX_LENGTH.stepDescription),
     durationSec: reader.readDuration(duration, STEP_DURATION_RANGE),
   });
@@ -150,7 +151,7 @@ function readRowSteps(reader: CellReader, row: Row, firstRow: Row): ProposedStep
   );
 }
 
-function readSteps(reader: CellReader, rows: readonly Row[]): ProposedStep[] {
+function readSteps(reader: CellReader, rows: readonly Row[]): NamedStep[] {
   const getStepNumber = (row: Row): number => Number.parseFloat(reader.columns.getCell(row, 'stepNumber'));
   const orderedRows = rows.every((row) => getStepNumber(row) >= 0)
     ? sortBy(rows, [getStepNumber, 'number'])

@@ -1,6 +1,6 @@
 import { colToLetter } from 'hucre';
 import { joinParts } from '../../format/text';
-import { appendToGroup } from '../../schedule/schedule';
+import { appendToGroup } from '../../schedule/grouping';
 import { isUnitsRow } from './cellText';
 import { findHeadingUnit, type ColumnField } from './headers';
 import type { Mapping } from './mapping';

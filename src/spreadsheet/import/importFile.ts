@@ -1,7 +1,6 @@
-import { countUtf8Bytes, joinParts, truncateText } from '../../format/text';
-import { parseDocument } from '../../production/document';
-import { LIMIT_MESSAGES, MAX_IMPORT_BYTES, MAX_LENGTH } from '../../production/limits';
-import type { Production } from '../../production/schema';
+import { countUtf8Bytes, truncateText } from '../../format/text';
+import { assertImportSize, decodeUtf8 } from '../../production/fileInput';
+import { MAX_LENGTH } from '../../production/limits';
 import { ValidationError } from '../../production/validationError';
 import { parseDelimitedText } from './delimitedText';
 import { countColumns, isEmptyRow, MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from './table';
@@ -10,19 +9,6 @@ import { parseWorkbook } from './workbook';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const NOT_TEXT_MESSAGE =
   'This file is not UTF-8 text or an XLSX workbook. Save it as CSV UTF-8, or as XLSX without a password.';
-const NOT_BACKUP_MESSAGE = 'This file is damaged or is not a Quick Change backup.';
-
-export function assertImportSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_BYTES) throw new ValidationError(LIMIT_MESSAGES.importBytes);
-}
-
-function decodeUtf8(bytes: Uint8Array, errorMessage: string): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ValidationError(errorMessage);
-  }
-}
 
 function validateTables(tables: Table[]): Table[] {
   const filledTables = tables.filter((table) => !table.rows.every(isEmptyRow));
@@ -52,17 +38,6 @@ export async function readSpreadsheetFile(bytes: Uint8Array): Promise<Table[]> {
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte))
     return validateTables(await parseWorkbook(bytes));
   return readTextTables(decodeUtf8(bytes, NOT_TEXT_MESSAGE));
-}
-
-export function readBackupFile(bytes: Uint8Array): Production {
-  assertImportSize(bytes.length);
-  const result = parseDocument(decodeUtf8(bytes, NOT_BACKUP_MESSAGE));
-  if (result.ok) return result.production;
-  if (result.reason === 'newerVersion')
-    throw new ValidationError(
-      'This backup was made by a newer version of the app. Update the app to open it.',
-    );
-  throw new ValidationError(joinParts([NOT_BACKUP_MESSAGE, result.detail], '\n'));
 }
 
 /** Derives a production title from the name of an imported file. */

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
 import * as v from 'valibot';
 import { formatCount } from '../../format/text';
+import { fieldSchemas } from '../../production/fieldSchemas';
 import { LIMIT_MESSAGES, MAX_CHANGE_COUNT } from '../../production/limits';
-import { fieldSchemas } from '../../production/schema';
 import { CellReader, type ImportProblem } from './cellReader';
 import { readChange, type ProposedChange } from './changeReader';
 import { describeColumns, type Columns, type Row } from './columns';

@@ -1,6 +1,8 @@
-import { approveChanges, hasApprovalIssues } from '../../edits/approval';
+import { approveChanges } from '../../edits/approval';
+import type { EditContext } from '../../edits/edit';
 import { createProduction } from '../../edits/productions';
-import type { EditContext, Production } from '../../production/schema';
+import type { Production } from '../../production/schema';
+import { hasApprovalIssues } from '../../schedule/changeIssues';
 import { applyImport } from './applyImport';
 import { parseDelimitedText } from './delimitedText';
 import { interpretTable } from './interpretation';

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { getDocumentFingerprint, parseDocument, serializeDocument } from '../../production/document';
+import { parseDocument } from '../../production/document';
 import type { Production } from '../../production/schema';
+import { getDocumentFingerprint, serializeDocument } from '../../production/serialization';
 import type { KeyValueStorage } from '../../services';
 import { parseWorkspace, type Workspace } from '../workspace';
 import { parseIndex, summarizeProduction, type IndexEntry, type ProductionSummary } from './productionIndex';

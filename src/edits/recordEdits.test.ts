@@ -1,5 +1,5 @@
 import { addRecords, approveAll, buildProduction, context } from '../../test/support/builders';
-import { createRecord, deleteRecord, saveRecord } from './peopleAndPlaces';
+import { createRecord, deleteRecord, saveRecord } from './recordEdits';
 
 const production = approveAll(
   buildProduction([{ performer: "Sam O'Neill", fromLook: 'Maid', toLook: 'Queen' }, { performer: 'Bo' }]),

@@ -1,20 +1,25 @@
 import { isEqual } from 'es-toolkit/predicate';
 import * as v from 'valibot';
-import { formatCount, normalizeName } from '../format/text';
+import { formatCount } from '../format/text';
 import { listPerformerLooks } from '../production/looks';
-import { findRecord, findRecordByName, getRecords } from '../production/records';
+import {
+  findRecord,
+  findRecordByName,
+  getRecords,
+  listChangesUsing,
+  RECORD_NOUNS,
+} from '../production/records';
+import { mapReferences } from '../production/references';
 import {
   recordSchemas,
-  type EditContext,
   type NamedRecord,
   type Production,
-  type QuickChange,
   type RecordOfType,
   type RecordType,
 } from '../production/schema';
 import { ValidationError } from '../production/validationError';
-import { getResourceIds } from '../schedule/schedule';
-import { patchChanges, type ChangePatch } from './changes';
+import { patchChanges } from './changes';
+import type { EditContext } from './edit';
 
 /** Creates a record with empty optional fields. `performerId` is used by looks only. */
 export function createRecord<Type extends RecordType>(
@@ -26,15 +31,11 @@ export function createRecord<Type extends RecordType>(
   const records: { [Key in RecordType]: RecordOfType<Key> } = {
     performer: { id, name, role: '' },
     look: { id, name, performerId, garmentNotes: '' },
-    station: { id, name, locationNote: '' },
-    dresser: { id, name },
+    station: { id, name, locationNote: '', areaId: null, capacity: 1 },
+    dresser: { id, name, isOut: false },
+    area: { id, name },
   };
   return records[type];
-}
-
-/** Returns the key that is unique among records of one type. Looks are unique per performer. */
-export function getUniqueNameKey(record: NamedRecord): string {
-  return `${'performerId' in record ? record.performerId : ''}:${normalizeName(record.name)}`;
 }
 
 export function findDuplicateNameError(
@@ -48,34 +49,12 @@ export function findDuplicateNameError(
       : getRecords(production, type);
   const duplicate = findRecordByName(siblings, record.name);
   return duplicate && duplicate.id !== record.id
-    ? `There is already a ${type} named ${duplicate.name}`
+    ? `There is already a ${RECORD_NOUNS[type]} named ${duplicate.name}`
     : null;
-}
-
-export function listChangesUsing(production: Production, type: RecordType, id: string): QuickChange[] {
-  return production.changes.filter((change) =>
-    type === 'look'
-      ? change.fromLookId === id || change.toLookId === id
-      : getResourceIds(change, type).includes(id),
-  );
 }
 
 export function describeUsage(changeCount: number): string {
   return `Used by ${formatCount(changeCount, 'change')}`;
-}
-
-function createUnlinkPatch(change: QuickChange, type: RecordType, recordId: string): ChangePatch {
-  const { id } = change;
-  switch (type) {
-    case 'performer':
-      return { id, performerId: null, fromLookId: null, toLookId: null };
-    case 'look':
-      return change.fromLookId === recordId ? { id, fromLookId: null } : { id, toLookId: null };
-    case 'station':
-      return { id, stationId: null };
-    case 'dresser':
-      return { id, dresserIds: change.dresserIds.filter((dresserId) => dresserId !== recordId) };
-  }
 }
 
 function unlinkRecord(
@@ -84,7 +63,10 @@ function unlinkRecord(
   id: string,
   context: EditContext,
 ): Production {
-  const patches = listChangesUsing(production, type, id).map((change) => createUnlinkPatch(change, type, id));
+  const removedIds = new Set([id, ...listPerformerLooks(production, id).map((look) => look.id)]);
+  const patches = listChangesUsing(production, type, id).map((change) =>
+    mapReferences(change, (referencedId) => (removedIds.has(referencedId) ? null : referencedId)),
+  );
   return patchChanges(production, patches, context);
 }
 
@@ -98,7 +80,7 @@ export function isLookReassigned(production: Production, record: NamedRecord): b
   return previous !== undefined && 'performerId' in record && previous.performerId !== record.performerId;
 }
 
-/** Creates or replaces a record. A look that moves to another performer is removed from its changes. */
+/** Creates or replaces a record. A look that moves to another performer, or a dresser who is out, leaves its changes. */
 export function saveRecord(
   production: Production,
   type: RecordType,
@@ -111,9 +93,10 @@ export function saveRecord(
   if (nameError) throw new ValidationError(nameError);
   const records = getRecords(production, type);
   if (!previous) return setRecords(production, type, [...records, record]);
-  const unlinked = isLookReassigned(production, record)
-    ? unlinkRecord(production, type, record.id, context)
-    : production;
+  const unlinked =
+    isLookReassigned(production, record) || ('isOut' in record && record.isOut)
+      ? unlinkRecord(production, type, record.id, context)
+      : production;
   return setRecords(
     unlinked,
     type,
@@ -121,7 +104,7 @@ export function saveRecord(
   );
 }
 
-/** Deletes a record and removes it from its changes. Deleting a performer also deletes their looks. */
+/** Deletes a record and removes it from its changes. A performer takes their looks along, and an area its walks. */
 export function deleteRecord(
   production: Production,
   type: RecordType,
@@ -130,9 +113,15 @@ export function deleteRecord(
 ): Production {
   const remaining = getRecords(production, type).filter((record) => record.id !== id);
   const next = setRecords(unlinkRecord(production, type, id, context), type, remaining);
-  return type === 'performer'
-    ? { ...next, looks: next.looks.filter((look) => look.performerId !== id) }
-    : next;
+  if (type === 'performer') return { ...next, looks: next.looks.filter((look) => look.performerId !== id) };
+  if (type !== 'area') return next;
+  return {
+    ...next,
+    stations: next.stations.map((station) =>
+      station.areaId === id ? { ...station, areaId: null } : station,
+    ),
+    walks: next.walks.filter((walk) => !walk.areaIds.includes(id)),
+  };
 }
 
 export function findNameError(type: RecordType, name: string): string | null {

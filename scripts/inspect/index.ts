@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { parseArgs } from 'node:util';
+import { SHEET_TYPES } from '../../src/paperwork/sheet';
+import { suggestTitle } from '../../src/spreadsheet/import/importFile';
+import { describeProduction } from '../describeProduction';
+import { importProduction } from '../importProduction';
+import { applyBestPlan } from './applyBestPlan';
+import { renderSheet } from './renderSheet';
+
+const USAGE = `Usage: npm run -s inspect -- FILE [--plan [--without NAME]] [--sheet ${SHEET_TYPES.join('|')}]`;
+
+async function inspectFile(): Promise<string> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      plan: { type: 'boolean' },
+      without: { type: 'string', multiple: true },
+      sheet: { type: 'string' },
+    },
+  });
+  if (positionals.length !== 1 || (values.without && !values.plan)) throw new Error(USAGE);
+  const [path] = positionals;
+  const imported = await importProduction(await readFile(path), suggestTitle(basename(path)));
+  const production = values.plan
+    ? applyBestPlan(imported.production, values.without ?? [])
+    : imported.production;
+  if (values.sheet !== undefined) return renderSheet(production, values.sheet);
+  return JSON.stringify({ ...describeProduction(production), problems: imported.problems }, null, 2);
+}
+
+inspectFile().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

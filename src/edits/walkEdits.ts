@@ -1,0 +1,13 @@
+import type { Production, Walk } from '../production/schema';
+import { getWalkSec } from '../schedule/walks';
+
+/** Sets the time between two areas. A null `durationSec` clears it. No change returns to draft. */
+export function setWalk(
+  production: Production,
+  areaIds: Walk['areaIds'],
+  durationSec: number | null,
+): Production {
+  if (areaIds[0] === areaIds[1] || getWalkSec(production, ...areaIds) === durationSec) return production;
+  const others = production.walks.filter((walk) => !areaIds.every((id) => walk.areaIds.includes(id)));
+  return { ...production, walks: durationSec === null ? others : [...others, { areaIds, durationSec }] };
+}

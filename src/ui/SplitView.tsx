@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { PaneWidthContext, useSafeWidth } from './layout';
+import { createStyleHook } from './theme';
+
+/** The smallest tablets are 744 points wide when upright. A phone on its side is as wide, but too short. */
+const MIN_WIDE_SIZE = { width: 740, height: 500 };
+const SIDE_PANE_FRACTION = 0.45;
+const MAX_SIDE_PANE_WIDTH = 440;
+
+/** True on a tablet in either orientation, and in a wide window. */
+export function useIsWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= MIN_WIDE_SIZE.width && height >= MIN_WIDE_SIZE.height;
+}
+
+/** `side` is the narrower pane. Without it, `main` fills the width and keeps its state. */
+type Props = { main: ReactNode; side?: ReactNode; sidePosition?: 'start' | 'end' };
+
+/** Two panes side by side. Inside each, `useSafeWidth` and `useGutter` follow the pane. */
+export function SplitView({ main, side, sidePosition = 'end' }: Props): ReactElement {
+  const styles = useStyles();
+  const width = useSafeWidth();
+  const sideWidth = side ? Math.min(MAX_SIDE_PANE_WIDTH, Math.round(width * SIDE_PANE_FRACTION)) : 0;
+  const sidePane = side ? (
+    <View style={[styles[sidePosition], { width: sideWidth }]}>
+      <PaneWidthContext value={sideWidth}>{side}</PaneWidthContext>
+    </View>
+  ) : null;
+  return (
+    <View style={styles.row}>
+      {sidePosition === 'start' && sidePane}
+      <View style={styles.main}>
+        <PaneWidthContext value={width - sideWidth}>{main}</PaneWidthContext>
+      </View>
+      {sidePosition === 'end' && sidePane}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  start: { borderEndWidth: 1, borderColor: colors.border },
+  end: { borderStartWidth: 1, borderColor: colors.border },
+}));
