@@ -10,7 +10,7 @@ import { resolveNames } from '../production/changeNames';
 import { createAttempt, setAttempts } from '../rehearsal/attempts';
 import { saveChange } from './changes';
 import { copyChangeFields, copyToPerformers } from './copying';
-import { duplicateProduction } from './productions';
+import { createDistinctTitle, duplicateProduction } from './productions';
 
 const approved = approveAll(
   addRecords(
@@ -27,7 +27,9 @@ const production = setAttempts(approved, approved.changes[0].id, [
 ]);
 
 test('a duplicated production keeps everything, statuses and attempts included', () => {
-  expect(normalizeIds(duplicateProduction(production, '', context))).toEqual(normalizeIds(production));
+  expect(normalizeIds(duplicateProduction(production, production.title, context))).toEqual(
+    normalizeIds(production),
+  );
 });
 
 test('a duplicated production shares no id with its original', () => {
@@ -40,9 +42,7 @@ test('a duplicated production shares no id with its original', () => {
 });
 
 test('the title of a duplicate fits 80 characters without splitting an emoji', () => {
-  expect(duplicateProduction({ ...production, title: '🎭'.repeat(40) }, ' (copy)', context).title).toBe(
-    `${'🎭'.repeat(36)} (copy)`,
-  );
+  expect(createDistinctTitle('🎭'.repeat(40), 'copy', [])).toBe(`${'🎭'.repeat(36)} (copy)`);
 });
 
 test('a duplicated change is a last draft without attempts', () => {
@@ -69,4 +69,8 @@ test('ensemble copies follow their source, each with the look of its own perform
     'QC 1 Cy Finale',
     'QC 2 Bo finale',
   ]);
+});
+
+test('a second duplicate is numbered', () => {
+  expect(createDistinctTitle('Tour', 'copy', ['Tour', 'Tour (copy)'])).toBe('Tour (copy 2)');
 });

@@ -1,0 +1,58 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/app/App';
+import { parseDocument } from '../../src/production/document';
+import { serializeDocument } from '../../src/production/serialization';
+import { approveAll, buildProduction } from '../support/builders';
+import { createMemoryServices, createMemoryStorage } from '../support/memoryServices';
+
+export async function pressControl(name, role = 'button') {
+  const [control] = await screen.findAllByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export function readStoredProduction({ storage }) {
+  return parseDocument([...storage.values].find(([key]) => key.startsWith('production:'))[1]).production;
+}
+
+/** Renders the app on in-memory services and returns them. A given `production` is stored first, then opened. */
+export async function launchApp(production?) {
+  const entries = production ? [[`production:${production.id}`, serializeDocument(production)]] : [];
+  const services = createMemoryServices(createMemoryStorage(entries));
+  render(<App services={services} />);
+  if (production) await pressControl(new RegExp(`^${production.title}, `));
+  else await screen.findByText('No productions yet');
+  return services;
+}
+
+/** An approved show in which Kim is on both LX 41 and LX 42. */
+export function buildSmallShow() {
+  return approveAll(
+    buildProduction([
+      { cueLabel: 'LX 8' },
+      { cueLabel: 'LX 14' },
+      { cueLabel: 'LX 41', windowStartSec: 2685 },
+      { cueLabel: 'LX 42', windowStartSec: 2725, station: 'SL' },
+    ]),
+  );
+}
+
+// Every test that uses this driver runs on fake timers and fails on a console error or warning.
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
+
+afterEach(() => jest.clearAllMocks());
