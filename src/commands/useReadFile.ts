@@ -5,15 +5,19 @@ import { useDialogs } from '../ui/useDialogs';
 
 type ReadFile = <Value>(
   parse: (bytes: Uint8Array) => Value | Promise<Value>,
+  fileUri?: string,
 ) => Promise<{ name: string; content: Value } | null>;
 
-/** Lets the user pick a file and parses it. Resolves to null on cancel, or after showing why it failed. */
+/**
+ * Parses the received file at `fileUri`, or without one a file that the user picks.
+ * Resolves to null on cancel, or after showing why it failed.
+ */
 export function useReadFile(): ReadFile {
   const { files } = useServices();
   const dialogs = useDialogs();
-  return async (parse) => {
+  return async (parse, fileUri) => {
     try {
-      const file = await files.pickFile();
+      const file = await (fileUri === undefined ? files.pickFile() : files.getReceivedFile(fileUri));
       if (!file) return null;
       assertImportSize(file.byteCount);
       return {

@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import type { Services } from '../services';
 import { createFileService } from './fileService';
+import { fileStorage } from './fileStorage';
 
 /** A refused wake lock is ignored, because both stopwatches stay correct while the screen is off. */
 function acquireWakeLock(): () => void {
@@ -17,6 +18,7 @@ function acquireWakeLock(): () => void {
 export function createDeviceServices(): Omit<Services, 'triggerWarningHaptic'> {
   return {
     storage: AsyncStorage,
+    replicaStorage: fileStorage,
     files: createFileService(),
     acquireWakeLock,
     getNowMs: () => Date.now(),

@@ -5,7 +5,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 import { PAGE_MARGIN_PT, PAPER_SIZES } from '../paperwork/paper';
-import type { FileService, PdfFile, PickedFile } from '../services';
+import type { BinaryFile, FileService, PdfFile, PickedFile } from '../services';
+import { getReceivedFile, subscribeToReceivedFiles } from './receivedFiles';
 
 const EXPORT_DIRECTORY = 'exports';
 /** expo-print and expo-document-picker write into the last two. */
@@ -83,16 +84,20 @@ function createExclusiveRunner(): <Value>(task: () => Promise<Value>) => Promise
 export function createFileService(): FileService {
   const runShare = createExclusiveRunner();
   const runPicker = createExclusiveRunner();
+  const shareBinaryFile = ({ fileName, mimeType, bytes }: BinaryFile): Promise<void> =>
+    runShare(async () => {
+      const file = createExportFile(fileName);
+      await file.write(bytes);
+      await openShareSheet(file, mimeType);
+    });
   return {
-    shareTextFile: ({ fileName, mimeType, text }) =>
-      runShare(async () => {
-        const file = createExportFile(fileName);
-        // Written as bytes, because converting to a native string may drop a leading byte-order mark.
-        file.write(new TextEncoder().encode(text));
-        await openShareSheet(file, mimeType);
-      }),
+    // Written as bytes, because converting to a native string may drop a leading byte-order mark.
+    shareTextFile: ({ text, ...file }) => shareBinaryFile({ ...file, bytes: new TextEncoder().encode(text) }),
+    shareBinaryFile,
     sharePdf: (pdfFile) => runShare(async () => openShareSheet(await printPdf(pdfFile), 'application/pdf')),
     pickFile: async () => (await runPicker(pickDocument)) ?? null,
+    subscribeToReceivedFiles,
+    getReceivedFile,
     clearCache() {
       for (const name of CACHE_DIRECTORIES) {
         try {

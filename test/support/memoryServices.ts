@@ -19,14 +19,21 @@ export function createMemoryStorage(entries = []) {
   return storage;
 }
 
-export function createMemoryServices(storage = createMemoryStorage()) {
+export function createMemoryServices(
+  storage = createMemoryStorage(),
+  replicaStorage = createMemoryStorage(),
+) {
   let nowMs = Date.parse(context.now);
   return {
     storage,
+    replicaStorage,
     files: {
       shareTextFile: jest.fn(async () => {}),
+      shareBinaryFile: jest.fn(async () => {}),
       sharePdf: jest.fn(async () => {}),
       pickFile: jest.fn(async () => null),
+      subscribeToReceivedFiles: jest.fn(() => () => {}),
+      getReceivedFile: jest.fn(),
       clearCache: jest.fn(),
     },
     triggerWarningHaptic: jest.fn(),
