@@ -1,5 +1,6 @@
 import type { EditContext } from '../../edits/edit';
 import { appendNamedChanges } from '../../edits/namedChanges';
+import { applyNamedRecords } from '../../edits/namedRecords';
 import { normalizeName } from '../../format/text';
 import { getRecordName } from '../../production/records';
 import type { ChangeFields, Production } from '../../production/schema';
@@ -15,7 +16,11 @@ export function applyImport(
 ): Production {
   const blockingProblem = proposal.problems.find((problem) => problem.isBlocking);
   if (blockingProblem) throw new ValidationError(describeProblem(blockingProblem));
-  return appendNamedChanges(production, proposal.changes, context);
+  return appendNamedChanges(
+    applyNamedRecords(production, proposal.records ?? {}, context),
+    proposal.changes,
+    context,
+  );
 }
 
 function listDuplicateKeys(

@@ -144,6 +144,8 @@ function readRowSteps(reader: CellReader, row: Row, firstRow: Row): NamedStep[] 
   const readStep = (description: Cell, duration: Cell): NamedStep => ({
     description: reader.readLabel(description, MAX_LENGTH.stepDescription),
     durationSec: reader.readDuration(duration, STEP_DURATION_RANGE),
+    by: reader.getCell(row, 'stepOwner').text,
+    isWithPrevious: reader.getCell(row, 'withPrevious').text === 'yes',
   });
   if (reader.columns.isAppExport || durationCell.text !== '') return [readStep(stepCell, durationCell)];
   return splitSteps(stepCell.text).map(({ description, durationText }) =>
@@ -207,7 +209,10 @@ export function readChange(reader: CellReader, rows: readonly Row[]): ProposedCh
     performer,
     ...looks,
     station,
-    dressers,
+    dressers: dressers.filter((name) => !/^self$/i.test(name)),
+    isSelfChange: dressers.some((name) => /^self$/i.test(name)),
+    exitArea: reader.readName(reader.getCell(rows[0], 'exitArea'), 'area'),
+    entranceArea: reader.readName(reader.getCell(rows[0], 'entranceArea'), 'area'),
     steps,
     notes,
   };

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import * as v from 'valibot';
+import type { NamedRecords } from '../../edits/namedRecords';
 import { formatCount } from '../../format/text';
 import { fieldSchemas } from '../../production/fieldSchemas';
 import { LIMIT_MESSAGES, MAX_CHANGE_COUNT } from '../../production/limits';
@@ -15,6 +16,7 @@ export type ImportProposal = {
   changes: (ProposedChange & { cueOrder: number })[];
   problems: ImportProblem[];
   skippedRows: SkippedRow[];
+  records?: NamedRecords;
 };
 
 function createBlockedProposal(message: string, heading = ''): ImportProposal {
@@ -72,7 +74,15 @@ export function buildProposal(table: Table, mapping: Mapping): ImportProposal {
       );
     }
     return {
-      change: { ...readChange(reader, rows), cueOrder: cueOrders?.[index] ?? index + 1 },
+      change: {
+        ...readChange(reader, rows),
+        cueOrder: cueOrders?.[index] ?? index + 1,
+        section:
+          skippedRows
+            .filter((row) => row.reason === 'a heading' && row.rowNumber < rows[0].number)
+            .at(-1)
+            ?.text.slice(0, 60) ?? '',
+      },
       problems: reader.problems,
     };
   });
