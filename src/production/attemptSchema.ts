@@ -14,10 +14,18 @@ const measuredStepSchema = v.strictObject({
 });
 
 /** One timed rehearsal (a "try" in the UI). It copies the plan it was measured against. */
-export const attemptSchema = v.strictObject({
-  recordedAt: fieldSchemas.timestamp,
-  windowLengthSec: v.nullish(fieldSchemas.windowLengthSec, null),
-  steps: v.pipe(v.array(measuredStepSchema), v.nonEmpty(), v.maxLength(MAX_STEP_COUNT)),
-});
+export const attemptSchema = v.pipe(
+  v.strictObject({
+    recordedAt: fieldSchemas.timestamp,
+    windowLengthSec: v.nullish(fieldSchemas.windowLengthSec, null),
+    /** Empty when only the whole change was timed. */
+    steps: v.optional(v.pipe(v.array(measuredStepSchema), v.maxLength(MAX_STEP_COUNT)), () => []),
+    /** Null in format 1, where steps never overlap and the total is their sum. */
+    totalMs: v.nullish(measuredMs, null),
+    /** True when recording the attempt cleared `isUnrehearsed`, which deleting it restores. */
+    wasUnrehearsed: v.optional(v.boolean(), false),
+  }),
+  v.check(({ steps, totalMs }) => steps.length > 0 || totalMs !== null, 'A try has no times'),
+);
 
 export type Attempt = v.InferOutput<typeof attemptSchema>;

@@ -19,6 +19,8 @@ export function createAttempt(change: QuickChange, splitsMs: readonly number[], 
       plannedSec: step.durationSec,
       measuredMs: getSplitDurationMs(splitsMs, index),
     })),
+    totalMs: Math.max(0, ...splitsMs),
+    wasUnrehearsed: change.isUnrehearsed,
   };
 }
 

@@ -1,106 +1,127 @@
 import * as v from 'valibot';
-import { patchChanges } from '../edits/changes';
-import type { EditContext } from '../edits/edit';
-import { isInRange, WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../production/limits';
-import { findChange } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
-import { getElapsedMs, roundToSeconds, startStopwatch, stopwatchSchema } from './stopwatch';
+import { pauseStopwatch, startStopwatch, stopwatchSchema } from './stopwatch';
+
+const MAX_DATE_MS = 8.64e15;
+
+const epochMs = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_DATE_MS));
+const optionalNumber = v.nullish(v.number(), null);
+
+/** Why the show clock may be wrong: it was resumed late after a hold, or the device's clock was set back. */
+const clockFaultSchema = v.picklist(['lateResume', 'setBack']);
+
+/** A copy of a change's window, by which a later edit of the plan is detected. */
+const plannedWindowSchema = v.object({ windowStartSec: optionalNumber, windowLengthSec: optionalNumber });
 
 const markSchema = v.object({
   changeId: v.string(),
   type: v.picklist(['exit', 'entrance', 'skip']),
   showMs: v.number(),
+  /** Shared by the marks of one tap. Null in format 1, where a tap made one mark. */
+  tapId: optionalNumber,
+  clockFault: v.nullish(clockFaultSchema, null),
+  /** Set on an exit, except in format 1. */
+  plannedWindow: v.nullish(plannedWindowSchema, null),
 });
 
-export const runThroughSchema = v.object({
+/** The user's decision whether to apply a measured window. */
+const choiceSchema = v.object({
+  changeId: v.string(),
+  isSelected: v.optional(v.boolean(), false),
+  plannedWindow: v.nullish(plannedWindowSchema, null),
+});
+
+/** A change that was noted during the run. Applying it creates a change whose id is `changeId`. */
+const unplannedChangeSchema = v.object({
+  changeId: v.string(),
+  number: v.number(),
+  performerName: v.optional(v.string(), ''),
+  /** The sort key of its row. */
+  sortSec: v.number(),
+});
+
+const currentSchema = v.object({
+  /** The show clock. Its timestamps and `lastTapAtMs` are readings of the steady clock. */
   stopwatch: stopwatchSchema,
+  lastTapAtMs: v.number(),
+  /** The offset of the steady clock that those timestamps include. */
+  clockOffsetMs: v.number(),
+  /** Every new mark inherits it. */
+  clockFault: v.nullish(clockFaultSchema, null),
+  /** Null for a format 1 run that was paused. */
+  startedAtMs: v.nullish(epochMs, null),
+  appliedAtMs: v.nullish(epochMs, null),
+  /** The show clock at the start. */
+  startSec: v.number(),
   /** Null when the run starts at the top of the show. */
-  firstChangeId: v.nullable(v.string()),
-  /** Every tap, in order, so that undo removes the last one. */
-  marks: v.array(markSchema),
-  isFinished: v.boolean(),
+  firstChangeId: v.nullish(v.string(), null),
+  /** In tap order. A change has at most one mark of each type. */
+  marks: v.optional(v.array(markSchema), () => []),
+  unplannedChanges: v.optional(v.array(unplannedChangeSchema), () => []),
+  choices: v.optional(v.array(choiceSchema), () => []),
+  isFinished: v.optional(v.boolean(), false),
 });
 
-export type RunThrough = v.InferOutput<typeof runThroughSchema>;
-export type MarkType = v.InferOutput<typeof markSchema>['type'];
-type MarkTimes = Partial<Record<MarkType, number>>;
+const version1Schema = v.strictObject(
+  v.pick(currentSchema, ['stopwatch', 'firstChangeId', 'marks', 'isFinished']).entries,
+);
 
-export function startRunThrough(firstChangeId: string | null, startSec: number, nowMs: number): RunThrough {
-  return { stopwatch: startStopwatch(nowMs, startSec * 1000), firstChangeId, marks: [], isFinished: false };
+export type RunThrough = v.InferOutput<typeof currentSchema>;
+export type Mark = v.InferOutput<typeof markSchema>;
+export type MarkType = Mark['type'];
+export type ClockFault = v.InferOutput<typeof clockFaultSchema>;
+export type PlannedWindow = v.InferOutput<typeof plannedWindowSchema>;
+export type UnplannedChange = v.InferOutput<typeof unplannedChangeSchema>;
+
+export function startRunThrough(
+  firstChangeId: string | null,
+  startSec: number,
+  nowMs: number,
+  clockOffsetMs = 0,
+): RunThrough {
+  return {
+    stopwatch: startStopwatch(nowMs, startSec * 1000),
+    lastTapAtMs: nowMs,
+    clockOffsetMs,
+    clockFault: null,
+    startedAtMs: nowMs - clockOffsetMs,
+    appliedAtMs: null,
+    startSec,
+    firstChangeId,
+    marks: [],
+    unplannedChanges: [],
+    choices: [],
+    isFinished: false,
+  };
 }
 
-export function addMark(run: RunThrough, changeId: string, type: MarkType, nowMs: number): RunThrough {
-  if (run.marks.some((mark) => mark.changeId === changeId && mark.type === type)) return run;
-  return { ...run, marks: [...run.marks, { changeId, type, showMs: getElapsedMs(run.stopwatch, nowMs) }] };
+function migrateVersion1(source: v.InferOutput<typeof version1Schema>): RunThrough {
+  const { accumulatedMs, runningSinceMs } = source.stopwatch;
+  const lastShowMs = Math.max(accumulatedMs, source.marks.at(-1)?.showMs ?? 0);
+  const lastTapAtMs = (runningSinceMs ?? 0) + lastShowMs - accumulatedMs;
+  const run = { ...startRunThrough(null, 0, lastTapAtMs), ...source, startedAtMs: runningSinceMs };
+  if (!run.isFinished) return run;
+  // Format 1 did not record whether a run was applied, so none of its windows is selected.
+  const choices = run.marks
+    .filter(({ type }) => type === 'exit')
+    .map(({ changeId }) => ({ changeId, isSelected: false, plannedWindow: null }));
+  return { ...run, stopwatch: pauseStopwatch(run.stopwatch, lastTapAtMs), choices };
 }
 
-export function removeLastMark(run: RunThrough): RunThrough {
-  return { ...run, marks: run.marks.slice(0, -1) };
-}
+export const runThroughSchema = v.union([
+  currentSchema,
+  v.pipe(version1Schema, v.transform(migrateVersion1)),
+]);
 
-function indexMarkTimes(run: RunThrough): Map<string, MarkTimes> {
-  const timesByChangeId = new Map<string, MarkTimes>();
-  for (const { changeId, type, showMs } of run.marks)
-    timesByChangeId.set(changeId, { ...timesByChangeId.get(changeId), [type]: showMs });
-  return timesByChangeId;
-}
-
-/** `exitMs` is set while the change is open. */
-export type PendingChange = { change: QuickChange; exitMs: number | undefined };
-
-/** Lists the open and upcoming changes in cue order. */
-export function listPendingChanges(production: Production, run: RunThrough): PendingChange[] {
-  const timesByChangeId = indexMarkTimes(run);
-  const firstCueOrder = findChange(production, run.firstChangeId)?.cueOrder ?? 0;
-  const pendingChanges: PendingChange[] = [];
-  for (const change of production.changes) {
-    const times = timesByChangeId.get(change.id);
-    const isPending = times
-      ? times.entrance === undefined && times.skip === undefined
-      : change.cueOrder >= firstCueOrder;
-    if (isPending) pendingChanges.push({ change, exitMs: times?.exit });
-  }
-  return pendingChanges;
-}
-
-/** `lengthSec` is null when no entrance was tapped. */
-export type MeasuredWindow = {
-  change: QuickChange;
-  startSec: number;
-  lengthSec: number | null;
-  isApplicable: boolean;
-};
-
-export function listMeasuredWindows(production: Production, run: RunThrough): MeasuredWindow[] {
-  const timesByChangeId = indexMarkTimes(run);
-  return production.changes.flatMap((change) => {
-    const { exit, entrance, skip } = timesByChangeId.get(change.id) ?? {};
-    if (exit === undefined || skip !== undefined) return [];
-    const startSec = roundToSeconds(exit);
-    // Rounding both ends, not the difference, cannot make two consecutive windows overlap.
-    const lengthSec = entrance === undefined ? null : roundToSeconds(entrance) - startSec;
-    const isApplicable =
-      isInRange(startSec, WINDOW_START_RANGE) &&
-      (lengthSec === null || isInRange(lengthSec, WINDOW_LENGTH_RANGE));
-    return [{ change, startSec, lengthSec, isApplicable }];
-  });
-}
-
-export function applyMeasuredWindows(
-  production: Production,
-  windows: readonly MeasuredWindow[],
-  context: EditContext,
-): Production {
-  const patches = windows
-    .filter(({ isApplicable }) => isApplicable)
-    .map(({ change, startSec, lengthSec }) => ({
-      id: change.id,
-      windowStartSec: startSec,
-      windowLengthSec: lengthSec ?? change.windowLengthSec,
-    }));
-  return patchChanges(production, patches, context);
-}
-
-export function isAlreadyPlanned({ change, startSec, lengthSec }: MeasuredWindow): boolean {
-  return startSec === change.windowStartSec && (lengthSec === null || lengthSec === change.windowLengthSec);
+/** Rewrites every change id in `run`, for a copy of its production. An id that is not in `idMap` is kept. */
+export function remapRunChangeIds(run: RunThrough, idMap: ReadonlyMap<string, string>): RunThrough {
+  const mapId = (id: string): string => idMap.get(id) ?? id;
+  const mapItems = <Item extends { changeId: string }>(items: Item[]): Item[] =>
+    items.map((item) => ({ ...item, changeId: mapId(item.changeId) }));
+  return {
+    ...run,
+    firstChangeId: run.firstChangeId && mapId(run.firstChangeId),
+    marks: mapItems(run.marks),
+    unplannedChanges: mapItems(run.unplannedChanges),
+    choices: mapItems(run.choices),
+  };
 }

@@ -19,7 +19,7 @@ export function getElapsedMs({ accumulatedMs, runningSinceMs }: Stopwatch, nowMs
   return accumulatedMs + (runningSinceMs === null ? 0 : Math.max(0, nowMs - runningSinceMs));
 }
 
-function pauseStopwatch(stopwatch: Stopwatch, nowMs: number): Stopwatch {
+export function pauseStopwatch(stopwatch: Stopwatch, nowMs: number): Stopwatch {
   return { accumulatedMs: getElapsedMs(stopwatch, nowMs), runningSinceMs: null };
 }
 

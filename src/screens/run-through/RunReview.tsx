@@ -13,7 +13,7 @@ import {
   isAlreadyPlanned,
   listMeasuredWindows,
   type MeasuredWindow,
-} from '../../rehearsal/runThrough';
+} from '../../rehearsal/measuredWindows';
 import { computeTiming } from '../../schedule/timing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -5,14 +5,9 @@ import { formatClock, formatWindow } from '../../format/showClock';
 import { joinParts } from '../../format/text';
 import { findChange, getRecordName } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
-import {
-  addMark,
-  listPendingChanges,
-  removeLastMark,
-  type MarkType,
-  type PendingChange,
-  type RunThrough,
-} from '../../rehearsal/runThrough';
+import { listPendingChanges, type PendingChange } from '../../rehearsal/measuredWindows';
+import { addMarks, undoLastTap } from '../../rehearsal/runMarks';
+import type { MarkType, RunThrough } from '../../rehearsal/runThrough';
 import { isRunning, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
 import { useAppStore } from '../../store/storeHooks';
 import { useServices } from '../../store/useServices';
@@ -110,7 +105,7 @@ export function RunTimer({ production, run, onChange }: RunPhaseProps): ReactEle
   const markChange = useCallback(
     (change: QuickChange, type: MarkType) => {
       const current = store.getState().openProduction.workspace.runThrough;
-      if (current) onChange(addMark(current, change.id, type, getNowMs()));
+      if (current) onChange(addMarks(current, [change], type, getNowMs()));
     },
     [store, onChange, getNowMs],
   );
@@ -144,7 +139,7 @@ export function RunTimer({ production, run, onChange }: RunPhaseProps): ReactEle
       />
       <Footer>
         <ButtonRow>
-          <Button grows label="Undo tap" disabled={!lastMark} onPress={() => onChange(removeLastMark(run))} />
+          <Button grows label="Undo tap" disabled={!lastMark} onPress={() => onChange(undoLastTap(run))} />
           <Button
             grows
             variant={isRunning(stopwatch) ? 'secondary' : 'primary'}
