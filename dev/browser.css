@@ -13,3 +13,13 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A multi-line input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A hidden switch takes no focus on a phone. */
+[aria-hidden='true'] input[role='switch'] {
+  display: none;
+}

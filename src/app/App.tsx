@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Services } from '../services';
@@ -32,11 +33,13 @@ export function App({ services }: { services: Services }): ReactElement {
         <ColorSchemeContext value={colorScheme}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ToastProvider>
-                <OverlayProvider>
-                  <RootNavigator />
-                </OverlayProvider>
-              </ToastProvider>
+              <KeyboardProvider>
+                <ToastProvider>
+                  <OverlayProvider>
+                    <RootNavigator />
+                  </OverlayProvider>
+                </ToastProvider>
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ColorSchemeContext>

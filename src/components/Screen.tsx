@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRootNavigation } from '../commands/routes';
 import { IconButton } from '../ui/Button';
+import { KeyboardInsetView } from '../ui/KeyboardInsetView';
 import { Column, Row, useGutter } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { ColorSchemeContext, createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../ui/theme';
@@ -22,9 +22,7 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
   const colorScheme = useContext(ColorSchemeContext);
   const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <KeyboardInsetView
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -57,7 +55,7 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
       </Row>
       <NotSavedBanner />
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -15,9 +15,9 @@ export function Badge({
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Text
-      variant={isLarge ? 'heading' : 'label'}
+      variant={isLarge ? 'heading' : 'badge'}
       color={foreground}
-      style={[styles.badge, { backgroundColor: useColors()[background] }]}
+      style={[styles.badge, isLarge && styles.large, { backgroundColor: useColors()[background] }]}
     >
       {text}
     </Text>
@@ -26,9 +26,10 @@ export function Badge({
 
 const styles = StyleSheet.create({
   badge: {
-    paddingHorizontal: 10,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
+  large: { paddingHorizontal: 10, paddingVertical: SPACE.xs },
 });

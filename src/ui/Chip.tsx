@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { useGutter } from './layout';
 import { Text } from './Text';
@@ -21,18 +21,20 @@ export function Chip({ label, isSelected, icon, warning, ...props }: Props): Rea
       role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
       {...props}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={styles.target}
     >
-      {iconName && <Icon name={iconName} color={color} size={16} />}
-      <Text variant="chip" color={color}>
-        {label}
-        {warning ? (
-          <Text variant="label" color={isSelected ? 'onAccent' : 'danger'}>
-            {' '}
-            · {warning}
-          </Text>
-        ) : null}
-      </Text>
+      <View style={[styles.chip, !isOption && styles.action, isSelected && styles.selected]}>
+        {iconName && <Icon name={iconName} color={color} size={16} />}
+        <Text variant="chip" color={color}>
+          {label}
+          {warning ? (
+            <Text variant="label" color={isSelected ? 'onAccent' : 'danger'}>
+              {' '}
+              · {warning}
+            </Text>
+          ) : null}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -55,19 +57,21 @@ export function ChipBar({ label, children }: { label: string; children: ReactNod
 }
 
 const useStyles = createStyleHook((colors) => ({
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    maxWidth: '100%',
-    paddingHorizontal: 10,
+    minHeight: 34,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  action: { backgroundColor: colors.accentSoft, borderColor: colors.accentSoft },
   selected: { backgroundColor: colors.accentFill, borderColor: colors.accent },
-  bar: { flexGrow: 0, flexShrink: 0, marginBottom: SPACE.xs },
+  bar: { flexGrow: 0, flexShrink: 0 },
 }));

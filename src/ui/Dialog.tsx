@@ -1,18 +1,12 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './Button';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { acceptTap } from './tapGuard';
 import { Text } from './Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `onDismiss` handles a tap outside the dialog, Android's Back and the screen reader's escape gesture. */
 type Props = { title: string; onDismiss?: () => void; buttons?: ReactNode; children?: ReactNode };
@@ -30,14 +24,10 @@ export function Dialog({ title, onDismiss, buttons, children }: Props): ReactEle
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}
-    >
+    <KeyboardInsetView style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -63,7 +53,7 @@ export function Dialog({ title, onDismiss, buttons, children }: Props): ReactEle
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

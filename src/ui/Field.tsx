@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const MIN_HALF_FIELD_WIDTH = 130;
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" variant="label" color="danger">
       {message}
@@ -58,5 +60,5 @@ export function ChipField({ children, ...props }: FieldProps & { children: React
 const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexShrink: 1 },
   row: { alignItems: 'flex-start' },
-  chips: { gap: 6 },
+  chips: { columnGap: 6, rowGap: 0 },
 });

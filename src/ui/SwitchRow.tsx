@@ -1,47 +1,39 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { Text } from './Text';
-import { createStyleHook, SPACE } from './theme';
-import { Touchable } from './Touchable';
+import { SPACE, useColors } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
 
-/** The whole row is the switch, because the platform switch alone is under 44 points tall. */
-export function SwitchRow({
-  label,
-  value,
-  onChange,
-}: {
-  label: string;
+type Props = Pick<TouchableProps, 'label' | 'disabled' | 'style'> & {
   value: boolean;
   onChange: (value: boolean) => void;
-}): ReactElement {
-  const styles = useStyles();
+};
+
+/** The whole row takes the touch, because the platform's switch is under 44 points tall and has no tap guard. */
+export function SwitchRow({ value, onChange, style, ...props }: Props): ReactElement {
+  const colors = useColors();
   return (
     <Touchable
+      {...props}
       role="switch"
       aria-checked={value}
-      label={label}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, style]}
     >
-      <Text grows>{label}</Text>
-      <View style={[styles.track, value && styles.checkedTrack]}>
-        <View style={[styles.thumb, value && styles.checkedThumb]} />
+      <Text grows>{props.label}</Text>
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+          thumbColor={colors.onAccent}
+          ios_backgroundColor={colors.inputBorder}
+        />
       </View>
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.track,
-  },
-  checkedTrack: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accentFill },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.muted },
-  checkedThumb: { backgroundColor: colors.onAccent },
-}));
+  indicator: { pointerEvents: 'none' },
+});

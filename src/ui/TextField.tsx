@@ -1,5 +1,13 @@
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Row } from './layout';
 import {
@@ -15,16 +23,44 @@ import {
 type InputProps = TextInputProps & { label: string; ref?: Ref<TextInputInstance> };
 
 /** A themed text input with no border or visible label. */
-export function Input({ label, style, ...props }: InputProps): ReactElement {
+export function Input({ label, ref, style, onFocus, ...props }: InputProps): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
+  const colorScheme = useContext(ColorSchemeContext);
+  const inputRef = useRef<TextInputInstance>(null);
+  useImperativeHandle<TextInputInstance | null, TextInputInstance | null>(ref, () => inputRef.current, []);
   return (
     <TextInput
       aria-label={label}
       autoComplete="off"
-      keyboardAppearance={useContext(ColorSchemeContext)}
-      placeholderTextColor={useColors().muted}
+      keyboardAppearance={colorScheme}
+      placeholderTextColor={colors.muted}
+      // An iOS number pad has no return key. Given a hint, React Native adds one in a bar above it.
+      enterKeyHint={props.inputMode === 'numeric' ? 'done' : undefined}
       {...props}
+      ref={inputRef}
+      onFocus={(event) => {
+        // iOS applies `selectTextOnFocus` only in focus(), which a tap does not reach (react/react-native#41988).
+        if (props.selectTextOnFocus && Platform.OS === 'ios') {
+          inputRef.current?.setSelection(0, props.value?.length ?? 0);
+        }
+        onFocus?.(event);
+      }}
       style={[styles.input, props.multiline && styles.multiline, style]}
+    />
+  );
+}
+
+/** An Input for one line of text that wraps and grows. Return submits, and pasted line breaks become spaces. */
+export function WrappingInput({ onChangeText, ...props }: InputProps): ReactElement {
+  return (
+    <Input
+      multiline
+      blurOnSubmit
+      scrollEnabled={false}
+      enterKeyHint="done"
+      {...props}
+      onChangeText={(text) => onChangeText?.(text.replace(/[\r\n]+/g, ' '))}
     />
   );
 }
@@ -41,9 +77,15 @@ function OutlinedInput({ error, accessory, ...props }: TextFieldProps): ReactEle
     >
       <Input
         {...props}
-        style={[styles.outlinedInput, props.style]}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        style={[styles.outlinedInput, props.multiline && styles.textArea, props.style]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          props.onBlur?.(event);
+        }}
       />
       {accessory}
     </Row>
@@ -81,7 +123,8 @@ const useStyles = createStyleHook((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 88, maxHeight: 200, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  textArea: { minHeight: 88, maxHeight: 200 },
   outlinedInput: { flex: 1, paddingHorizontal: SPACE.md },
   outline: {
     borderRadius: RADIUS.control,

@@ -84,6 +84,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   chip: { fontSize: 14, fontWeight: '500' },
   label: { fontSize: 13, fontWeight: '600' },
   caption: { fontSize: 13 },
+  badge: { fontSize: 12, fontWeight: '700' },
   footnote: { fontSize: 12 },
   small: { fontSize: 11, fontWeight: '600' },
 });
