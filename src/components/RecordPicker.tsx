@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { createRecord } from '../edits/recordEdits';
 import { joinParts } from '../format/text';
-import type { NamedRecord, QuickChange, RecordType } from '../production/schema';
+import { RECORD_NOUNS } from '../production/records';
+import type { NamedRecord, RecordType } from '../production/schema';
 import { useServices } from '../store/useServices';
 import { Chip } from '../ui/Chip';
 import { ChipField } from '../ui/Field';
@@ -19,24 +20,27 @@ type Props = {
   records: readonly NamedRecord[];
   selectedIds: readonly string[];
   onChange: (ids: string[]) => void;
-  /** The change that books each busy record. */
-  busyChanges?: ReadonlyMap<string, QuickChange>;
+  /** Shown beside the name of a record, by record id. */
+  warningsById?: ReadonlyMap<string, string>;
   /** The owner of a look that is created here. */
   performerId?: string;
   isMultiple?: boolean;
+  /** Offers "None" once a single choice is made. */
+  isClearable?: boolean;
   error?: string;
 };
 
-/** Selects or creates records. Tapping a selected chip clears it. */
+/** Selects or creates records. Tapping the chosen chip of a single choice does nothing. */
 export function RecordPicker({
   label,
   type,
   records,
   selectedIds,
   onChange,
-  busyChanges,
+  warningsById,
   performerId,
   isMultiple,
+  isClearable,
   error,
 }: Props): ReactElement {
   const picker = usePicker();
@@ -44,13 +48,9 @@ export function RecordPicker({
   const { createId } = useServices();
   const isLongList = records.length > MAX_CHIP_COUNT;
 
-  function describeBusy(id: string): string | undefined {
-    const change = busyChanges?.get(id);
-    return change && `busy: ${change.cueLabel}`;
-  }
-
-  function toggleRecord(id: string): void {
-    onChange(isMultiple || selectedIds.includes(id) ? toggleItem(selectedIds, id) : [id]);
+  function selectRecord(id: string): void {
+    if (isMultiple) onChange(toggleItem(selectedIds, id));
+    else if (!selectedIds.includes(id)) onChange([id]);
   }
 
   async function createOption(name: string): Promise<PickerOption | undefined> {
@@ -62,14 +62,14 @@ export function RecordPicker({
 
   async function addRecord(): Promise<void> {
     const option = await createOption('');
-    if (option) toggleRecord(option.id);
+    if (option) selectRecord(option.id);
   }
 
   async function searchRecords(): Promise<void> {
     const options = records.map((record) => ({
       id: record.id,
       label: record.name,
-      detail: joinParts([describeBusy(record.id), 'role' in record && record.role]),
+      detail: joinParts([warningsById?.get(record.id), 'role' in record && record.role]),
     }));
     const ids = await picker.pickOptions({
       title: label,
@@ -88,15 +88,21 @@ export function RecordPicker({
           key={id}
           role={isMultiple ? 'checkbox' : 'radio'}
           label={name}
-          warning={describeBusy(id)}
+          warning={warningsById?.get(id)}
           isSelected={selectedIds.includes(id)}
-          onPress={() => toggleRecord(id)}
+          onPress={() => selectRecord(id)}
         />
       ))}
       {isLongList && (
-        <Chip icon="search" label="Choose" aria-label={`Choose ${type}`} onPress={searchRecords} />
+        <Chip
+          icon="search"
+          label="Choose"
+          aria-label={`Choose ${RECORD_NOUNS[type]}`}
+          onPress={searchRecords}
+        />
       )}
-      <Chip icon="add" label="New" aria-label={`New ${type}`} onPress={addRecord} />
+      <Chip icon="add" label="New" aria-label={`New ${RECORD_NOUNS[type]}`} onPress={addRecord} />
+      {isClearable && selectedIds.length > 0 && <Chip label="None" onPress={() => onChange([])} />}
     </ChipField>
   );
 }

@@ -39,8 +39,13 @@ const Pickers = memo(function Pickers({
   const dressers = useController<ChangeFormValues, 'dresserIds'>({ name: 'dresserIds' }).field;
   const performerId = performer.selectedIds.at(0);
   const canPrefillLookRef = useRef(isNew && performerId === undefined);
-  const findBusy = (type: ResourceType): Map<string, QuickChange> =>
-    findBusyResources(production, type, getWindow(windowFields), getValues('id'));
+  const findBusy = (type: ResourceType): Map<string, string> =>
+    new Map(
+      Array.from(
+        findBusyResources(production, type, getWindow(windowFields), getValues('id')),
+        ([id, change]) => [id, `busy: ${change.cueLabel}`],
+      ),
+    );
   const looks = listPerformerLooks(production, performerId ?? null);
 
   function changePerformer(ids: string[]): void {
@@ -62,7 +67,7 @@ const Pickers = memo(function Pickers({
         label="Performer"
         type="performer"
         records={production.performers}
-        busyChanges={findBusy('performer')}
+        warningsById={findBusy('performer')}
         {...performer}
         onChange={changePerformer}
       />
@@ -86,7 +91,7 @@ const Pickers = memo(function Pickers({
         label="Station"
         type="station"
         records={production.stations}
-        busyChanges={findBusy('station')}
+        warningsById={findBusy('station')}
         {...station}
       />
       <RecordPicker
@@ -94,7 +99,7 @@ const Pickers = memo(function Pickers({
         type="dresser"
         isMultiple
         records={production.dressers}
-        busyChanges={findBusy('dresser')}
+        warningsById={findBusy('dresser')}
         selectedIds={dressers.value}
         onChange={(ids) => {
           setValue('teamSize', ids.length);

@@ -3,12 +3,7 @@ import { useRootNavigation } from '../../commands/routes';
 import { useOpenChange } from '../../commands/useOpenChange';
 import { ChangeCard } from '../../components/ChangeCard';
 import type { QuickChange } from '../../production/schema';
-import {
-  CHANGE_FILTERS,
-  filterChanges,
-  searchChanges,
-  type ChangeFilter,
-} from '../../schedule/changeFilters';
+import { listFilterOptions, listMatchingChanges, type ChangeFilter } from '../../schedule/changeFilters';
 import { useProduction } from '../../store/storeHooks';
 import { useServices } from '../../store/useServices';
 import { Button } from '../../ui/Button';
@@ -32,7 +27,7 @@ export function ChangesTab(): ReactElement {
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const changes = useMemo(
-    () => searchChanges(production, filterChanges(production, filter), query),
+    () => listMatchingChanges(production, { filter, query }),
     [production, filter, query],
   );
   const toggleChange = useCallback(
@@ -66,10 +61,10 @@ export function ChangesTab(): ReactElement {
   return (
     <Column grows gap="none">
       <ChipBar label="Filter">
-        {CHANGE_FILTERS.map((option) => (
+        {listFilterOptions(production, { filter, query }).map(({ filter: option, count }) => (
           <Chip
             key={option}
-            label={option}
+            label={`${option} ${count}`}
             isSelected={option === filter}
             onPress={() => setFilter(option)}
           />
