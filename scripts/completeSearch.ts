@@ -1,8 +1,7 @@
-import type { Search } from '../src/planning/task';
-
-/** Runs `search` to its end without yielding to the event loop. */
-export function completeSearch<Value>(search: Search<Value>): Value {
-  let step = search.next();
-  while (!step.done) step = search.next();
-  return step.value;
+/** Runs `search` to its end without pausing. */
+export function completeSearch<Value>(search: Generator<unknown, Value>): Value {
+  for (;;) {
+    const result = search.next();
+    if (result.done) return result.value;
+  }
 }

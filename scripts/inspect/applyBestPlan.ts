@@ -1,4 +1,4 @@
-import { applyPlan, planDressers } from '../../src/planning/dresserPlan';
+import { applyPlan, searchPlan } from '../../src/planning/plan';
 import { findRecordByName } from '../../src/production/records';
 import type { Production } from '../../src/production/schema';
 import { completeSearch } from '../completeSearch';
@@ -10,7 +10,5 @@ export function applyBestPlan(production: Production, absentNames: readonly stri
     if (!dresser) throw new Error(`--without: there is no dresser named "${name}"`);
     return dresser.id;
   });
-  const plan = completeSearch(planDressers(production, absentIds));
-  if (plan.isCutShort) console.error('The search was cut short, so this plan may not be the best.');
-  return applyPlan(production, plan, scriptContext);
+  return applyPlan(production, completeSearch(searchPlan(production, { absentIds })), scriptContext);
 }
