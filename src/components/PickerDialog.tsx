@@ -1,6 +1,7 @@
+import { difference, union } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { normalizeSearchText } from '../format/text';
+import { normalizeSearchText, splitParts } from '../format/text';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { DialogList } from '../ui/DialogList';
@@ -12,20 +13,33 @@ import { SPACE } from '../ui/theme';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
 
-export type PickerOption = { id: string; label: string; detail?: string };
+export type PickerOption = { id: string; label: string; detail?: string; isDisabled?: boolean };
 export type PickerRequest = {
   title: string;
   options: PickerOption[];
   selectedIds?: readonly string[];
   /** The label of the confirm button. Setting it allows several options to be selected. */
   multipleLabel?: string;
+  /** With `multipleLabel`, offers to select every option that matches the search. */
+  hasSelectAll?: boolean;
   /** Creates an option, given the search text. Resolves to undefined if the user cancels. */
   createOption?: (query: string) => Promise<PickerOption | undefined>;
 };
 
+/** Keeps the options whose label or detail holds every word of `query`. */
+function filterOptions(options: PickerOption[], query: string): PickerOption[] {
+  const words = splitParts(normalizeSearchText(query), ' ');
+  if (words.length === 0) return options;
+  return options.filter(({ label, detail = '' }) => {
+    const text = normalizeSearchText(`${label} ${detail}`);
+    return words.every((word) => text.includes(word));
+  });
+}
+
 export function PickerDialog({
   title,
   multipleLabel,
+  hasSelectAll,
   createOption,
   onClose,
   ...initial
@@ -33,13 +47,9 @@ export function PickerDialog({
   const [options, setOptions] = useState(initial.options);
   const [selectedIds, setSelectedIds] = useState([...(initial.selectedIds ?? [])]);
   const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query);
-  const matches =
-    searchText === ''
-      ? options
-      : options.filter(({ label, detail = '' }) =>
-          normalizeSearchText(`${label} ${detail}`).includes(searchText),
-        );
+  const matches = filterOptions(options, query);
+  const selectableIds = matches.filter((option) => !option.isDisabled).map((option) => option.id);
+  const isAllSelected = difference(selectableIds, selectedIds).length === 0;
 
   function selectOption(id: string): void {
     if (multipleLabel) setSelectedIds((current) => toggleItem(current, id));
@@ -53,9 +63,9 @@ export function PickerDialog({
     selectOption(option.id);
   }
 
-  function renderOption({ item: { id, label, detail } }: { item: PickerOption }): ReactElement {
+  function renderOption({ item: { id, label, detail, isDisabled } }: { item: PickerOption }): ReactElement {
     const isChecked = selectedIds.includes(id);
-    const props = { label, detail, onPress: () => selectOption(id) };
+    const props = { label, detail, disabled: isDisabled, onPress: () => selectOption(id) };
     if (multipleLabel) return <CheckboxRow {...props} isChecked={isChecked} />;
     return (
       <OptionRow
@@ -86,6 +96,18 @@ export function PickerDialog({
           <SearchField label="Search" value={query} onChangeText={setQuery} />
         </View>
       )}
+      {hasSelectAll && selectableIds.length > 0 && (
+        <Button
+          variant="plain"
+          label={isAllSelected ? 'Select none' : 'Select all'}
+          onPress={() =>
+            setSelectedIds(
+              isAllSelected ? difference(selectedIds, selectableIds) : union(selectedIds, selectableIds),
+            )
+          }
+          style={styles.selectAll}
+        />
+      )}
       <DialogList
         data={matches}
         keyExtractor={(option) => option.id}
@@ -96,4 +118,7 @@ export function PickerDialog({
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.lg } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.lg },
+  selectAll: { alignSelf: 'flex-start', marginHorizontal: SPACE.sm },
+});

@@ -5,6 +5,7 @@ import { useRootNavigation } from '../commands/routes';
 import { IconButton } from '../ui/Button';
 import { KeyboardInsetView } from '../ui/KeyboardInsetView';
 import { Column, Row, useGutter } from '../ui/layout';
+import { MessageHost } from '../ui/MessageSlot';
 import { Text } from '../ui/Text';
 import { ColorSchemeContext, createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../ui/theme';
 import { NotSavedBanner } from './NotSavedBanner';
@@ -53,8 +54,7 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
         </Column>
         {actions}
       </Row>
-      <NotSavedBanner />
-      {children}
+      <MessageHost banner={<NotSavedBanner />}>{children}</MessageHost>
     </KeyboardInsetView>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from './Button';
 import { useGutter } from './layout';
+import { MessageSlot } from './MessageSlot';
 import { createStyleHook, SPACE } from './theme';
 
 const SIZE = 56;
@@ -8,15 +9,21 @@ const SIZE = 56;
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = SIZE + 2 * SPACE.lg;
 
+/** Must be the last child of the column that holds the list. Messages appear beside it, and it stays still. */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const gutter = useGutter();
   return (
-    <IconButton
-      label={label}
-      icon="add"
-      color="onAccent"
-      onPress={onPress}
-      style={[useStyles().button, { right: useGutter() }]}
-    />
+    <>
+      <MessageSlot position="actions" endInset={SIZE + SPACE.lg} />
+      <IconButton
+        label={label}
+        icon="add"
+        color="onAccent"
+        onPress={onPress}
+        style={[styles.button, { end: gutter }]}
+      />
+    </>
   );
 }
 

@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, useGutter } from './layout';
+import { MessageSlot } from './MessageSlot';
 import { createStyleHook, SPACE } from './theme';
-import { Toast } from './Toast';
 
-/** The bottom of a screen: the toast, the main actions if any, and the safe-area inset. */
+/** The bottom of a screen: its messages, the main actions if any, and the safe-area inset. */
 export function Footer({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const gutter = useGutter();
   return (
     <>
-      <Toast />
+      <MessageSlot position="actions" />
       {children ? (
         <Column style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: bottom + SPACE.md }]}>
           {children}
@@ -26,7 +26,14 @@ export function Footer({ children }: { children?: ReactNode }): ReactElement {
 
 /** The main actions of a tab, directly above the tab bar. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
-  return <Column style={[useStyles().footer, { paddingHorizontal: useGutter() }]}>{children}</Column>;
+  const styles = useStyles();
+  const gutter = useGutter();
+  return (
+    <>
+      <MessageSlot position="actions" />
+      <Column style={[styles.footer, { paddingHorizontal: gutter }]}>{children}</Column>
+    </>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

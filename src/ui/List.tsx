@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGutter } from './layout';
+import { ListCell } from './ListCell';
 import { SPACE } from './theme';
 
 // Anchoring is meant for chat lists. Here it would scroll a restored first row out of view.
@@ -11,7 +12,11 @@ const SCROLL_ANCHORING = { disabled: true };
 const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 /** The list scrolls to the top whenever `scrollResetKey` changes. */
-type Props<Item> = FlashListProps<Item> & { bottomPadding?: number; scrollResetKey?: string };
+type Props<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
+  bottomPadding?: number;
+  scrollResetKey?: string;
+};
 
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
@@ -19,24 +24,28 @@ function Separator(): ReactElement {
 
 /** The virtualized list of a screen. */
 export function List<Item>({
+  ref,
   bottomPadding = SPACE.lg,
   scrollResetKey,
   ...props
 }: Props<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const gutter = useGutter();
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => listRef.current);
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       tabIndex={0}
       overrideProps={FIRST_BATCH}
       contentContainerStyle={{
-        paddingHorizontal: useGutter(),
+        paddingHorizontal: gutter,
         paddingTop: SPACE.sm,
         paddingBottom: bottomPadding,
       }}

@@ -22,6 +22,12 @@ export function useShowOverlay(): ShowOverlay {
   return showOverlay;
 }
 
+const HasOverlayContext = createContext(false);
+
+export function useHasOverlay(): boolean {
+  return useContext(HasOverlayContext);
+}
+
 /** Draws dialogs as views above `children`. iOS drops a share sheet that opens while a Modal closes. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<{ id: number; content: ReactNode }[]>([]);
@@ -45,7 +51,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OverlayContext value={showOverlay}>
       <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
-        {children}
+        <HasOverlayContext value={overlays.length > 0}>{children}</HasOverlayContext>
       </View>
       {overlays.map(({ id, content }, index) => (
         <View

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PaneWidthContext, useSafeWidth } from './layout';
 import { createStyleHook } from './theme';
@@ -14,24 +14,34 @@ export function useIsWide(): boolean {
   return width >= MIN_WIDE_SIZE.width && height >= MIN_WIDE_SIZE.height;
 }
 
+export const IsPaneCoveredContext = createContext(false);
+
 /** `side` is the narrower pane. Without it, `main` fills the width and keeps its state. */
 type Props = { main: ReactNode; side?: ReactNode; sidePosition?: 'start' | 'end' };
 
-/** Two panes side by side. Inside each, `useSafeWidth` and `useGutter` follow the pane. */
+/**
+ * Two panes side by side. Inside each, `useSafeWidth` and `useGutter` follow the pane.
+ * In a window that is not wide, `side` covers `main`, and both keep their state.
+ */
 export function SplitView({ main, side, sidePosition = 'end' }: Props): ReactElement {
   const styles = useStyles();
   const width = useSafeWidth();
-  const sideWidth = side ? Math.min(MAX_SIDE_PANE_WIDTH, Math.round(width * SIDE_PANE_FRACTION)) : 0;
+  const isWide = useIsWide();
+  const isMainCovered = Boolean(side) && !isWide;
+  const splitWidth =
+    side && isWide ? Math.min(MAX_SIDE_PANE_WIDTH, Math.round(width * SIDE_PANE_FRACTION)) : 0;
   const sidePane = side ? (
-    <View style={[styles[sidePosition], { width: sideWidth }]}>
-      <PaneWidthContext value={sideWidth}>{side}</PaneWidthContext>
+    <View style={isMainCovered ? styles.covering : [styles[sidePosition], { width: splitWidth }]}>
+      <PaneWidthContext value={isMainCovered ? width : splitWidth}>{side}</PaneWidthContext>
     </View>
   ) : null;
   return (
     <View style={styles.row}>
       {sidePosition === 'start' && sidePane}
-      <View style={styles.main}>
-        <PaneWidthContext value={width - sideWidth}>{main}</PaneWidthContext>
+      <View aria-hidden={isMainCovered} style={styles.main}>
+        <IsPaneCoveredContext value={isMainCovered}>
+          <PaneWidthContext value={width - splitWidth}>{main}</PaneWidthContext>
+        </IsPaneCoveredContext>
       </View>
       {sidePosition === 'end' && sidePane}
     </View>
@@ -41,6 +51,7 @@ export function SplitView({ main, side, sidePosition = 'end' }: Props): ReactEle
 const useStyles = createStyleHook((colors) => ({
   row: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+  covering: { position: 'absolute', inset: 0, zIndex: 1, backgroundColor: colors.background },
   start: { borderEndWidth: 1, borderColor: colors.border },
   end: { borderStartWidth: 1, borderColor: colors.border },
 }));

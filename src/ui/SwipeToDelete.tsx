@@ -1,51 +1,46 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useIsAfterFirstPaint } from './AfterFirstPaint';
 import { Icon } from './Icon';
-import { createStyleHook, RADIUS, SPACE } from './theme';
+import { createStyleHook } from './theme';
 
-const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 80;
-const RETURN_DURATION_MS = 150;
+const ACTION_WIDTH = 112;
+/** Wider than any screen, so that a drag toward the side without an action is left to swipe-back. */
+const UNREACHABLE_OFFSET = 10_000;
 
 type Props = { onDelete: () => void; renderContent: (isSwiping: boolean) => ReactNode };
 
-/**
- * Calls `onDelete` after a left swipe. The content must ignore presses while `isSwiping`.
- * A plain pan is used because ReanimatedSwipeable costs several times as much to mount as the row itself.
- */
-export function SwipeToDelete({ onDelete, renderContent }: Props): ReactElement {
+/** Calls `onDelete` after a left swipe. The content must be opaque, and ignore presses while `isSwiping`. */
+export function SwipeToDelete({ onDelete, renderContent }: Props): ReactNode {
   const styles = useStyles();
-  const [translateX] = useState(() => new Animated.Value(0));
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(-ACTIVATION_DISTANCE)
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => setIsSwiping(true))
-    .onUpdate((event) => translateX.setValue(Math.min(0, event.translationX)))
-    .onEnd((event, isCompleted) => {
-      Animated.timing(translateX, { toValue: 0, duration: RETURN_DURATION_MS, useNativeDriver: false }).start(
-        () => setIsSwiping(false),
-      );
-      if (isCompleted && event.translationX <= -DELETE_DISTANCE) onDelete();
-    });
+  // Swipeable costs several times as much to mount as a row.
+  if (!useIsAfterFirstPaint()) return renderContent(false);
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={[styles.container, isSwiping && styles.swiping]}>
-        {isSwiping && (
-          <View style={styles.icon}>
-            <Icon name="trash" color="onDanger" />
-          </View>
-        )}
-        <Animated.View style={{ transform: [{ translateX }] }}>{renderContent(isSwiping)}</Animated.View>
-      </View>
-    </GestureDetector>
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_DISTANCE}
+      dragOffsetFromLeft={UNREACHABLE_OFFSET}
+      containerStyle={isSwiping && styles.swiping}
+      renderRightActions={() => (
+        <View style={styles.action}>{isSwiping && <Icon name="trash" color="onDanger" />}</View>
+      )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillOpen={() => {
+        swipeableRef.current?.close();
+        onDelete();
+      }}
+      onSwipeableClose={() => setIsSwiping(false)}
+    >
+      {renderContent(isSwiping)}
+    </Swipeable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
   swiping: { backgroundColor: colors.dangerFill },
-  icon: { position: 'absolute', right: SPACE.xl },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit/function';
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from './Button';
 import { Row, useGutter } from './layout';
 import { Text } from './Text';
-import { createStyleHook, MIN_TARGET_SIZE } from './theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACE } from './theme';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -34,21 +33,34 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Shows the current message. It takes its own space in the layout, so it never covers a control. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const gutter = useGutter();
   const message = useContext(ToastContext);
-  const isFocused = useIsFocused();
-  if (!message || !isFocused) return null;
+  if (!message) return null;
   return (
-    <Row role="status" style={[styles.toast, { paddingHorizontal: gutter }]}>
-      <Text grows>{message.text}</Text>
+    <Row role="status" gap="xs" style={[styles.toast, { marginHorizontal: gutter }]}>
+      <Text
+        grows
+        variant="chip"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
+        {message.text}
+      </Text>
       {message.action && <Button variant="plain" {...message.action} />}
     </Row>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  toast: { minHeight: MIN_TARGET_SIZE, backgroundColor: colors.accentSoft },
+  toast: {
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.accentSoft,
+  },
+  text: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
 }));

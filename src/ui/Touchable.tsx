@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { acceptTap } from './tapGuard';
+import { acceptTap, getEventTimeMs } from './tapGuard';
 import { MIN_TARGET_SIZE } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
@@ -11,13 +11,25 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** The base of every control: a role, a label, a minimum size, pressed feedback and the double-tap guard. */
-export function Touchable({ label, style, isRepeatable, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  style,
+  isRepeatable,
+  onPress,
+  onPressIn,
+  ...props
+}: TouchableProps): ReactElement {
+  const startMsRef = useRef<number>(undefined);
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
-      onPress={(event) => acceptTap(event, isRepeatable) && onPress?.(event)}
+      onPressIn={(event) => {
+        startMsRef.current = getEventTimeMs(event);
+        onPressIn?.(event);
+      }}
+      onPress={(event) => acceptTap(event, isRepeatable, startMsRef.current) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,15 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { TabParams } from '../../commands/routes';
 import { formatCount } from '../../format/text';
 import { countProblems } from '../../schedule/changeIssues';
 import { useProduction } from '../../store/storeHooks';
 import { Icon } from '../../ui/Icon';
 import { Row, useGutter } from '../../ui/layout';
+import { MessageSlot } from '../../ui/MessageSlot';
+import { useIsWide } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
-import { createStyleHook, SPACE } from '../../ui/theme';
-import { Toast } from '../../ui/Toast';
+import { createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const TAB_ICONS = {
@@ -23,11 +23,12 @@ const MAX_BADGE_COUNT = 99;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const gutter = useGutter();
+  const isWide = useIsWide();
   const production = useProduction();
   const problemCount = countProblems(production);
   return (
-    <View>
-      <Toast />
+    <>
+      <MessageSlot position="tabBar" />
       <Row
         gap="none"
         role="tablist"
@@ -45,18 +46,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-selected={isSelected}
               label={hasBadge ? `${name}, ${formatCount(problemCount, 'problem')}` : name}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, isWide && styles.wideTab]}
             >
               <Icon
                 name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
                 color={color}
                 size={24}
               />
-              <Text variant="small" color={color}>
+              <Text
+                variant={isWide ? 'label' : 'small'}
+                color={color}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {name}
               </Text>
               {hasBadge && (
-                <Text variant="small" color="onDanger" isCentered style={styles.badge}>
+                <Text
+                  variant="small"
+                  color="onDanger"
+                  isCentered
+                  style={[styles.badge, !isWide && styles.cornerBadge]}
+                >
                   {problemCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : problemCount}
                 </Text>
               )}
@@ -64,17 +74,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </Row>
-    </View>
+    </>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  wideTab: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
+  cornerBadge: { position: 'absolute', top: SPACE.xs, start: '55%' },
   badge: {
-    position: 'absolute',
-    top: SPACE.xs,
-    left: '55%',
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     paddingVertical: 2,
