@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RecordType } from '../production/schema';
 import type { Interval } from '../schedule/intervals';
-import type { ResourceType } from '../schedule/schedule';
+import type { TimelineView } from '../timeline/timelineView';
 
 export type TabParams = {
   /** With `usedRecord`, only the changes that use that record are listed. */
@@ -22,9 +22,9 @@ export type RootParams = {
   /** Without `changeIds` the user picks the cue from which to shift. */
   Shift: { changeIds?: string[] };
   ConflictPairs: { resourceId: string; interval: Interval };
-  /** A null `viewport` is the whole show. */
-  Timeline: { laneType: ResourceType; viewport: Interval | null };
+  Timeline: TimelineView;
   DresserPlan: { absentId?: string };
+  PerformerCover: { absentId: string };
   /** `fileUri` is a file that another app handed over. */
   Import: { target: 'new' | 'open'; fileUri?: string };
   Export: undefined;

@@ -1,54 +1,58 @@
-import { getRecords } from '../production/records';
-import type { Production } from '../production/schema';
-import type { Interval } from '../schedule/intervals';
+import { CHANGE_FIELDS } from '../production/changeFields';
+import { getRecords, listPresentDressers } from '../production/records';
+import type { Production, QuickChange } from '../production/schema';
+import { getConflicts } from '../schedule/conflicts';
 import { getResourceIds, getSchedule, type Booking, type ResourceType } from '../schedule/schedule';
+import { getDresserWalkSec, isStationMove } from '../schedule/walks';
+import { indexWarningsByChangeId } from '../schedule/warnings';
+import { createBlock, type Block } from './blocks';
 
-/** `isOverlapping` is true when the block's window overlaps another in its lane. */
-export type Block = Booking & { actualEndSec: number; rowIndex: number; isOverlapping: boolean };
-/** `id` is empty for the lane of changes that have no resource of the lane type. */
+const UNASSIGNED_LANE_ID = 'unassigned';
+const SELF_LANE_ID = 'self';
+
 export type Lane = { id: string; name: string; blocks: Block[] };
 
-/** When the steps end: after the window if the change overruns. */
-export function getActualEndSec({ releaseSec }: Booking): number {
-  return releaseSec;
+/** Returns the id of the first lane of `type` in which `change` appears. */
+export function getLaneId(change: QuickChange, type: ResourceType): string {
+  if (type === 'dresser' && change.isSelfChange) return SELF_LANE_ID;
+  return getResourceIds(change, type).at(0) ?? UNASSIGNED_LANE_ID;
 }
 
-function stackBookings(bookings: readonly Booking[], isSharedResource: boolean): Block[] {
-  const rowEndsSec: number[] = [];
-  let latestEndSec = 0;
+function buildResourceBlocks(production: Production, type: ResourceType, resourceId: string): Block[] {
+  const { groupsByChangeId } = getConflicts(production);
+  const warningsByChangeId = indexWarningsByChangeId(production);
+  const bookings = getSchedule(production).byResource[type].get(resourceId) ?? [];
   return bookings.map((booking, index) => {
-    const { startSec, endSec } = booking;
-    const freeRowIndex = rowEndsSec.findIndex((rowEndSec) => rowEndSec <= startSec);
-    const rowIndex = freeRowIndex === -1 ? rowEndsSec.length : freeRowIndex;
-    const isOverlapping =
-      isSharedResource &&
-      (startSec < latestEndSec || endSec > (bookings.at(index + 1)?.startSec ?? Infinity));
-    rowEndsSec[rowIndex] = getActualEndSec(booking);
-    latestEndSec = Math.max(latestEndSec, endSec);
-    return { ...booking, actualEndSec: rowEndsSec[rowIndex], rowIndex, isOverlapping };
+    const { change } = booking;
+    const previous: Booking | undefined = bookings[index - 1];
+    const walkSec =
+      type === 'dresser' && previous && isStationMove(previous.change, change)
+        ? getDresserWalkSec(production, previous.change.stationId, change.stationId)
+        : 0;
+    const isConflicted =
+      type === 'performer'
+        ? warningsByChangeId.get(change.id)?.some((warning) => warning.type === 'performerOverlap')
+        : groupsByChangeId.get(change.id)?.some((group) => group.resourceId === resourceId);
+    return createBlock(booking, walkSec, isConflicted ?? false);
   });
 }
 
+/** Builds one lane for each resource of `type`, then those of the changes that have none. */
 export function buildLanes(production: Production, type: ResourceType): Lane[] {
-  const { bookings, byResource } = getSchedule(production);
-  const lanes = getRecords(production, type).map(({ id, name }) => ({
+  const records = type === 'dresser' ? listPresentDressers(production) : getRecords(production, type);
+  const buildExtraLane = (id: string, name: string): Lane => ({
     id,
     name,
-    blocks: stackBookings(byResource[type].get(id) ?? [], true),
-  }));
-  const unassigned = bookings.filter(({ change }) => getResourceIds(change, type).length === 0);
-  return unassigned.length > 0
-    ? [...lanes, { id: '', name: `No ${type}`, blocks: stackBookings(unassigned, false) }]
-    : lanes;
-}
-
-/** Keeps only the blocks inside `viewport`. Above `maxIdleLaneCount` lanes, those left empty are dropped. */
-export function clipLanes(lanes: readonly Lane[], viewport: Interval, maxIdleLaneCount: number): Lane[] {
-  const clipped = lanes.map((lane) => ({
-    ...lane,
-    blocks: lane.blocks.filter(
-      (block) => block.startSec < viewport.endSec && block.actualEndSec > viewport.startSec,
-    ),
-  }));
-  return clipped.length > maxIdleLaneCount ? clipped.filter((lane) => lane.blocks.length > 0) : clipped;
+    blocks: getSchedule(production)
+      .bookings.filter(({ change }) => getLaneId(change, type) === id)
+      .map((booking) => createBlock(booking, 0, false)),
+  });
+  const extraLanes = [
+    buildExtraLane(UNASSIGNED_LANE_ID, `No ${type}`),
+    buildExtraLane(SELF_LANE_ID, CHANGE_FIELDS.isSelfChange.label),
+  ];
+  return [
+    ...records.map(({ id, name }) => ({ id, name, blocks: buildResourceBlocks(production, type, id) })),
+    ...extraLanes.filter((lane) => lane.blocks.length > 0),
+  ];
 }

@@ -2,10 +2,10 @@ import { clamp } from 'es-toolkit/math';
 import { memoizeByLists } from '../production/memoize';
 import type { Interval } from '../schedule/intervals';
 import { getSchedule, SCHEDULE_LISTS } from '../schedule/schedule';
-import { getActualEndSec } from './lanes';
+import { getBlockEndSec } from './blocks';
 
 const MIN_SPAN_SEC = 10;
-const MIN_FOCUS_SPAN_SEC = 150;
+export const FOCUS_SPAN_SEC = 150;
 const PADDING_SEC = 10;
 const TICK_STEPS_SEC = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 2700, 3600, 7200, 10_800];
 
@@ -16,10 +16,9 @@ export function getSpanSec({ startSec, endSec }: Interval): number {
 /** The interval that shows every timed change. */
 export const getShowBounds = memoizeByLists(SCHEDULE_LISTS, (production): Interval => {
   const { bookings } = getSchedule(production);
-  return {
-    startSec: Math.max(0, (bookings.at(0)?.startSec ?? 0) - PADDING_SEC),
-    endSec: Math.max(0, ...bookings.map(getActualEndSec)) + PADDING_SEC,
-  };
+  const endSec = Math.max(0, ...bookings.map(getBlockEndSec));
+  const startSec = Math.min(endSec, ...bookings.map(({ window }) => window.startSec));
+  return { startSec: Math.max(0, startSec - PADDING_SEC), endSec: endSec + PADDING_SEC };
 });
 
 /** Returns the viewport of `spanSec` that is closest to being centered on `centerSec` inside `bounds`. */
@@ -31,6 +30,10 @@ function createViewport(centerSec: number, spanSec: number, bounds: Interval): I
 
 function getCenterSec({ startSec, endSec }: Interval): number {
   return (startSec + endSec) / 2;
+}
+
+export function clampViewport(viewport: Interval, bounds: Interval): Interval {
+  return createViewport(getCenterSec(viewport), getSpanSec(viewport), bounds);
 }
 
 /** A `scale` above 1 zooms in. */
@@ -47,12 +50,10 @@ export function panViewport(viewport: Interval, fraction: number, bounds: Interv
   );
 }
 
+/** Zooms in on `target`, or on its beginning when it is too long for blocks to be readable. */
 export function focusViewport(target: Interval, bounds: Interval): Interval {
-  return createViewport(
-    getCenterSec(target),
-    Math.max(MIN_FOCUS_SPAN_SEC, getSpanSec(target) + 2 * PADDING_SEC),
-    bounds,
-  );
+  const shownSpanSec = Math.min(getSpanSec(target), FOCUS_SPAN_SEC - 2 * PADDING_SEC);
+  return createViewport(target.startSec + shownSpanSec / 2, FOCUS_SPAN_SEC, bounds);
 }
 
 /** Lists round times inside `viewport`, at least `minStepSec` apart. */

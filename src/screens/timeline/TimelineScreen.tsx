@@ -4,54 +4,31 @@ import { useOpenChange } from '../../commands/useOpenChange';
 import { Screen } from '../../components/Screen';
 import { formatClockRange } from '../../format/showClock';
 import { useProduction } from '../../store/storeHooks';
+import { describeBlock } from '../../timeline/blocks';
 import { IconButton } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { Column, useGutter, useSafeWidth } from '../../ui/layout';
+import { Column, useGutter } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { OptionRow } from '../../ui/OptionRow';
-import { SPACE } from '../../ui/theme';
-import { createPlotScale } from './plotScale';
-import { TimelineAxis } from './TimelineAxis';
-import { BusiestMoment, LaneTypeControl, Legend, ViewportControls } from './timelineControls';
-import { TimelineGestures } from './TimelineGestures';
-import { describeBlock, TimelineLane } from './TimelineLane';
+import { TimelineChart } from './TimelineChart';
+import { BusiestMomentRow, LaneTypeControl, ViewportControls } from './timelineControls';
 import { useTimeline, type Timeline } from './useTimeline';
 
 /** The visible blocks as rows: the equivalent of the chart for screen readers and large text. */
 function BlockList({ timeline }: { timeline: Timeline }): ReactElement {
   const openChange = useOpenChange();
-  const rows = timeline.lanes.flatMap((lane) => lane.blocks.map((block) => ({ lane, block })));
+  const rows = timeline.lanes.flatMap((lane) => lane.visibleBlocks.map((block) => ({ lane, block })));
   return (
     <List
       data={rows}
       renderItem={({ item }) => (
         <OptionRow
           label={item.lane.name}
-          detail={describeBlock(item.block)}
-          onPress={() => openChange(item.block.change)}
+          detail={describeBlock(timeline.production, item.block)}
+          onPress={() => openChange(item.block.booking.change)}
         />
       )}
     />
-  );
-}
-
-function Chart({ timeline }: { timeline: Timeline }): ReactElement {
-  const scale = createPlotScale(timeline.viewport, useSafeWidth() - 2 * SPACE.lg);
-  return (
-    <Column grows style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
-      <TimelineGestures grows timeline={timeline} scale={scale}>
-        <TimelineAxis timeline={timeline} scale={scale} />
-        <List
-          data={timeline.lanes}
-          keyExtractor={(lane) => lane.id}
-          renderItem={({ item }) => <TimelineLane lane={item} scale={scale} />}
-          scrollResetKey={timeline.laneType}
-          ItemSeparatorComponent={null}
-          contentContainerStyle={undefined}
-        />
-      </TimelineGestures>
-      <Legend isDetailed={scale.isDetailed} />
-    </Column>
   );
 }
 
@@ -72,10 +49,10 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>): ReactElement
       }
     >
       <Column gap="none" style={{ paddingHorizontal: useGutter() }}>
-        <BusiestMoment timeline={timeline} />
+        <BusiestMomentRow production={timeline.production} onShow={timeline.setView} />
         <LaneTypeControl timeline={timeline} />
       </Column>
-      {isList ? <BlockList timeline={timeline} /> : <Chart timeline={timeline} />}
+      {isList ? <BlockList timeline={timeline} /> : <TimelineChart timeline={timeline} />}
       <Footer>
         <ViewportControls timeline={timeline} />
       </Footer>

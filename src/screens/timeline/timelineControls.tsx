@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatClock } from '../../format/showClock';
-import { formatCount } from '../../format/text';
-import { getDresserDemand } from '../../planning/demand';
+import type { Production } from '../../production/schema';
 import type { ResourceType } from '../../schedule/schedule';
+import { findBusiestMoment } from '../../timeline/busiestMoment';
+import { createFocusedView, showNextProblem, type TimelineView } from '../../timeline/timelineView';
+import { panViewport, zoomViewport } from '../../timeline/viewport';
 import { Button, IconButton } from '../../ui/Button';
-import { Hatch } from '../../ui/Hatch';
 import { Column, Row } from '../../ui/layout';
 import { OptionRow } from '../../ui/OptionRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
-import { SPACE, useColors } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
+import { LEFT_TO_RIGHT } from './plotScale';
 import type { Timeline } from './useTimeline';
 
 const LANE_TYPE_LABELS: Record<ResourceType, string> = {
@@ -21,90 +23,83 @@ const LANE_TYPE_LABELS: Record<ResourceType, string> = {
 const ZOOM_STEP = 2.5;
 const PAN_STEP = 0.6;
 
-type Props = { timeline: Timeline };
+type BusiestMomentProps = { production: Production; onShow: (view: TimelineView) => void };
 
-export function BusiestMoment({ timeline }: Props): ReactElement | null {
-  const { peak } = getDresserDemand(timeline.production);
-  const crewCount = timeline.production.dressers.length;
-  if (!peak) return null;
+export function BusiestMomentRow({ production, onShow }: BusiestMomentProps): ReactElement | null {
+  const busiest = findBusiestMoment(production);
+  if (!busiest) return null;
   return (
     <OptionRow
       icon="caret-down"
       isHeading
-      color={peak.dresserCount > crewCount ? 'danger' : 'text'}
-      onPress={() => timeline.focusOn(peak, 'dresser')}
-      label={`Busiest moment: ${formatClock(peak.startSec)}`}
-      detail={`Needs ${formatCount(peak.dresserCount, 'dresser')}; you have ${crewCount}`}
+      color={busiest.isShortage ? 'danger' : 'text'}
+      onPress={() => onShow(createFocusedView(production, busiest, 'dresser'))}
+      label={`Busiest moment: ${formatClock(busiest.startSec)}`}
+      detail={busiest.description}
     />
   );
 }
 
-export function LaneTypeControl({ timeline }: Props): ReactElement {
+export function LaneTypeControl({ timeline: { view, setView } }: { timeline: Timeline }): ReactElement {
   return (
     <SegmentedControl
       label="Lanes"
       labelsByValue={LANE_TYPE_LABELS}
-      value={timeline.laneType}
-      onChange={timeline.setLaneType}
+      value={view.laneType}
+      onChange={(laneType) => setView({ ...view, laneType })}
     />
   );
 }
 
-export function ViewportControls({ timeline }: Props): ReactElement {
+export function ViewportControls({ timeline }: { timeline: Timeline }): ReactElement {
+  const { production, view, viewport, bounds, problems, currentProblem, setView, setViewport } = timeline;
+  const panBy = (fraction: number): void => setViewport(panViewport(viewport, fraction, bounds));
+  const zoomBy = (scale: number): void => setViewport(zoomViewport(viewport, scale, bounds));
   return (
-    <Column gap="none" style={styles.controls}>
+    <Column gap="none" style={[styles.controls, LEFT_TO_RIGHT]}>
+      {/* Above the buttons, so that they stay under the finger when it appears. */}
+      {currentProblem && (
+        <Text
+          role="status"
+          variant="label"
+          isCentered
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {`Problem ${problems.indexOf(currentProblem) + 1} of ${problems.length}. ${currentProblem.description}.`}
+        </Text>
+      )}
       <Row wraps spreads gap="none">
-        <IconButton label="Earlier" icon="chevron-back" onPress={() => timeline.panBy(-PAN_STEP)} />
-        <IconButton label="Later" icon="chevron-forward" onPress={() => timeline.panBy(PAN_STEP)} />
+        <IconButton isRepeatable label="Earlier" icon="chevron-back" onPress={() => panBy(-PAN_STEP)} />
+        <IconButton isRepeatable label="Later" icon="chevron-forward" onPress={() => panBy(PAN_STEP)} />
         <IconButton
+          isRepeatable
           label="Zoom out"
           icon="remove-circle-outline"
-          onPress={() => timeline.zoomBy(1 / ZOOM_STEP)}
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
-        <IconButton label="Zoom in" icon="add-circle-outline" onPress={() => timeline.zoomBy(ZOOM_STEP)} />
-        <Button variant="plain" label="All" aria-label="Whole show" onPress={timeline.showWholeShow} />
+        <IconButton
+          isRepeatable
+          label="Zoom in"
+          icon="add-circle-outline"
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+        <Button variant="plain" label="All" aria-label="Whole show" onPress={() => setViewport(null)} />
         <Button
           grows
+          isRepeatable
           variant="plain"
           label="Next problem"
-          onPress={timeline.showNextProblem}
+          disabled={problems.length === 0}
+          onPress={() => setView(showNextProblem(production, view))}
           style={styles.problemButton}
         />
       </Row>
-      {timeline.problemText !== '' && (
-        <Text role="status" variant="label" isCentered>
-          {timeline.problemText}
-        </Text>
-      )}
     </Column>
   );
 }
 
-export function Legend({ isDetailed }: { isDetailed: boolean }): ReactElement {
-  const colors = useColors();
-  return (
-    <Row aria-hidden wraps gap="xs">
-      <View style={[styles.swatch, { backgroundColor: isDetailed ? colors.dangerFill : colors.danger }]} />
-      <Text variant="small" color="muted">
-        Overlap
-      </Text>
-      {isDetailed ? (
-        <Hatch style={styles.swatch} />
-      ) : (
-        <View style={[styles.swatch, { backgroundColor: colors.warningFill }]} />
-      )}
-      <Text grows variant="small" color="muted">
-        Overrun
-      </Text>
-      <Text variant="small" color="muted">
-        {isDetailed ? 'Tap to open' : 'Tap to zoom'}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  swatch: { width: 12, height: 12, marginLeft: 4, borderRadius: 3, overflow: 'hidden' },
-  controls: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
+  controls: { marginHorizontal: -SPACE.sm },
   problemButton: { paddingHorizontal: 0 },
 });
