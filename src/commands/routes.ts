@@ -1,6 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RecordType } from '../production/schema';
+import type { ChangeCriteria } from '../schedule/changeFilters';
 import type { Interval } from '../schedule/intervals';
 import type { TimelineView } from '../timeline/timelineView';
 
@@ -17,7 +18,7 @@ export type RootParams = {
   About: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
   /** A `changeId` that is not in the production starts a new change, prefilled from `sourceId` if given. */
-  ChangeEditor: { changeId: string; sourceId?: string };
+  ChangeEditor: { changeId: string; sourceId?: string; criteria?: ChangeCriteria };
   Reorder: undefined;
   /** Without `changeIds` the user picks the cue from which to shift. */
   Shift: { changeIds?: string[] };
