@@ -1,13 +1,19 @@
-import { approveAll, buildProduction, context, editChange } from '../../test/support/builders';
+import { approveAll, buildProduction, context, editChange, setVenue } from '../../test/support/builders';
+import { parseDocument } from '../production/document';
+import { serializeDocument } from '../production/serialization';
 import { getTiming } from '../schedule/schedule';
 import {
   applyMeasuredDurations,
   createAttempt,
+  createWholeAttempt,
+  deleteLatestAttempt,
   getAttemptTotalSec,
   getMeasuredOverrunSec,
-  listStepMeasurements,
+  getMeasuredTiming,
+  recordAttempt,
   setAttempts,
 } from './attempts';
+import { listStepMeasurements } from './stepMeasurements';
 
 /** Records each list of split times, in seconds, on a change with steps of 10 and 20 s in a 60 s window. */
 function recordAttempts(...splitLists) {
@@ -51,9 +57,12 @@ test.each([
   expect(applyAndListDurations(recordAttempts([14, 30], [8, 33]), source)).toEqual(expected);
 });
 
-test.each(['latestSec', 'slowestSec'])('out-of-range measurements are not applied as %s', (source) => {
-  expect(applyAndListDurations(recordAttempts([0.2, 700]), source)).toEqual([10, 20]);
-});
+test.each(['latestSec', 'slowestSec'])(
+  'a measurement above the step limit is not applied as %s',
+  (source) => {
+    expect(applyAndListDurations(recordAttempts([14, 700]), source)).toEqual([14, 20]);
+  },
+);
 
 test('measurements follow their steps through an edit', () => {
   const production = recordAttempts([14, 30]);
@@ -73,4 +82,55 @@ test.each([
   const rehearsed = recordAttempts([30, 90], [30, totalSec]);
   const [change] = rehearsed.changes;
   expect(getMeasuredOverrunSec(change, getTiming(rehearsed, change))).toBe(expected);
+});
+
+function recordWholeAttempt(production, totalSec) {
+  const [change] = production.changes;
+  return recordAttempt(production, change, createWholeAttempt(change, totalSec * 1000, context.now));
+}
+
+test('a format 1 attempt totals its steps', () => {
+  expect(getAttemptTotalSec({ totalMs: null, steps: [{ measuredMs: 9200 }, { measuredMs: 5400 }] })).toBe(15);
+});
+
+describe('a change that is not rehearsed', () => {
+  const production = recordWholeAttempt(approveAll(buildProduction([{ isUnrehearsed: true }])), 30);
+
+  test('loses the mark, and keeps its approval, when an attempt is recorded', () => {
+    expect(production.changes[0]).toMatchObject({ isUnrehearsed: false, status: 'approved' });
+  });
+
+  test('regains the mark when that attempt is deleted', () => {
+    expect(deleteLatestAttempt(production, production.changes[0]).changes[0].isUnrehearsed).toBe(true);
+  });
+});
+
+describe('an attempt of the whole change', () => {
+  test.each([
+    ['becomes the one step of a change with none', [], 40, [40]],
+    ['adds no step if it is above the step limit', [], 700, []],
+    ['is the duration of a single step', [null], 40, [40]],
+    ['scales several steps', [10, 20], 40, [13, 27]],
+    ['invents no time for an untimed step', [10, null], 40, [10, null]],
+  ])('%s', (_, steps, totalSec, expected) => {
+    expect(
+      applyAndListDurations(recordWholeAttempt(buildProduction([{ steps }]), totalSec), 'latestSec'),
+    ).toEqual(expected);
+  });
+
+  test('survives storage', () => {
+    const production = recordWholeAttempt(buildProduction([{ steps: [] }]), 40);
+    expect(parseDocument(serializeDocument(production)).production).toEqual(production);
+  });
+});
+
+test.each([
+  ['timed walk and a turn count', { 'Left|Right': 8 }, { bufferSec: -3, band: 'overrun' }],
+  ['walk that is not timed prevents an all-clear', {}, { band: 'untimed' }],
+])('in the verdict, a %s', (_, walks, expected) => {
+  const production = setVenue(buildProduction([{ waitSec: 15, exitArea: 'Left' }]), {
+    stations: { SR: { area: 'Right' } },
+    walks,
+  });
+  expect(getMeasuredTiming(production, production.changes[0], 40)).toMatchObject(expected);
 });

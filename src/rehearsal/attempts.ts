@@ -1,31 +1,47 @@
-import { maxBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { patchChanges } from '../edits/changes';
 import type { EditContext } from '../edits/edit';
 import type { Attempt } from '../production/attemptSchema';
-import { isInRange, MAX_ATTEMPT_COUNT, STEP_DURATION_RANGE } from '../production/limits';
-import type { Production, QuickChange, Step } from '../production/schema';
+import { MAX_ATTEMPT_COUNT } from '../production/limits';
+import type { Production, QuickChange } from '../production/schema';
+import { createStep } from '../production/steps';
+import { getTiming } from '../schedule/schedule';
 import type { Timing } from '../schedule/timing';
+import type { Venue } from '../schedule/walks';
+import { getAttemptTotalMs, listProposedDurations, type MeasurementSource } from './stepMeasurements';
+import { listStepStartsMs } from './stepPhases';
 import { roundToSeconds } from './stopwatch';
+
+/** The one step of a change that is known only by its total. */
+const WHOLE_CHANGE_STEP = createStep({ description: 'Whole change', durationSec: null }, () => 'whole');
+
+export function createWholeAttempt(change: QuickChange, totalMs: number, recordedAt: string): Attempt {
+  const { windowLengthSec, isUnrehearsed } = change;
+  return { recordedAt, windowLengthSec, steps: [], totalMs, wasUnrehearsed: isUnrehearsed };
+}
 
 /** `splitsMs[i]` is the elapsed time at which step i ended. */
 export function createAttempt(change: QuickChange, splitsMs: readonly number[], recordedAt: string): Attempt {
+  const startsMs = listStepStartsMs(change.steps, splitsMs);
   return {
-    recordedAt,
-    windowLengthSec: change.windowLengthSec,
+    ...createWholeAttempt(change, Math.max(0, ...splitsMs), recordedAt),
     steps: change.steps.map((step, index) => ({
       stepId: step.id,
       description: step.description,
       plannedSec: step.durationSec,
-      measuredMs: getSplitDurationMs(splitsMs, index),
+      measuredMs: splitsMs[index] - (startsMs[index] ?? 0),
     })),
-    totalMs: Math.max(0, ...splitsMs),
-    wasUnrehearsed: change.isUnrehearsed,
   };
 }
 
-export function getSplitDurationMs(splitsMs: readonly number[], index: number): number {
-  return splitsMs[index] - (splitsMs[index - 1] ?? 0);
+function setRehearsalFields(
+  production: Production,
+  changeId: string,
+  fields: Partial<Pick<QuickChange, 'attempts' | 'isUnrehearsed'>>,
+): Production {
+  const changes = production.changes.map((change) =>
+    change.id === changeId ? { ...change, ...fields } : change,
+  );
+  return { ...production, changes };
 }
 
 /** Keeps the last MAX_ATTEMPT_COUNT of `attempts`, oldest first. The plan and the status are unaffected. */
@@ -34,67 +50,71 @@ export function setAttempts(
   changeId: string,
   attempts: readonly Attempt[],
 ): Production {
-  const changes = production.changes.map((change) =>
-    change.id === changeId ? { ...change, attempts: attempts.slice(-MAX_ATTEMPT_COUNT) } : change,
-  );
-  return { ...production, changes };
+  return setRehearsalFields(production, changeId, { attempts: attempts.slice(-MAX_ATTEMPT_COUNT) });
 }
 
-export function getAttemptTotalSec(attempt: Attempt): number {
-  return roundToSeconds(sumBy(attempt.steps, (step) => step.measuredMs));
+/** Appends `attempt` and clears `isUnrehearsed`. */
+export function recordAttempt(production: Production, change: QuickChange, attempt: Attempt): Production {
+  const next = setAttempts(production, change.id, [...change.attempts, attempt]);
+  return setRehearsalFields(next, change.id, { isUnrehearsed: false });
 }
 
-/** Returns by how many seconds the latest attempt exceeds the window, if the planned steps fit it. */
-export function getMeasuredOverrunSec(
-  change: QuickChange,
-  { bufferSec, totalSec, isOverrun }: Timing,
-): number | null {
-  const latest = change.attempts.at(-1);
-  if (!latest || bufferSec === null || isOverrun) return null;
-  const overrunSec = getAttemptTotalSec(latest) - totalSec - bufferSec;
-  return overrunSec > 0 ? overrunSec : null;
-}
-
-export type MeasurementSource = 'latestSec' | 'slowestSec';
-/** A value is null when the step was added after the attempt or attempts. */
-export type StepMeasurement = { step: Step } & Record<MeasurementSource, number | null>;
-
-export function isApplicableDuration(measuredSec: number): boolean {
-  return isInRange(measuredSec, STEP_DURATION_RANGE);
-}
-
-/** `slowestSec` ignores out-of-range measurements, which can never be applied. */
-export function listStepMeasurements(change: QuickChange): StepMeasurement[] {
-  return change.steps.map((step) => {
-    const measurements = change.attempts.map((attempt) => {
-      const measured = attempt.steps.find(({ stepId }) => stepId === step.id);
-      return measured ? roundToSeconds(measured.measuredMs) : null;
-    });
-    const applicable = measurements.filter((seconds) => seconds !== null).filter(isApplicableDuration);
-    return {
-      step,
-      latestSec: measurements.at(-1) ?? null,
-      slowestSec: applicable.length > 0 ? Math.max(...applicable) : null,
-    };
+export function deleteLatestAttempt(production: Production, change: QuickChange): Production {
+  return setRehearsalFields(production, change.id, {
+    attempts: change.attempts.slice(0, -1),
+    isUnrehearsed: change.isUnrehearsed || change.attempts.at(-1)?.wasUnrehearsed === true,
   });
 }
 
-export function findLongestStep(attempt: Attempt): Attempt['steps'][number] | undefined {
-  return maxBy(attempt.steps, (step) => step.measuredMs);
+export function getAttemptTotalSec(attempt: Attempt): number {
+  return roundToSeconds(getAttemptTotalMs(attempt));
 }
 
-/** Copies measured durations into the plan. A step without an in-range measurement keeps its duration. */
+/** Returns what the walks and the turn leave of the window for the steps, or null without a window length. */
+export function getAvailableSec({ bufferSec, totalSec }: Timing): number | null {
+  return bufferSec === null ? null : bufferSec + totalSec;
+}
+
+/** Returns the timing that `change` has if its steps take `totalSec`. */
+export function getMeasuredTiming(venue: Venue, change: QuickChange, totalSec: number): Timing {
+  return getTiming(venue, { ...change, steps: [{ ...WHOLE_CHANGE_STEP, durationSec: totalSec }] });
+}
+
+/** Returns by how many seconds the latest attempt exceeds the window, if the planned steps fit it. */
+export function getMeasuredOverrunSec(change: QuickChange, timing: Timing): number | null {
+  const latest = change.attempts.at(-1);
+  const availableSec = getAvailableSec(timing);
+  if (!latest || availableSec === null || timing.isOverrun) return null;
+  const overrunSec = getAttemptTotalSec(latest) - availableSec;
+  return overrunSec > 0 ? overrunSec : null;
+}
+
+/** Lists the sources that have a duration for at least one step. */
+export function listApplicableSources({ steps, attempts }: QuickChange): MeasurementSource[] {
+  const change = { attempts, steps: steps.length > 0 ? steps : [WHOLE_CHANGE_STEP] };
+  const sources: MeasurementSource[] = ['slowestSec', 'latestSec'];
+  return sources.filter((source) =>
+    listProposedDurations(change, source).some((seconds) => seconds !== null),
+  );
+}
+
+/**
+ * Copies measured durations into the plan. A step without an in-range measurement keeps its duration,
+ * and a change without steps gets one.
+ */
 export function applyMeasuredDurations(
   production: Production,
   change: QuickChange,
   source: MeasurementSource,
   context: EditContext,
 ): Production {
-  const steps = listStepMeasurements(change).map((measurement) => {
-    const durationSec = measurement[source];
-    return durationSec !== null && isApplicableDuration(durationSec)
-      ? { ...measurement.step, durationSec }
-      : measurement.step;
-  });
+  if (!listApplicableSources(change).includes(source)) return production;
+  const plannedSteps =
+    change.steps.length > 0 ? change.steps : [createStep(WHOLE_CHANGE_STEP, context.createId)];
+  const durationsSec = listProposedDurations({ steps: plannedSteps, attempts: change.attempts }, source);
+  const steps = plannedSteps.map((step, index) => ({
+    ...step,
+    durationSec: durationsSec[index] ?? step.durationSec,
+  }));
   return patchChanges(production, [{ id: change.id, steps }], context);
 }

@@ -19,9 +19,23 @@ export function copyPlannedWindow({ windowStartSec, windowLengthSec }: QuickChan
   return { windowStartSec, windowLengthSec };
 }
 
-function canAddMark(type: MarkType, marks: ChangeMarks = {}): boolean {
-  if (marks.skip || marks.entrance) return false;
-  return type === 'entrance' ? marks.exit !== undefined : marks[type] === undefined;
+export type ChangeProgress = 'waiting' | 'offstage' | 'measured' | 'skipped';
+
+export function getChangeProgress({ exit, entrance, skip }: ChangeMarks = {}): ChangeProgress {
+  if (skip) return 'skipped';
+  if (!exit) return 'waiting';
+  return entrance ? 'measured' : 'offstage';
+}
+
+const ALLOWED_MARK_TYPES: Record<ChangeProgress, MarkType[]> = {
+  waiting: ['exit', 'skip'],
+  offstage: ['entrance', 'skip'],
+  measured: [],
+  skipped: [],
+};
+
+export function isPending(marks: ChangeMarks | undefined): boolean {
+  return ALLOWED_MARK_TYPES[getChangeProgress(marks)].length > 0;
 }
 
 function appendMarks(
@@ -32,7 +46,9 @@ function appendMarks(
   const marksByChangeId = indexMarks(run.marks);
   const tapId = (run.marks.at(-1)?.tapId ?? 0) + 1;
   const addedMarks = changes
-    .filter((change) => canAddMark(fields.type, marksByChangeId.get(change.id)))
+    .filter((change) =>
+      ALLOWED_MARK_TYPES[getChangeProgress(marksByChangeId.get(change.id))].includes(fields.type),
+    )
     .map((change) => ({
       ...fields,
       changeId: change.id,
@@ -53,22 +69,33 @@ export function addMarks(
   return { ...appendMarks(run, changes, { type, showMs, clockFault: run.clockFault }), lastTapAtMs: nowMs };
 }
 
+/** A skip has no time, so it can be recorded while the clock is stopped. */
+export function skipChanges(run: RunThrough, changes: readonly QuickChange[]): RunThrough {
+  return appendMarks(run, changes, { type: 'skip', showMs: 0, clockFault: null });
+}
+
 export function listLastTapMarks({ marks }: RunThrough): Mark[] {
   const tapId = marks.at(-1)?.tapId ?? null;
   return tapId === null ? marks.slice(-1) : marks.filter((mark) => mark.tapId === tapId);
 }
 
+/** An unplanned change is removed along with its last mark. */
+function keepMarks(run: RunThrough, marks: Mark[]): RunThrough {
+  const unplannedChanges = run.unplannedChanges.filter(({ changeId }) => indexMarks(marks).has(changeId));
+  return { ...run, marks, unplannedChanges };
+}
+
 export function undoLastTap(run: RunThrough): RunThrough {
-  return { ...run, marks: run.marks.slice(0, run.marks.length - listLastTapMarks(run).length) };
+  return keepMarks(run, run.marks.slice(0, run.marks.length - listLastTapMarks(run).length));
 }
 
 /** Removes one mark of one change. Removing an exit also removes its entrance. */
 export function removeMark(run: RunThrough, changeId: string, type: MarkType): RunThrough {
   const types = type === 'exit' ? ['exit', 'entrance'] : [type];
-  return {
-    ...run,
-    marks: run.marks.filter((mark) => mark.changeId !== changeId || !types.includes(mark.type)),
-  };
+  return keepMarks(
+    run,
+    run.marks.filter((mark) => mark.changeId !== changeId || !types.includes(mark.type)),
+  );
 }
 
 /** Sets a mark to a typed time, which clears its clock fault. A `showSec` of null removes the mark. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
-import { useAppSelector } from '../../store/storeHooks';
+import { useRunThrough } from '../../commands/useRunThrough';
+import { isRunning } from '../../rehearsal/stopwatch';
 import { useGutter } from '../../ui/layout';
 import { OptionRow } from '../../ui/OptionRow';
 import { createStyleHook, SPACE } from '../../ui/theme';
@@ -9,13 +10,11 @@ export function RunThroughBanner(): ReactElement | null {
   const styles = useStyles();
   const gutter = useGutter();
   const navigation = useRootNavigation();
-  const isInProgress = useAppSelector(
-    (state) => state.openProduction.workspace.runThrough?.isFinished === false,
-  );
-  if (!isInProgress) return null;
+  const run = useRunThrough();
+  if (!run || run.isFinished) return null;
   return (
     <OptionRow
-      icon="stopwatch"
+      icon={isRunning(run.stopwatch) ? 'stopwatch' : 'pause'}
       color="accent"
       label="Return to the run-through"
       onPress={() => navigation.navigate('RunThrough')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatClock } from '../../format/showClock';
-import type { QuickChange } from '../../production/schema';
+import type { Attempt } from '../../production/attemptSchema';
 import { getAttemptTotalSec } from '../../rehearsal/attempts';
 import { Hatch } from '../../ui/Hatch';
 import { Column, Row } from '../../ui/layout';
@@ -10,16 +10,18 @@ import { createStyleHook } from '../../ui/theme';
 
 const PLOT_HEIGHT = 90;
 
-/** One bar for each attempt, oldest first, against a line at the window length. */
-export function AttemptChart({ change }: { change: QuickChange }): ReactElement {
+type Props = { attempts: readonly Attempt[]; availableSec: number | null };
+
+/** One bar for each attempt, oldest first, against a line at `availableSec`. */
+export function AttemptChart({ attempts, availableSec }: Props): ReactElement {
   const styles = useStyles();
-  const { windowLengthSec } = change;
-  const totalsSec = change.attempts.map(getAttemptTotalSec);
-  const pointsPerSec = PLOT_HEIGHT / Math.max(1, windowLengthSec ?? 0, ...totalsSec);
+  const limitSec = availableSec === null ? null : Math.max(0, availableSec);
+  const totalsSec = attempts.map(getAttemptTotalSec);
+  const pointsPerSec = PLOT_HEIGHT / Math.max(1, limitSec ?? 0, ...totalsSec);
   const caption =
-    windowLengthSec === null
+    limitSec === null
       ? 'Seconds for each try.'
-      : `Seconds for each try. The line is the ${formatClock(windowLengthSec)} window.`;
+      : `Seconds for each try. The line is the ${formatClock(limitSec)} that the steps have.`;
   return (
     <Column accessible role="img" aria-label={`${caption} Oldest first: ${totalsSec.join(', ')}`} gap="xs">
       <Row gap="xs" style={styles.plot}>
@@ -28,14 +30,12 @@ export function AttemptChart({ change }: { change: QuickChange }): ReactElement 
             key={index}
             style={[styles.slot, styles.bar, { height: Math.max(2, totalSec * pointsPerSec) }]}
           >
-            {windowLengthSec !== null && totalSec > windowLengthSec && (
-              <Hatch style={{ height: (totalSec - windowLengthSec) * pointsPerSec }} />
+            {limitSec !== null && totalSec > limitSec && (
+              <Hatch style={{ height: (totalSec - limitSec) * pointsPerSec }} />
             )}
           </View>
         ))}
-        {windowLengthSec !== null && (
-          <View style={[styles.windowLine, { bottom: windowLengthSec * pointsPerSec }]} />
-        )}
+        {limitSec !== null && <View style={[styles.limitLine, { bottom: limitSec * pointsPerSec }]} />}
       </Row>
       <Row gap="xs">
         {totalsSec.map((totalSec, index) => (
@@ -60,5 +60,5 @@ const useStyles = createStyleHook((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.chartFill,
   },
-  windowLine: { position: 'absolute', left: 0, right: 0, height: 1.5, backgroundColor: colors.accent },
+  limitLine: { position: 'absolute', left: 0, right: 0, height: 1.5, backgroundColor: colors.accent },
 }));

@@ -1,93 +1,47 @@
 import type { ReactElement } from 'react';
+import { Row } from '../../ui/layout';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { useOfferReapproval } from '../../commands/useOfferReapproval';
 import { BufferBadge } from '../../components/changeParts';
-import { formatClock, formatStepDuration } from '../../format/showClock';
+import { formatClock } from '../../format/showClock';
 import { formatCount } from '../../format/text';
-import { STEP_DURATION_RANGE } from '../../production/limits';
-import type { QuickChange } from '../../production/schema';
+import { getChangeName } from '../../production/changeNames';
+import type { Production, QuickChange } from '../../production/schema';
 import {
-  applyMeasuredDurations,
-  findLongestStep,
+  deleteLatestAttempt,
   getAttemptTotalSec,
-  isApplicableDuration,
-  listStepMeasurements,
-  setAttempts,
-  type MeasurementSource,
-  type StepMeasurement,
+  getAvailableSec,
+  getMeasuredTiming,
 } from '../../rehearsal/attempts';
-import { roundToSeconds } from '../../rehearsal/stopwatch';
-import { computeTiming } from '../../schedule/timing';
+import { describeDeductions, describeLongestStep, describeStep } from '../../rehearsal/attemptText';
+import { isLatestAttemptScaled, listStepMeasurements } from '../../rehearsal/stepMeasurements';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { useDialogs } from '../../ui/useDialogs';
 import { AttemptChart } from './AttemptChart';
+import { MeasurementRow } from './MeasurementRow';
+import { useApplyMeasuredTimes } from './useApplyMeasuredTimes';
 
-const STEP_RANGE_TEXT = `${STEP_DURATION_RANGE.minSec} to ${STEP_DURATION_RANGE.maxSec} s`;
-
-function MeasurementRow({ step, latestSec, slowestSec }: StepMeasurement): ReactElement {
-  const [planned, latest, slowest] = [step.durationSec, latestSec, slowestSec].map((seconds) =>
-    formatStepDuration(seconds, '–'),
-  );
-  const excessSec = latestSec !== null && step.durationSec !== null ? latestSec - step.durationSec : 0;
-  return (
-    <Column gap="none">
-      <Row>
-        <Text grows variant="strong">
-          {step.description}
-        </Text>
-        {excessSec > 0 && (
-          <Text variant="label" color="warning">
-            {excessSec} s over
-          </Text>
-        )}
-      </Row>
-      <Text color="muted">
-        Planned {planned} · Latest {latest} · Slowest {slowest}
-      </Text>
-      {latestSec !== null && !isApplicableDuration(latestSec) && (
-        <Notice
-          tone="warning"
-          text={`${latestSec} s is outside ${STEP_RANGE_TEXT}, so it will not be used.`}
-        />
-      )}
-    </Column>
-  );
-}
-
-export function AttemptResults({ change }: { change: QuickChange }): ReactElement {
-  const dialogs = useDialogs();
+/** `change` has at least one attempt. */
+export function AttemptResults({
+  production,
+  change,
+}: {
+  production: Production;
+  change: QuickChange;
+}): ReactElement {
   const commitEdit = useCommitEdit();
-  const offerReapproval = useOfferReapproval();
+  const applyMeasuredTimes = useApplyMeasuredTimes(production, change);
   const latest = change.attempts[change.attempts.length - 1];
-  const latestSec = getAttemptTotalSec(latest);
-  const longestStep = findLongestStep(latest);
+  const timing = getMeasuredTiming(production, change, getAttemptTotalSec(latest));
+  const deductions = describeDeductions(timing);
+  const longestStepText = describeLongestStep(latest);
   const deletedStepCount = latest.steps.filter((step) => step.stepId === null).length;
-
-  async function applyTimes(): Promise<void> {
-    const source = await dialogs.askQuestion<MeasurementSource>({
-      title: 'Use these times',
-      message: 'This replaces the planned time of each step.',
-      answers: [
-        { label: 'Slowest per step', value: 'slowestSec', variant: 'secondary' },
-        { label: 'Latest try', value: 'latestSec' },
-      ],
-    });
-    const edit =
-      source &&
-      (await offerReapproval((production, context) =>
-        applyMeasuredDurations(production, change, source, context),
-      ));
-    if (edit) commitEdit(`Used measured times for ${change.cueLabel}`, edit, { hasToast: true });
-  }
 
   function deleteLatest(): void {
     commitEdit(
-      `Deleted a try of ${change.cueLabel}`,
-      (production) => setAttempts(production, change.id, change.attempts.slice(0, -1)),
+      `Deleted a try of ${getChangeName(production, change)}`,
+      (current) => deleteLatestAttempt(current, change),
       { hasToast: true },
     );
   }
@@ -96,21 +50,19 @@ export function AttemptResults({ change }: { change: QuickChange }): ReactElemen
     <>
       <Card>
         <Row wraps spreads>
-          <Text variant="heading">Latest try {formatClock(latestSec)}</Text>
-          <BufferBadge
-            timing={computeTiming({
-              windowLengthSec: change.windowLengthSec,
-              steps: [{ durationSec: latestSec }],
-            })}
-          />
+          <Text variant="title">Latest try {formatClock(timing.totalSec)}</Text>
+          <BufferBadge timing={timing} />
         </Row>
-        <AttemptChart change={change} />
+        {deductions ? <Text color="muted">{deductions}</Text> : null}
+        <AttemptChart attempts={change.attempts} availableSec={getAvailableSec(timing)} />
+        <ButtonRow>
+          <Button grows variant="plain" label="Delete latest try" onPress={deleteLatest} />
+          <Button grows label="Use these times" onPress={applyMeasuredTimes} />
+        </ButtonRow>
       </Card>
-      {longestStep && (
-        <Notice
-          tone="accent"
-          text={`Costs the most: ${longestStep.description}, ${roundToSeconds(longestStep.measuredMs)} s`}
-        />
+      {longestStepText ? <Notice tone="accent" text={longestStepText} /> : null}
+      {isLatestAttemptScaled(change) && (
+        <Notice tone="neutral" text="The latest try timed only the whole change." />
       )}
       {deletedStepCount > 0 && (
         <Notice
@@ -118,15 +70,17 @@ export function AttemptResults({ change }: { change: QuickChange }): ReactElemen
           text={`The latest try includes ${formatCount(deletedStepCount, 'step')} since deleted.`}
         />
       )}
-      <Card>
-        {listStepMeasurements(change).map((measurement) => (
-          <MeasurementRow key={measurement.step.id} {...measurement} />
-        ))}
-      </Card>
-      <ButtonRow>
-        <Button grows label="Delete latest try" onPress={deleteLatest} />
-        <Button grows label="Use these times" onPress={applyTimes} />
-      </ButtonRow>
+      {change.steps.length > 0 && (
+        <Card>
+          {listStepMeasurements(change).map((measurement) => (
+            <MeasurementRow
+              key={measurement.step.id}
+              title={describeStep(production, change, measurement.step)}
+              {...measurement}
+            />
+          ))}
+        </Card>
+      )}
     </>
   );
 }

@@ -1,103 +1,57 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../commands/routes';
 import { useLeaveGuard } from '../../commands/useLeaveGuard';
 import { useWakeLock } from '../../commands/useWakeLock';
 import { Screen } from '../../components/Screen';
 import { joinParts } from '../../format/text';
-import { resolveNames } from '../../production/changeNames';
+import { getChangeName, resolveNames } from '../../production/changeNames';
 import { describeLooks } from '../../production/looks';
 import { findChange } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
-import { isRunning } from '../../rehearsal/stopwatch';
+import type { TimingMode } from '../../rehearsal/activeAttempt';
+import { listChangeMarks } from '../../schedule/changeIssues';
 import { useProduction } from '../../store/storeHooks';
-import { Button, ButtonRow } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
 import { ScrollArea } from '../../ui/ScrollArea';
-import { useDialogs } from '../../ui/useDialogs';
-import { AttemptResults } from './AttemptResults';
-import { StopwatchFace } from './StopwatchFace';
+import { AttemptOverview } from './AttemptOverview';
+import { AttemptTimer } from './AttemptTimer';
 import { useRehearsal } from './useRehearsal';
-
-const STEP_BUTTON_HEIGHT_RATIO = 0.2;
 
 function Rehearse({ production, change }: { production: Production; change: QuickChange }): ReactElement {
   useWakeLock();
-  const dialogs = useDialogs();
-  const { height } = useWindowDimensions();
-  const rehearsal = useRehearsal(change);
+  const rehearsal = useRehearsal(production, change);
+  const [mode, setMode] = useState<TimingMode>('steps');
   const { active } = rehearsal;
-  const names = resolveNames(production, change);
-  const isPaused = active !== null && !isRunning(active.stopwatch);
 
-  const confirmStop = (): Promise<boolean> =>
-    dialogs.confirm({
-      title: 'Stop this try?',
-      message: 'An unfinished try is not kept.',
-      confirmLabel: 'Stop',
-      variant: 'danger',
-      dismissLabel: 'Keep timing',
-    });
-  useLeaveGuard(active !== null, confirmStop);
+  useLeaveGuard(active !== null, rehearsal.askToStop);
 
-  async function stopAttempt(): Promise<void> {
-    if (await confirmStop()) rehearsal.discardAttempt();
-  }
-
+  const marks = listChangeMarks(production, change).map(({ text }) => text);
+  const props = { production, change, rehearsal };
   return (
     <Screen
-      title={`Rehearse ${change.cueLabel}`}
-      subtitle={joinParts([names.performer, describeLooks(names)])}
+      title={`Rehearse ${getChangeName(production, change)}`}
+      subtitle={joinParts([...marks, describeLooks(resolveNames(production, change))])}
     >
-      <ScrollArea key={String(active !== null)}>
-        {active || change.attempts.length === 0 ? (
-          <StopwatchFace change={change} active={active} />
-        ) : (
-          <AttemptResults change={change} />
-        )}
-      </ScrollArea>
       {active ? (
-        <Footer>
-          <Button
-            isLarge
-            variant="primary"
-            label="Step done"
-            disabled={isPaused}
-            onPress={rehearsal.finishStep}
-            style={{ minHeight: height * STEP_BUTTON_HEIGHT_RATIO }}
-          />
-          <ButtonRow>
-            <Button
-              grows
-              label="Undo tap"
-              disabled={active.splitsMs.length === 0}
-              onPress={rehearsal.undoTap}
-            />
-            <Button grows label={isPaused ? 'Resume' : 'Pause'} onPress={rehearsal.pauseOrResume} />
-            <Button grows label="Stop" onPress={stopAttempt} />
-          </ButtonRow>
-        </Footer>
+        <AttemptTimer {...props} active={active} />
       ) : (
-        <Footer>
-          <ButtonRow>
-            {rehearsal.isJustRecorded && <Button grows label="Undo tap" onPress={rehearsal.undoTap} />}
-            <Button
-              grows
-              isLarge
-              variant="primary"
-              icon="play"
-              label="Start a try"
-              onPress={rehearsal.startAttempt}
-            />
-          </ButtonRow>
-        </Footer>
+        <AttemptOverview {...props} mode={mode} onChangeMode={setMode} />
       )}
     </Screen>
   );
 }
 
-export function RehearseScreen({ route }: ScreenProps<'Rehearse'>): ReactElement | null {
+export function RehearseScreen({ route }: ScreenProps<'Rehearse'>): ReactElement {
   const production = useProduction();
   const change = findChange(production, route.params.changeId);
-  return change ? <Rehearse production={production} change={change} /> : null;
+  if (change) return <Rehearse production={production} change={change} />;
+  return (
+    <Screen title="Rehearse">
+      <ScrollArea>
+        <EmptyState icon="stopwatch-outline" title="This change is no longer in the show" />
+      </ScrollArea>
+      <Footer />
+    </Screen>
+  );
 }

@@ -1,67 +1,101 @@
 import { useState } from 'react';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import type { Attempt } from '../../production/attemptSchema';
+import { useSteadyClock } from '../../commands/useSteadyClock';
+import { getChangeName } from '../../production/changeNames';
 import { findChange } from '../../production/records';
-import type { QuickChange } from '../../production/schema';
-import { createAttempt, setAttempts } from '../../rehearsal/attempts';
-import { getElapsedMs, startStopwatch, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
-import { useServices } from '../../store/useServices';
+import type { Production, QuickChange } from '../../production/schema';
+import {
+  endAttempt,
+  finishStep,
+  isEveryStepFinished,
+  startAttempt,
+  toggleAttemptPause,
+  undoStepTap,
+  type ActiveAttempt,
+  type TimingMode,
+} from '../../rehearsal/activeAttempt';
+import { recordAttempt } from '../../rehearsal/attempts';
+import { editUndone } from '../../store/openProductionSlice';
+import { useAppDispatch } from '../../store/storeHooks';
+import type { Question } from '../../ui/QuestionDialog';
+import { useSetToast } from '../../ui/Toast';
+import { useDialogs } from '../../ui/useDialogs';
 
-/** `splitsMs[i]` is the stopwatch reading at which step i ended. */
-export type ActiveAttempt = { stopwatch: Stopwatch; splitsMs: number[] };
-
-type Rehearsal = {
+export type Rehearsal = {
   active: ActiveAttempt | null;
-  /** True right after the last step, while that tap can still be undone. */
+  /** True right after an attempt is recorded, while the tap that ended it can be undone. */
   isJustRecorded: boolean;
-} & Record<'startAttempt' | 'finishStep' | 'undoTap' | 'pauseOrResume' | 'discardAttempt', () => void>;
+  startTiming: (mode: TimingMode) => void;
+  markStepDone: (stepIndex: number) => void;
+  /** Resolves to true if the attempt has ended, whether its total was kept or not. */
+  askToStop: () => Promise<boolean>;
+} & Record<'markChangeDone' | 'undoTap' | 'pauseOrResume', () => void>;
 
-export function useRehearsal(change: QuickChange): Rehearsal {
-  const { getNowMs } = useServices();
+const STOP_QUESTION: Question<'discard' | 'keepTotal'> = {
+  title: 'Stop this try?',
+  message: 'If the performer is dressed, you can keep the time so far as the total.',
+  dismissLabel: 'Keep timing',
+  answers: [
+    { label: 'Discard', value: 'discard', variant: 'danger' },
+    { label: 'Keep the total', value: 'keepTotal', variant: 'secondary' },
+  ],
+};
+
+export function useRehearsal(production: Production, change: QuickChange): Rehearsal {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const readClock = useSteadyClock();
   const commitEdit = useCommitEdit();
+  const setToast = useSetToast();
   const [active, setActive] = useState<ActiveAttempt | null>(null);
-  const [beforeLastTap, setBeforeLastTap] = useState<{
-    active: ActiveAttempt;
-    attempts: Attempt[];
-    recordedChange?: QuickChange;
-  } | null>(null);
+  const [recorded, setRecorded] = useState<{ change?: QuickChange; beforeLastTap: ActiveAttempt | null }>();
+
+  /** Returns false if the edit was rejected, which leaves the attempt active. */
+  function saveAttempt(ended: ActiveAttempt, nowMs: number): boolean {
+    const saved = commitEdit(`Recorded a try of ${getChangeName(production, change)}`, (current, context) =>
+      recordAttempt(current, change, endAttempt(change, ended, nowMs, context.now)),
+    );
+    if (!saved) return false;
+    setRecorded({ change: findChange(saved, change.id), beforeLastTap: active });
+    setActive(null);
+    return true;
+  }
 
   return {
     active,
-    isJustRecorded: beforeLastTap?.recordedChange === change,
-    startAttempt() {
-      setBeforeLastTap(null);
-      setActive({ stopwatch: startStopwatch(getNowMs()), splitsMs: [] });
+    isJustRecorded: recorded?.change === change,
+    startTiming(mode) {
+      // The Undo of an earlier toast would edit the change while it is being timed.
+      setToast(null);
+      setRecorded(undefined);
+      setActive(startAttempt(change, mode, readClock().nowMs));
     },
-    finishStep() {
+    markStepDone(stepIndex) {
       if (!active) return;
-      const splitsMs = [...active.splitsMs, getElapsedMs(active.stopwatch, getNowMs())];
-      if (splitsMs.length < change.steps.length) {
-        setActive({ ...active, splitsMs });
-        return;
-      }
-      const saved = commitEdit(`Recorded a try of ${change.cueLabel}`, (production, context) =>
-        setAttempts(production, change.id, [
-          ...change.attempts,
-          createAttempt(change, splitsMs, context.now),
-        ]),
-      );
-      if (!saved) return;
-      setBeforeLastTap({ active, attempts: change.attempts, recordedChange: findChange(saved, change.id) });
-      setActive(null);
+      const { nowMs } = readClock();
+      const next = finishStep(active, stepIndex, nowMs);
+      if (isEveryStepFinished(next)) saveAttempt(next, nowMs);
+      else setActive(next);
+    },
+    markChangeDone() {
+      if (active) saveAttempt(active, readClock().nowMs);
     },
     undoTap() {
       if (active) {
-        setActive({ ...active, splitsMs: active.splitsMs.slice(0, -1) });
-      } else if (beforeLastTap) {
-        commitEdit(`Removed a try of ${change.cueLabel}`, (production) =>
-          setAttempts(production, change.id, beforeLastTap.attempts),
-        );
-        setActive(beforeLastTap.active);
+        setActive(undoStepTap(active));
+      } else if (recorded) {
+        dispatch(editUndone());
+        setActive(recorded.beforeLastTap);
       }
     },
-    pauseOrResume: () =>
-      setActive(active && { ...active, stopwatch: togglePause(active.stopwatch, getNowMs()) }),
-    discardAttempt: () => setActive(null),
+    pauseOrResume: () => setActive(active && toggleAttemptPause(active, readClock().nowMs)),
+    async askToStop() {
+      if (!active) return true;
+      const stoppedAtMs = readClock().nowMs;
+      const answer = await dialogs.askQuestion(STOP_QUESTION);
+      if (answer === 'keepTotal') return saveAttempt(active, stoppedAtMs);
+      if (answer === 'discard') setActive(null);
+      return answer === 'discard';
+    },
   };
 }

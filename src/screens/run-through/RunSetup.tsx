@@ -1,29 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
+import { useSteadyClock } from '../../commands/useSteadyClock';
 import { listChangeOptions } from '../../components/pickerOptions';
+import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
 import { timeTextSchemas } from '../../edits/forms';
 import { formatClock, formatOptionalClock } from '../../format/showClock';
 import { findChange } from '../../production/records';
 import type { Production } from '../../production/schema';
-import { startRunThrough, type RunThrough } from '../../rehearsal/runThrough';
-import { useServices } from '../../store/useServices';
+import { startRunThrough } from '../../rehearsal/runThrough';
+import { workspaceUpdated } from '../../store/openProductionSlice';
+import { useAppDispatch } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 import { ClockField } from '../../ui/ClockField';
 import { Footer } from '../../ui/Footer';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
+import { RUN_SCREEN_TITLE } from './runProps';
 
 const TOP_OF_SHOW = { id: '', label: 'Top of the show' };
 
-export function RunSetup({
-  production,
-  onStart,
-}: {
-  production: Production;
-  onStart: (run: RunThrough) => void;
-}): ReactElement {
-  const { getNowMs } = useServices();
+export function RunSetup({ production }: { production: Production }): ReactElement {
+  const dispatch = useAppDispatch();
+  const readClock = useSteadyClock();
   const [firstChangeId, setFirstChangeId] = useState(TOP_OF_SHOW.id);
   const [clockText, setClockText] = useState(formatClock(0));
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -37,15 +36,19 @@ export function RunSetup({
 
   function startClock(): void {
     setIsSubmitted(true);
-    if (clock.success) onStart(startRunThrough(firstChangeId || null, clock.output, getNowMs()));
+    if (!clock.success) return;
+    const { nowMs, offsetMs } = readClock();
+    dispatch(
+      workspaceUpdated({ runThrough: startRunThrough(firstChangeId || null, clock.output, nowMs, offsetMs) }),
+    );
   }
 
   return (
-    <>
+    <Screen title={RUN_SCREEN_TITLE} subtitle={production.title}>
       <ScrollArea>
         <Text>
-          Start the show clock, then tap Exit and Entrance for each change. The plan stays as it is until you
-          choose what to apply at the end.
+          Start the show clock, then tap Exit and Entrance for each change. Tap a name to mend a tap or skip
+          that change. The plan stays as it is until you choose what to apply at the end.
         </Text>
         <SelectField
           label="Start from"
@@ -63,6 +66,6 @@ export function RunSetup({
       <Footer>
         <Button isLarge variant="primary" icon="play" label="Start the clock" onPress={startClock} />
       </Footer>
-    </>
+    </Screen>
   );
 }

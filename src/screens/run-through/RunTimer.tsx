@@ -1,155 +1,127 @@
-import { memo, useCallback, type ReactElement } from 'react';
-import { useElapsedSec } from '../../commands/useElapsedSec';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWakeLock } from '../../commands/useWakeLock';
-import { formatClock, formatWindow } from '../../format/showClock';
-import { joinParts } from '../../format/text';
-import { findChange, getRecordName } from '../../production/records';
-import type { Production, QuickChange } from '../../production/schema';
-import { listPendingChanges, type PendingChange } from '../../rehearsal/measuredWindows';
-import { addMarks, undoLastTap } from '../../rehearsal/runMarks';
-import type { MarkType, RunThrough } from '../../rehearsal/runThrough';
-import { isRunning, togglePause, type Stopwatch } from '../../rehearsal/stopwatch';
-import { useAppStore } from '../../store/storeHooks';
-import { useServices } from '../../store/useServices';
-import { Badge } from '../../ui/Badge';
-import { Button, ButtonRow } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Screen } from '../../components/Screen';
+import { indexMarks } from '../../rehearsal/runMarks';
+import {
+  findPendingRowIndex,
+  findScrollTargetIndex,
+  listRunRows,
+  type RunRow,
+} from '../../rehearsal/runRows';
+import { describeLastTap, describeRunStart } from '../../rehearsal/runText';
+import type { RunThrough } from '../../rehearsal/runThrough';
+import { isRunning } from '../../rehearsal/stopwatch';
 import { EmptyState } from '../../ui/EmptyState';
-import { Footer } from '../../ui/Footer';
-import { Column, Row, useGutter } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
+import { SplitView, useIsWide } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
+import { createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
+import { RunControls } from './RunControls';
+import { RUN_SCREEN_TITLE, type RunProps } from './runProps';
+import { RunTimerRow } from './RunTimerRow';
+import { ShowClock } from './ShowClock';
+import { getFullyVisibleRange } from './visibleRange';
 
-const MARK_LABELS: Record<MarkType, string> = { exit: 'Exit', entrance: 'Entrance', skip: 'Skip' };
+const LIST_PADDING = { paddingHorizontal: 0 };
 
-export type RunPhaseProps = {
-  production: Production;
-  run: RunThrough;
-  onChange: (run: RunThrough | null) => void;
-};
+export function RunTimer({ production, run }: RunProps): ReactElement {
+  useWakeLock();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const listRef = useRef<FlashListRef<RunRow>>(null);
+  const rows = listRunRows(production, run);
+  const [initialIndex] = useState(() => findPendingRowIndex(rows, run));
+  const marksByChangeId = indexMarks(run.marks);
+  const isPaused = !isRunning(run.stopwatch);
 
-function ShowClock({ stopwatch }: { stopwatch: Stopwatch }): ReactElement {
-  return (
-    <Text role="timer" isCentered variant="clock" color={isRunning(stopwatch) ? 'text' : 'muted'}>
-      {formatClock(useElapsedSec(stopwatch))}
+  /** Called only after a tap outside the list, so that no row moves under a finger. */
+  function revealRows(nextRun: RunThrough, changeIds: readonly string[]): void {
+    const list = listRef.current;
+    if (!list) return;
+    const index = findScrollTargetIndex(rows, nextRun, changeIds, getFullyVisibleRange(list));
+    if (index !== null) void list.scrollToIndex({ index, animated: true });
+  }
+
+  function getTopSortSec(): number {
+    const topIndex = listRef.current ? getFullyVisibleRange(listRef.current).startIndex : 0;
+    return rows.at(findPendingRowIndex(rows, run, topIndex))?.sortSec ?? 0;
+  }
+
+  const status = (
+    <Text
+      isCentered
+      variant="caption"
+      color={isPaused ? 'warning' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.status, isPaused && styles.pausedStatus]}
+    >
+      {isPaused
+        ? `Paused · ${describeRunStart(run)}`
+        : describeLastTap(rows, production, run) || 'Running · Soonest entrance first'}
     </Text>
   );
-}
-
-function OffstageTime({ stopwatch, exitMs }: { stopwatch: Stopwatch; exitMs: number }): ReactElement {
-  return <Badge tone="accent" text={`Off ${formatClock(useElapsedSec(stopwatch, exitMs))}`} />;
-}
-
-type CardProps = PendingChange & {
-  performer: string;
-  stopwatch: Stopwatch;
-  onMark: (change: QuickChange, type: MarkType) => void;
-};
-
-const PendingCard = memo(function PendingCard({
-  change,
-  exitMs,
-  performer,
-  stopwatch,
-  onMark,
-}: CardProps): ReactElement {
-  const isOpen = exitMs !== undefined;
-  const getButtonProps = (type: MarkType): { label: string; 'aria-label': string; onPress: () => void } => ({
-    label: MARK_LABELS[type],
-    'aria-label': `${MARK_LABELS[type]} ${change.cueLabel}`,
-    onPress: () => onMark(change, type),
-  });
-  return (
-    <Card>
-      <Row>
-        <Column grows gap="none">
-          <Text variant="heading">{joinParts([change.cueLabel, performer])}</Text>
-          <Text variant="caption" color="muted">
-            Planned: {formatWindow(change.windowStartSec, change.windowLengthSec)}
-          </Text>
-        </Column>
-        {isOpen && <OffstageTime stopwatch={stopwatch} exitMs={exitMs} />}
-      </Row>
-      <ButtonRow>
-        <Button
-          grows
-          isLarge
-          variant={isOpen ? 'secondary' : 'primary'}
-          disabled={isOpen}
-          {...getButtonProps('exit')}
+  const list = (
+    <List
+      ref={listRef}
+      data={rows}
+      initialScrollIndex={initialIndex}
+      keyExtractor={({ change }) => change.id}
+      renderItem={({ item: { change, isUnplanned } }) => (
+        <RunTimerRow
+          production={production}
+          change={change}
+          isUnplanned={isUnplanned}
+          stopwatch={run.stopwatch}
+          {...marksByChangeId.get(change.id)}
         />
-        <Button
-          grows
-          isLarge
-          variant={isOpen ? 'primary' : 'secondary'}
-          disabled={!isOpen}
-          {...getButtonProps('entrance')}
+      )}
+      ItemSeparatorComponent={undefined}
+      contentContainerStyle={LIST_PADDING}
+      ListEmptyComponent={
+        <EmptyState
+          icon="stopwatch-outline"
+          title="No changes planned"
+          message="Tap Unplanned as each performer exits to change."
         />
-        <Button variant="plain" {...getButtonProps('skip')} />
-      </ButtonRow>
-    </Card>
+      }
+    />
   );
-});
-
-export function RunTimer({ production, run, onChange }: RunPhaseProps): ReactElement {
-  useWakeLock();
-  const store = useAppStore();
-  const { getNowMs } = useServices();
-  const { stopwatch } = run;
-  const lastMark = run.marks.at(-1);
-  const lastTapText =
-    lastMark &&
-    `Last tap: ${MARK_LABELS[lastMark.type]} ${findChange(production, lastMark.changeId)?.cueLabel ?? ''}`;
-
-  // Reads the run from the store so that the callback is stable and a tap re-renders only its own card.
-  const markChange = useCallback(
-    (change: QuickChange, type: MarkType) => {
-      const current = store.getState().openProduction.workspace.runThrough;
-      if (current) onChange(addMarks(current, [change], type, getNowMs()));
-    },
-    [store, onChange, getNowMs],
+  const controls = (
+    <RunControls production={production} run={run} onExit={revealRows} getUnplannedSortSec={getTopSortSec} />
   );
 
+  if (!isWide) {
+    return (
+      <Screen title={RUN_SCREEN_TITLE} actions={<ShowClock stopwatch={run.stopwatch} />}>
+        {status}
+        {list}
+        {controls}
+      </Screen>
+    );
+  }
   return (
-    <>
-      <Column gap="none" style={{ paddingHorizontal: useGutter() }}>
-        <ShowClock stopwatch={stopwatch} />
-        <Text isCentered color="muted" numberOfLines={1}>
-          {joinParts([isRunning(stopwatch) ? 'Running' : 'Paused', lastTapText])}
-        </Text>
-      </Column>
-      <List
-        data={listPendingChanges(production, run)}
-        keyExtractor={({ change }) => change.id}
-        renderItem={({ item }) => (
-          <PendingCard
-            {...item}
-            performer={getRecordName(production, 'performer', item.change.performerId)}
-            stopwatch={stopwatch}
-            onMark={markChange}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done"
-            title="That was the last change"
-            message="Tap Finish to compare with the plan."
-          />
+    <Screen title={RUN_SCREEN_TITLE} subtitle={production.title}>
+      <SplitView
+        main={list}
+        side={
+          <>
+            <Column grows style={styles.clockPane}>
+              <ShowClock isLarge stopwatch={run.stopwatch} />
+              {status}
+            </Column>
+            {controls}
+          </>
         }
       />
-      <Footer>
-        <ButtonRow>
-          <Button grows label="Undo tap" disabled={!lastMark} onPress={() => onChange(undoLastTap(run))} />
-          <Button
-            grows
-            variant={isRunning(stopwatch) ? 'secondary' : 'primary'}
-            label={isRunning(stopwatch) ? 'Pause' : 'Resume'}
-            onPress={() => onChange({ ...run, stopwatch: togglePause(stopwatch, getNowMs()) })}
-          />
-          {/* The clock keeps running, so that a mistaken Finish loses no time. */}
-          <Button grows label="Finish" onPress={() => onChange({ ...run, isFinished: true })} />
-        </ButtonRow>
-      </Footer>
-    </>
+    </Screen>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  status: { flexShrink: 0, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  pausedStatus: { backgroundColor: colors.warningSoft },
+  clockPane: { justifyContent: 'center' },
+}));

@@ -1,0 +1,310 @@
+import { sortBy } from 'es-toolkit/array';
+import { getChangeName } from '../../src/production/changeNames';
+import { getWindow } from '../../src/schedule/schedule';
+import { approveAll, buildProduction } from '../support/builders';
+import { importSample } from '../support/samples';
+import { installDeviceClock, setElapsedTime, setWallClockBack, tapAtTimes } from './deviceClock';
+import { expect, test } from './fixtures';
+
+const DAY_SEC = 86_400;
+const FIRST_EXIT_TAPS = [
+  [0, 'Start the clock'],
+  [10, 'Exit QC 1 (Ada)'],
+];
+const FIRST_WINDOW_TAPS = [...FIRST_EXIT_TAPS, [50, 'Entrance QC 1 (Ada)']];
+
+async function openRunThrough(app, production) {
+  await installDeviceClock(app);
+  await app.seedProduction(approveAll(production));
+  await app.tap('Production menu');
+  await app.tap('Time a run-through');
+}
+
+async function readWindows(app) {
+  const [{ changes }] = await app.readStoredProductions();
+  return changes.map((change) => [change.windowStartSec, change.windowLengthSec]);
+}
+
+test.describe('timing a run-through', () => {
+  test.beforeEach(({ app }) =>
+    openRunThrough(
+      app,
+      buildProduction([
+        { performer: 'Ada', steps: [10, 20] },
+        { performer: 'Bo', windowStartSec: null, windowLengthSec: null },
+        { performer: 'Cy' },
+      ]),
+    ),
+  );
+
+  test('overlapping changes are measured, previewed and applied in one undo step', async ({ app }) => {
+    await tapAtTimes(app, [
+      [0, 'Start the clock'],
+      [100, 'Exit QC 1 (Ada)'],
+      [110, 'Exit QC 2 (Bo)'],
+      [125, 'Entrance QC 1 (Ada)'],
+      [150, 'Entrance QC 2 (Bo)'],
+      [151, 'Skip: QC 3 (Cy)'],
+      [152, 'Finish'],
+    ]);
+    await expect(app.getText('2 conflicts gained')).toBeVisible();
+    await expect(app.getText('1 overrun gained')).toBeVisible();
+    await app.tap('Apply 2 windows');
+    await app.tap('Re-approve 2 changes');
+    await expect
+      .poll(() => readWindows(app))
+      .toEqual([
+        [100, 25],
+        [110, 40],
+        [840, 60],
+      ]);
+    await app.tap(/^Undo: Applied 2 windows/);
+    await expect
+      .poll(() => readWindows(app))
+      .toEqual([
+        [600, 60],
+        [null, null],
+        [840, 60],
+      ]);
+  });
+
+  test('a hold and an undone tap are not measured', async ({ app }) => {
+    await tapAtTimes(app, [
+      [0, 'Start the clock'],
+      [10, 'Exit QC 1 (Ada)'],
+      [11, 'Undo tap'],
+      [20, 'Exit QC 1 (Ada)'],
+      [30, 'Pause'],
+      [330, 'Resume'],
+      [360, 'Entrance QC 1 (Ada)'],
+      [361, 'Finish'],
+    ]);
+    await expect(app.getText('Measured: 0:20 for 0:40')).toBeVisible();
+  });
+
+  test('a reload two hours in keeps the clock and the open change', async ({ app, page }) => {
+    await tapAtTimes(app, [
+      [0, 'Start the clock'],
+      [7200, 'Exit QC 1 (Ada)'],
+    ]);
+    await setClock(app, 7230);
+    await app.reloadAndOpen('Test show');
+    await app.tap('Return to the run-through');
+    await expect(page.getByRole('timer')).toHaveText('2:00:30');
+    await tapAtTimes(app, [
+      [7245, 'Entrance QC 1 (Ada)'],
+      [7246, 'Finish'],
+    ]);
+    await expect(app.getText('Measured: 2:00:00 for 0:45')).toBeVisible();
+  });
+
+  test('a run from a cue starts at its time and omits earlier changes', async ({ app, page }) => {
+    await app.tap(/^Start from/);
+    await app.tap(/^QC 3/, 'radio');
+    await app.tap('Start the clock');
+    await expect(page.getByRole('timer')).toHaveText('14:00');
+    await expect(app.getControl(/^Exit /)).toHaveCount(1);
+  });
+
+  test('out-of-range and unticked measurements are kept but not applied', async ({ app }) => {
+    await tapAtTimes(app, [
+      [0, 'Start the clock'],
+      [10, 'Exit QC 1 (Ada)'],
+      [20, 'Exit QC 2 (Bo)'],
+      [50, 'Entrance QC 2 (Bo)'],
+      [60, 'Exit QC 3 (Cy)'],
+      [90, 'Entrance QC 3 (Cy)'],
+      [3611, 'Entrance QC 1 (Ada)'],
+      [3612, 'Finish'],
+    ]);
+    await expect(app.getText('Measured: 0:10 for 1:00:01')).toBeVisible();
+    await expect(app.getText(/^Out of range/)).toBeVisible();
+    await app.tap('QC 3 (Cy)', 'checkbox');
+    await app.tap('Apply 1 window');
+    await app.tap('Leave in draft');
+    await expect
+      .poll(() => readWindows(app))
+      .toEqual([
+        [600, 60],
+        [20, 30],
+        [840, 60],
+      ]);
+  });
+
+  test('a double tap on Start the clock only starts it', async ({ app }) => {
+    await app.doubleTap('Start the clock');
+    await expect(app.getControl('Pause')).toBeVisible();
+    await expect(app.getControl('Undo tap')).toBeDisabled();
+  });
+
+  test('a double tap on Exit records no entrance', async ({ app }) => {
+    await app.tap('Start the clock');
+    await app.doubleTap('Exit QC 1 (Ada)');
+    await expect(app.getText('Last tap: Exit QC 1 (Ada)')).toBeVisible();
+  });
+
+  test('a double tap on the next exit records one exit', async ({ app }) => {
+    await app.tap('Start the clock');
+    await app.doubleTap('Next exit: QC 1 (Ada)');
+    await expect(app.getControl('Next exit: QC 2 (Bo)')).toBeVisible();
+  });
+
+  test('a double tap on Entrance records one entrance', async ({ app }) => {
+    await tapAtTimes(app, [...FIRST_EXIT_TAPS, [12, 'Exit QC 2 (Bo)']]);
+    await app.doubleTap('Entrance QC 1 (Ada)');
+    await expect(app.getText('Last tap: Entrance QC 1 (Ada)')).toBeVisible();
+  });
+
+  test('a double tap on Finish applies nothing', async ({ app }) => {
+    await tapAtTimes(app, FIRST_WINDOW_TAPS);
+    await app.doubleTap('Finish');
+    await expect(app.getControl('Apply 1 window')).toBeVisible();
+  });
+
+  test('a tap while the clock is paused says so and is not stored', async ({ app }) => {
+    await tapAtTimes(app, [...FIRST_EXIT_TAPS, [20, 'Pause'], [300, 'Entrance QC 1 (Ada)']]);
+    await expect(app.getControl('The clock is paused', 'dialog')).toBeVisible();
+    await app.tap('Stay paused');
+    await expect(app.getControl('Entrance QC 1 (Ada)')).toBeVisible();
+  });
+
+  test('a tap that resumes a paused clock is flagged and unticked', async ({ app }) => {
+    await tapAtTimes(app, [
+      ...FIRST_EXIT_TAPS,
+      [20, 'Pause'],
+      [300, 'Entrance QC 1 (Ada)'],
+      [302, 'Resume and keep this tap'],
+      [303, 'Finish'],
+    ]);
+    await expect(app.getText(/the clock had been left paused/)).toBeVisible();
+    await expect(app.getControl('QC 1 (Ada)', 'checkbox')).not.toBeChecked();
+  });
+
+  test('a window across a set-back of the clock is right, and unticked', async ({ app }) => {
+    await tapAtTimes(app, FIRST_EXIT_TAPS);
+    await setWallClockBack(app, 3600);
+    await tapAtTimes(app, [
+      [50, 'Entrance QC 1 (Ada)'],
+      [51, 'Finish'],
+    ]);
+    await expect(app.getText('Measured: 0:10 for 0:40')).toBeVisible();
+    await expect(app.getControl('QC 1 (Ada)', 'checkbox')).not.toBeChecked();
+  });
+
+  test('an early tap is taken back without losing later ones', async ({ app }) => {
+    await tapAtTimes(app, [
+      ...FIRST_WINDOW_TAPS,
+      [52, 'Exit QC 2 (Bo)'],
+      [60, 'Entrance QC 2 (Bo)'],
+      [61, 'Mend or skip QC 1 (Ada)'],
+      [62, 'Take back the entrance'],
+      [65, 'Entrance QC 1 (Ada)'],
+      [66, 'Finish'],
+    ]);
+    await expect(app.getText(/^Measured/)).toHaveText(['Measured: 0:10 for 0:55', 'Measured: 0:52 for 0:08']);
+  });
+
+  test('a time is corrected by typing in the review', async ({ app }) => {
+    await tapAtTimes(app, [
+      ...FIRST_WINDOW_TAPS,
+      [51, 'Finish'],
+      [52, 'Mend QC 1 (Ada)'],
+      [53, 'Type the times'],
+    ]);
+    await app.fillField('Exit', '0:05');
+    await app.tap('Save');
+    await expect(app.getText('Measured: 0:05 for 0:45')).toBeVisible();
+  });
+
+  test('an unplanned change becomes a draft', async ({ app }) => {
+    await tapAtTimes(app, [
+      [0, 'Start the clock'],
+      [700, 'Unplanned change'],
+      [705, 'Mend or skip Unplanned 1'],
+      [706, 'Say who changed'],
+    ]);
+    await app.tap('Bo', 'radio');
+    await tapAtTimes(app, [
+      [730, 'Entrance Unplanned 1 (Bo)'],
+      [731, 'Finish'],
+      [732, 'Apply 1 window'],
+    ]);
+    await expect.poll(() => readWindows(app)).toContainEqual([700, 30]);
+  });
+
+  test('an unticked window stays unticked after Back to the clock', async ({ app }) => {
+    await tapAtTimes(app, [...FIRST_WINDOW_TAPS, [51, 'Finish']]);
+    await app.tap('QC 1 (Ada)', 'checkbox');
+    await app.tap('Back to the clock');
+    await app.tap('Finish');
+    await expect(app.getControl('QC 1 (Ada)', 'checkbox')).not.toBeChecked();
+  });
+
+  test('days later, an applied run is dated, marked applied and stopped', async ({ app, page }) => {
+    await tapAtTimes(app, [
+      ...FIRST_WINDOW_TAPS,
+      [55, 'Finish'],
+      [120, 'Apply 1 window'],
+      [121, 'Leave in draft'],
+      [3 * DAY_SEC, 'Production menu'],
+      [3 * DAY_SEC, 'Time a run-through'],
+    ]);
+    await expect(app.getText('Started 8 Jan 2027, 19:30')).toBeVisible();
+    await expect(app.getText('Applied 8 Jan 2027, 19:32')).toBeVisible();
+    await app.tap('Back to the clock');
+    await expect(page.getByRole('timer')).toHaveText('0:55');
+  });
+});
+
+test('a group exits in one tap', async ({ app }) => {
+  await openRunThrough(app, buildProduction([...Array(3).fill({ windowStartSec: 60 }), {}]));
+  await app.tap('Start the clock');
+  await app.tap(/^Next exit/);
+  await expect(app.getControl(/^Entrance /)).toHaveCount(3);
+});
+
+test('no row moves when one is tapped', async ({ app }) => {
+  await openRunThrough(app, buildProduction([{}, {}, {}]));
+  await app.tap('Start the clock');
+  const lastButton = app.getControl(/^Exit QC 3/);
+  const expected = await app.getCenter(lastButton);
+  for (const name of [/^Exit QC 2/, /^Exit QC 1/, /^Entrance QC 1/]) {
+    await app.tap(name);
+    expect(await app.getCenter(lastButton)).toEqual(expected);
+  }
+});
+
+/** Runs in the page. Resolves, once any scrolling has ended, to whether a tap on the element's center hits it. */
+async function isReachable(element) {
+  for (let stillFrameCount = 0, top; stillFrameCount < 5;) {
+    await new Promise(requestAnimationFrame);
+    stillFrameCount = top === element.getBoundingClientRect().top ? stillFrameCount + 1 : 0;
+    top = element.getBoundingClientRect().top;
+  }
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
+test('no tap from QC 14 to QC 32 of the musical needs a scroll', async ({ app }) => {
+  test.slow();
+  const musical = await importSample('musical.csv');
+  await openRunThrough(app, musical);
+  await app.tap(/^Start from/);
+  await app.tap(/^QC 14\b/, 'radio');
+  await app.tap('Start the clock');
+  const changes = musical.changes.slice(13, 32);
+  const exits = [...new Set(changes.map((change) => change.windowStartSec))].map((timeSec) => ({
+    timeSec,
+    name: /^Next exit/,
+  }));
+  const entrances = changes.map((change) => ({
+    timeSec: getWindow(change).endSec,
+    name: `Entrance ${getChangeName(musical, change)}`,
+  }));
+  const unreachableNames = [];
+  for (const { timeSec, name } of sortBy([...exits, ...entrances], ['timeSec'])) {
+    if (!(await app.getControl(name).evaluate(isReachable))) unreachableNames.push(name);
+    await tapAtTimes(app, [[timeSec - changes[0].windowStartSec, name]]);
+  }
+  expect(unreachableNames).toEqual([]);
+});
