@@ -7,9 +7,11 @@ import { defineProduction } from '../support/arbitraries';
 import { context, listIds } from '../support/builders';
 import { countSharedSeconds, getPairKey } from '../support/secondBySecond';
 
+const anyProduction = fc.oneof(defineProduction(), defineStagedProduction());
+
 test('conflict pairs equal a second-by-second count', () => {
   fc.assert(
-    fc.property(defineProduction(), (production) => {
+    fc.property(anyProduction, (production) => {
       const { groups, pairCount } = getConflicts(production);
       const expected = Object.entries(countSharedSeconds(production)).sort();
       expect(
@@ -24,8 +26,9 @@ test('conflict pairs equal a second-by-second count', () => {
 
 test('the conflicts gained by a shift equal the difference of two counts', () => {
   fc.assert(
-    fc.property(defineProduction(), fc.nat(8), fc.nat(60), (previous, firstIndex, offsetSec) => {
-      const next = shiftWindows(previous, listIds(previous.changes.slice(firstIndex)), offsetSec, context);
+    fc.property(anyProduction, fc.nat(8), fc.nat(60), (previous, firstIndex, offsetSec) => {
+      const patches = previous.changes.slice(firstIndex).map(({ id, windowStartSec }) => ({ id, windowStartSec: windowStartSec + offsetSec }));
+      const next = patchChanges(previous, patches, context);
       const previousCounts = countSharedSeconds(previous);
       const expected = Object.keys(countSharedSeconds(next)).filter((key) => !(key in previousCounts));
       expect(findNewProblems(previous, next).pairs.map(getPairKey).sort()).toEqual(expected.sort());

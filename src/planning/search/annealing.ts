@@ -11,11 +11,15 @@ import {
 } from './model';
 import { reinsertTasks, swapDressers, undoMove } from './moves';
 
-const INITIAL_TEMPERATURE = 15;
+const INITIAL_TEMPERATURE = 30;
 const SWAP_PROBABILITY = 0.3;
-const WORK_PER_CONTESTED_PAIR = 20000;
-const MAX_TOTAL_WORK = 40_000_000;
-const SEED_CANDIDATE_COUNT = 6;
+const RANDOM_DRESSER_PROBABILITY = 0.1;
+const MAX_SEED_CANDIDATE_COUNT = 10;
+const WORK_PER_CONTESTED_PAIR = 36_000;
+/** About five seconds without a JIT. Larger shows share it out. */
+const MAX_TOTAL_WORK = 50_000_000;
+/** With the teams fixed there are far fewer plans to try. */
+const FIXED_TEAMS_WORK_FRACTION = 0.1;
 
 /** Contested tasks that compete with each other, and their neighbors. `budget` is in units of `workCount`. */
 type Region = { tasks: Task[]; budget: number };
@@ -35,14 +39,16 @@ function* findRegions(model: Model): Generator<number, Region[]> {
     }
     regions.push({ tasks: [...tasks], budget: pairCount * WORK_PER_CONTESTED_PAIR });
   }
-  const scale = Math.min(1, MAX_TOTAL_WORK / sumBy(regions, (region) => region.budget));
+  const scale =
+    (model.keepsTeams ? FIXED_TEAMS_WORK_FRACTION : 1) *
+    Math.min(1, MAX_TOTAL_WORK / sumBy(regions, (region) => region.budget));
   return regions.map(({ tasks, budget }) => ({ tasks, budget: budget * scale }));
 }
 
 /** Favors the tasks with the most to gain. */
 function chooseSeed(model: Model, tasks: readonly Task[]): Task {
   let seed = drawItem(model, tasks);
-  for (let count = drawIndex(model, SEED_CANDIDATE_COUNT); count >= 0; count -= 1) {
+  for (let count = drawIndex(model, MAX_SEED_CANDIDATE_COUNT); count >= 0; count -= 1) {
     const other = drawItem(model, tasks);
     if (getExcessCost(other) > getExcessCost(seed)) seed = other;
   }
@@ -59,7 +65,13 @@ function* annealRegion(model: Model, { tasks, budget }: Region): Generator<void,
     if (costAboveBest === 0 && !isContested(seed) && !tasks.some(isContested)) break;
     const remainingFraction = (endWorkCount - model.workCount) / budget;
     // A uniform threshold stands in for the exponential one, because Math.log differs between engines.
-    const maxCostDelta = 2 * INITIAL_TEMPERATURE * remainingFraction * remainingFraction * model.drawRandom();
+    const maxCostDelta =
+      2 *
+      INITIAL_TEMPERATURE *
+      remainingFraction *
+      remainingFraction *
+      remainingFraction *
+      model.drawRandom();
     const canSwap = seed.placement.team.length > 0 && !model.keepsTeams;
     const move =
       canSwap && model.drawRandom() < SWAP_PROBABILITY
@@ -67,14 +79,14 @@ function* annealRegion(model: Model, { tasks, budget }: Region): Generator<void,
         : reinsertTasks(model, seed, maxCostDelta);
     if (move.costDelta > maxCostDelta) {
       undoMove(move);
-    } else if (costAboveBest + move.costDelta < 0) {
-      costAboveBest = 0;
-      bestPlacements.clear();
     } else {
-      costAboveBest += move.costDelta;
       move.tasks.forEach((task, index) => {
         if (!bestPlacements.has(task)) bestPlacements.set(task, move.previous[index]);
+        // A move can push a cost beyond the region, where nothing else would remove it.
+        if (isContested(task) && !tasks.includes(task)) tasks.push(task);
       });
+      if (costAboveBest + move.costDelta < 0) bestPlacements.clear();
+      costAboveBest = Math.max(0, costAboveBest + move.costDelta);
     }
     if (isYieldDue(model)) yield;
   }
@@ -83,6 +95,7 @@ function* annealRegion(model: Model, { tasks, budget }: Region): Generator<void,
 
 /** Lowers the cost of a valid plan by moves that keep it valid. Yields its progress from 0 to 1. */
 export function* improvePlan(model: Model): Generator<number, void> {
+  model.randomDresserProbability = model.keepsTeams ? 0 : RANDOM_DRESSER_PROBABILITY;
   const regions = yield* findRegions(model);
   const totalBudget = sumBy(regions, (region) => region.budget);
   const firstWorkCount = model.workCount;

@@ -118,6 +118,7 @@ export function* buildModel(
     dresserIds,
     keepsTeams,
     drawRandom: createRandom(SEED),
+    randomDresserProbability: 0,
     busyScans: new Int32Array(dresserIds.length),
     scanCount: 0,
     workCount: 0,

@@ -49,6 +49,8 @@ export type Model = {
   /** With this set, a dresser who is left out of a placement stays on the change, in conflict. */
   keepsTeams: boolean;
   drawRandom: () => number;
+  /** How often a team starts with any dresser and not one of its own. It gets the search out of local optima. */
+  randomDresserProbability: number;
   /** A dresser is unavailable in the current scan if their entry equals `scanCount`, so a new scan clears nothing. */
   busyScans: Int32Array;
   scanCount: number;

@@ -49,6 +49,11 @@ export function scanNeighbors(model: Model, task: Task, startSec: number, endSec
 function chooseTeam(model: Model, { currentTeam }: Task, maxSize: number): number[] {
   const { busyScans, scanCount } = model;
   const team: number[] = [];
+  if (maxSize > 0 && model.dresserIds.length > 0 && model.drawRandom() < model.randomDresserProbability) {
+    const dresser = drawIndex(model, model.dresserIds.length);
+    if (busyScans[dresser] !== scanCount) team.push(dresser);
+    busyScans[dresser] = scanCount;
+  }
   const firstMember = maxSize < currentTeam.length ? drawIndex(model, currentTeam.length) : 0;
   for (let offset = 0; offset < currentTeam.length && team.length < maxSize; offset += 1) {
     const dresser = currentTeam[(firstMember + offset) % currentTeam.length];
