@@ -1,3 +1,5 @@
+import { findExcessIntervals } from './planCost';
+
 test('the long change leaves a station rather than the two short ones', () => {
   const intervals = [
     { startSec: 0, endSec: 100 },

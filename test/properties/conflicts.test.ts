@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
-import { shiftWindows } from '../../src/edits/shift';
+import { patchChanges } from '../../src/edits/changes';
 import { hasApprovalIssues, listApprovalIssues } from '../../src/schedule/changeIssues';
 import { getConflicts, listPairs } from '../../src/schedule/conflicts';
 import { findNewProblems } from '../../src/schedule/problemDiff';
 import { defineProduction } from '../support/arbitraries';
-import { context, listIds } from '../support/builders';
+import { context } from '../support/builders';
 import { countSharedSeconds, getPairKey } from '../support/secondBySecond';
+import { defineStagedProduction } from '../support/stagedProductions';
 
 const anyProduction = fc.oneof(defineProduction(), defineStagedProduction());
 
@@ -27,7 +28,9 @@ test('conflict pairs equal a second-by-second count', () => {
 test('the conflicts gained by a shift equal the difference of two counts', () => {
   fc.assert(
     fc.property(anyProduction, fc.nat(8), fc.nat(60), (previous, firstIndex, offsetSec) => {
-      const patches = previous.changes.slice(firstIndex).map(({ id, windowStartSec }) => ({ id, windowStartSec: windowStartSec + offsetSec }));
+      const patches = previous.changes
+        .slice(firstIndex)
+        .map(({ id, windowStartSec }) => ({ id, windowStartSec: windowStartSec + offsetSec }));
       const next = patchChanges(previous, patches, context);
       const previousCounts = countSharedSeconds(previous);
       const expected = Object.keys(countSharedSeconds(next)).filter((key) => !(key in previousCounts));

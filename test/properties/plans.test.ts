@@ -1,6 +1,14 @@
 import { range } from 'es-toolkit/math';
 import * as fc from 'fast-check';
-import { applyPlan } from '../../src/planning/plan';
+import { completeSearch } from '../../scripts/completeSearch';
+import { replaceTeam } from '../../src/edits/teams';
+import { applyPlan, searchPlan } from '../../src/planning/plan';
+import { evaluatePlan } from '../../src/planning/planCost';
+import { diffChange } from '../../src/production/changeFields';
+import { defineProduction } from '../support/arbitraries';
+import { context } from '../support/builders';
+import { computeExpectedPlanCost, listPlanViolations } from '../support/ruleOracle';
+import { defineStagedProduction, TICK_SEC } from '../support/stagedProductions';
 
 function planProduction(production, absentCount = 0, keepsTeams = false) {
   const absentIds = production.dressers.slice(0, absentCount).map((dresser) => dresser.id);
@@ -24,10 +32,17 @@ test('a plan keeps to the rules when times are missing', () =>
   checkPlans((_, { planned }) => expect(listPlanViolations(planned)).toEqual([]), defineProduction(6)));
 
 test('a plan changes nothing but turns and teams, and enlarges no team', () =>
-  checkPlans((production, { planned }) => {
-    const changedFields = planned.changes.flatMap((change, index) => diffChange(production.changes[index], change));
-    expect(changedFields.filter((field) => !['waitSec', 'dresserIds', 'steps'].includes(field))).toEqual([]);
-  }, defineStagedProduction({ maxChangeCount: 5 })));
+  checkPlans(
+    (production, { planned }) => {
+      const changedFields = planned.changes.flatMap((change, index) =>
+        diffChange(production.changes[index], change),
+      );
+      expect(changedFields.filter((field) => !['waitSec', 'dresserIds', 'steps'].includes(field))).toEqual(
+        [],
+      );
+    },
+    defineStagedProduction({ maxChangeCount: 5 }),
+  ));
 
 test('evaluatePlan agrees with the independent cost', () =>
   checkPlans(
@@ -39,23 +54,35 @@ test('turns alone change no team', () => {
   fc.assert(
     fc.property(defineStagedProduction(), (production) => {
       const { planned } = planProduction(production, 0, true);
-      expect(planned.changes.map((change) => change.dresserIds)).toEqual(production.changes.map((change) => change.dresserIds));
+      expect(planned.changes.map((change) => change.dresserIds)).toEqual(
+        production.changes.map((change) => change.dresserIds),
+      );
     }),
   );
 });
 
 function listVariants(production, change, presentIds) {
-  const teams = presentIds.reduce((subsets, id) => subsets.flatMap((subset) => [subset, [...subset, id]]), [[]]);
+  const teams = presentIds.reduce(
+    (subsets, id) => subsets.flatMap((subset) => [subset, [...subset, id]]),
+    [[]],
+  );
   return teams
     .filter((team) => team.length <= change.teamSize)
-    .flatMap((team) => range(0, change.windowLengthSec, TICK_SEC).map((waitSec) => ({ ...change, ...replaceTeam(change, team), waitSec })))
+    .flatMap((team) =>
+      range(0, change.windowLengthSec, TICK_SEC).map((waitSec) => ({
+        ...change,
+        ...replaceTeam(change, team),
+        waitSec,
+      })),
+    )
     .filter((variant) => listPlanViolations({ ...production, changes: [variant] }).length === 0);
 }
 
 function findLowestCost(production, absentIds, chosen = []) {
   const partial = { ...production, changes: chosen };
   if (listPlanViolations(partial).length > 0) return Infinity;
-  if (chosen.length === production.changes.length) return computeExpectedPlanCost(production, partial, absentIds);
+  if (chosen.length === production.changes.length)
+    return computeExpectedPlanCost(production, partial, absentIds);
   const presentIds = production.dressers.map((dresser) => dresser.id).filter((id) => !absentIds.includes(id));
   const variants = listVariants(production, production.changes[chosen.length], presentIds);
   return Math.min(...variants.map((variant) => findLowestCost(production, absentIds, [...chosen, variant])));
@@ -64,7 +91,10 @@ function findLowestCost(production, absentIds, chosen = []) {
 const tinyProduction = defineStagedProduction({ maxChangeCount: 4, dressers: ['Kim', 'Sam'] });
 
 test('the plan of a tiny show costs what an exhaustive search finds', () =>
-  checkPlans((production, { cost, absentIds }) => expect(cost).toBe(findLowestCost(production, absentIds)), tinyProduction));
+  checkPlans(
+    (production, { cost, absentIds }) => expect(cost).toBe(findLowestCost(production, absentIds)),
+    tinyProduction,
+  ));
 
 test('planning a planned show changes nothing', () =>
   checkPlans((_, { planned }) => expect(planProduction(planned).plan.patches).toEqual([]), tinyProduction));

@@ -10,8 +10,12 @@ export function computeExpectedTotalSec(steps) {
   }
   return sum(
     groups.map((group) => {
-      const sumOwned = (ownerId) => sum(group.filter((step) => step.ownerId === ownerId).map((step) => step.durationSec));
-      return Math.max(0, ...group.filter((step) => step.ownerId).map((step) => sumOwned(step.ownerId))) + sumOwned(null);
+      const sumOwned = (ownerId) =>
+        sum(group.filter((step) => step.ownerId === ownerId).map((step) => step.durationSec));
+      return (
+        Math.max(0, ...group.filter((step) => step.ownerId).map((step) => sumOwned(step.ownerId))) +
+        sumOwned(null)
+      );
     }),
   );
 }
@@ -20,7 +24,9 @@ const findStation = (production, change) => production.stations.find(({ id }) =>
 
 function findEnteredWalkSec({ walks }, from, to) {
   if (!from || !to) return undefined;
-  return from === to ? 0 : walks.find(({ areaIds }) => areaIds.includes(from) && areaIds.includes(to))?.durationSec;
+  return from === to
+    ? 0
+    : walks.find(({ areaIds }) => areaIds.includes(from) && areaIds.includes(to))?.durationSec;
 }
 
 /** Returns null for a change with no window. `releaseSec` counts an overrun as time worked. */
@@ -28,15 +34,18 @@ export function computeExpectedBooking(production, change) {
   const { windowStartSec, windowLengthSec, waitSec } = change;
   if (windowStartSec === null || windowLengthSec === null) return null;
   const areaId = findStation(production, change)?.areaId;
-  const workStartSec = windowStartSec + (findEnteredWalkSec(production, change.exitAreaId, areaId) ?? 0) + (waitSec ?? 0);
+  const workStartSec =
+    windowStartSec + (findEnteredWalkSec(production, change.exitAreaId, areaId) ?? 0) + (waitSec ?? 0);
   const workEndSec = workStartSec + computeExpectedTotalSec(change.steps);
   const windowEndSec = windowStartSec + windowLengthSec;
   const [startSec, endSec] = waitSec === null ? [windowStartSec, windowEndSec] : [workStartSec, workEndSec];
-  const bufferSec = windowEndSec - workEndSec - (findEnteredWalkSec(production, areaId, change.entranceAreaId) ?? 0);
+  const bufferSec =
+    windowEndSec - workEndSec - (findEnteredWalkSec(production, areaId, change.entranceAreaId) ?? 0);
   return { change, areaId, startSec, endSec, releaseSec: Math.max(endSec, workEndSec), bufferSec };
 }
 
-const listBookings = (production) => production.changes.flatMap((change) => computeExpectedBooking(production, change) ?? []);
+const listBookings = (production) =>
+  production.changes.flatMap((change) => computeExpectedBooking(production, change) ?? []);
 
 /** Lists the ways in which `production` breaks the rules that every plan keeps. */
 export function listPlanViolations(production) {
@@ -60,7 +69,9 @@ export function listPlanViolations(production) {
 function countCrowdedChanges(bookings, capacity) {
   const loadsBySecond = new Map();
   let crowdedCount = 0;
-  for (const { startSec, releaseSec } of [...bookings].sort((first, second) => first.releaseSec - second.releaseSec)) {
+  for (const { startSec, releaseSec } of [...bookings].sort(
+    (first, second) => first.releaseSec - second.releaseSec,
+  )) {
     const seconds = Array.from({ length: releaseSec - startSec }, (_, offset) => startSec + offset);
     if (seconds.some((second) => loadsBySecond.get(second) === capacity)) crowdedCount += 1;
     else for (const second of seconds) loadsBySecond.set(second, (loadsBySecond.get(second) ?? 0) + 1);
@@ -84,7 +95,10 @@ export function computeExpectedPlanCost(previous, next, absentIds) {
     );
   });
   const crowdedCounts = next.stations.map(({ id, capacity }) =>
-    countCrowdedChanges(bookings.filter(({ change }) => change.stationId === id), capacity),
+    countCrowdedChanges(
+      bookings.filter(({ change }) => change.stationId === id),
+      capacity,
+    ),
   );
   return sum(changeCosts) + 10 * sum(crowdedCounts);
 }

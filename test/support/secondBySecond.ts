@@ -1,9 +1,13 @@
+import { computeExpectedBooking } from './ruleOracle';
+
 const SHOW_LENGTH_SEC = 400;
 
 export function listActiveChangesBySecond(production) {
   const bookings = production.changes.flatMap((change) => computeExpectedBooking(production, change) ?? []);
   return Array.from({ length: SHOW_LENGTH_SEC }, (_, second) =>
-    bookings.filter(({ startSec, endSec }) => startSec <= second && second < endSec).map(({ change }) => change),
+    bookings
+      .filter(({ startSec, endSec }) => startSec <= second && second < endSec)
+      .map(({ change }) => change),
   );
 }
 
@@ -14,7 +18,9 @@ export function countSharedSeconds(production) {
   for (const active of listActiveChangesBySecond(production)) {
     for (const { id, capacity = 1 } of [...production.stations, ...production.dressers]) {
       const users = active.filter((change) => [change.stationId, ...change.dresserIds].includes(id));
-      for (const key of users.flatMap((first, index) => users.slice(index + 1).map((second) => `${first.id} ${second.id} ${id}`))) {
+      for (const key of users.flatMap((first, index) =>
+        users.slice(index + 1).map((second) => `${first.id} ${second.id} ${id}`),
+      )) {
         counts[key] = (counts[key] ?? 0) + 1;
         if (users.length > capacity) conflictKeys.add(key);
       }

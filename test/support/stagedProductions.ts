@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { addRecords, buildProduction, setVenue } from './builders';
 
 /** Every time in a staged production is a multiple of this, so an exhaustive search can try every wait. */
 export const TICK_SEC = 5;

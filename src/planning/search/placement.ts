@@ -137,7 +137,10 @@ export function listWaitingStarts(model: Model, task: Task): number[] {
   }
   if (startsSec.length > 1) startsSec.sort((first, second) => first - second);
   // The last start, which follows every other task, is always kept.
-  while (startsSec.length > MAX_START_COUNT) startsSec.splice(drawIndex(model, startsSec.length - 1), 1);
+  while (startsSec.length > MAX_START_COUNT) {
+    startsSec.splice(drawIndex(model, startsSec.length - 1), 1);
+    model.workCount += WORK_PER_SCAN;
+  }
   return startsSec;
 }
 
