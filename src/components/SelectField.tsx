@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { joinParts } from '../format/text';
 import { Field, type FieldProps } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -7,12 +8,19 @@ import { Touchable } from '../ui/Touchable';
 import type { PickerOption } from './PickerDialog';
 import { usePicker } from './usePicker';
 
-type Props = FieldProps & { options: PickerOption[]; value: string; onChange: (id: string) => void };
+type Props = FieldProps & {
+  options: PickerOption[];
+  value: string;
+  /** Shows the chosen option's detail too, for labels that are not unique. */
+  showsDetail?: boolean;
+  onChange: (id: string) => void;
+};
 
-export function SelectField({ options, value, onChange, ...fieldProps }: Props): ReactElement {
+export function SelectField({ options, value, showsDetail, onChange, ...fieldProps }: Props): ReactElement {
   const styles = useStyles();
   const picker = usePicker();
-  const valueText = options.find((option) => option.id === value)?.label ?? 'Choose';
+  const selected = options.find((option) => option.id === value);
+  const valueText = selected ? joinParts([selected.label, showsDetail && selected.detail]) : 'Choose';
 
   async function pickValue(): Promise<void> {
     const id = await picker.pickOption({ title: fieldProps.label, options, selectedIds: [value] });

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, TONE_COLORS, useColors, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -13,10 +14,18 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'warning',
 };
 
-export function Notice({ text, tone }: { text: string; tone: Tone }): ReactElement {
+/** With `isAlert`, a screen reader speaks `text` as soon as it appears. */
+type Props = { text: string; tone: Tone; isAlert?: boolean };
+
+export function Notice({ text, tone, isAlert }: Props): ReactElement {
+  const colors = useColors();
+  useAnnouncement(isAlert ? text : undefined);
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <Row style={[styles.notice, { backgroundColor: useColors()[background] }]}>
+    <Row
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
       <Icon name={TONE_ICONS[tone]} color={foreground} size={18} />
       <Text color={foreground}>{text}</Text>
     </Row>

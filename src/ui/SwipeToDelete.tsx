@@ -1,7 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useIsAfterFirstPaint } from './AfterFirstPaint';
 import { Icon } from './Icon';
 import { createStyleHook } from './theme';
 
@@ -13,12 +12,10 @@ const UNREACHABLE_OFFSET = 10_000;
 type Props = { onDelete: () => void; renderContent: (isSwiping: boolean) => ReactNode };
 
 /** Calls `onDelete` after a left swipe. The content must be opaque, and ignore presses while `isSwiping`. */
-export function SwipeToDelete({ onDelete, renderContent }: Props): ReactNode {
+export function SwipeToDelete({ onDelete, renderContent }: Props): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  // Swipeable costs several times as much to mount as a row.
-  if (!useIsAfterFirstPaint()) return renderContent(false);
   return (
     <Swipeable
       ref={swipeableRef}
