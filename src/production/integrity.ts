@@ -102,7 +102,12 @@ const parseWalks = createCachedParser(
   ),
 );
 const parseChange = createCachedParser(
-  v.pipe(changeSchema, v.check(isConsistent, 'A change’s team, steps and tries do not agree')),
+  v.pipe(
+    changeSchema,
+    v.check(isConsistent, 'A change’s team, steps and tries do not agree'),
+    // An object that valibot builds key by key is slow to read. A copy gets the same fixed shape as every other change.
+    v.transform((change) => ({ ...change })),
+  ),
 );
 
 const unparsedList = v.custom<unknown[]>(Array.isArray);

@@ -9,7 +9,8 @@ import {
   getOverlapSec,
   type Interval,
 } from './intervals';
-import { getCapacity, getSchedule, SCHEDULE_LISTS, type Booking } from './schedule';
+import { memoizeByResource } from './memoizeByResource';
+import { SCHEDULE_LISTS, type Booking } from './schedule';
 
 export type ConflictResource = { resourceType: 'station' | 'dresser'; resourceId: string };
 
@@ -63,19 +64,27 @@ function countPairs(claims: readonly Claim[]): number {
   );
 }
 
+const findGroups = memoizeByResource(
+  ['station', 'dresser'],
+  ({ resourceType, resourceId, capacity, bookings }) =>
+    findOverlapGroups(listClaims(bookings, capacity)).map(
+      ({ startSec, endSec, items: claims }): ConflictGroup => ({
+        resourceType,
+        resourceId,
+        startSec,
+        endSec,
+        claims,
+        pairCount: countPairs(claims),
+      }),
+    ),
+);
+
 export const getConflicts = memoizeByLists(SCHEDULE_LISTS, (production): Conflicts => {
-  const { byResource } = getSchedule(production);
-  const conflicts: Conflicts = { groups: [], pairCount: 0, groupsByChangeId: new Map() };
-  for (const resourceType of ['station', 'dresser'] as const) {
-    for (const [resourceId, bookings] of byResource[resourceType]) {
-      const capacity = getCapacity(production, resourceType, resourceId);
-      for (const { startSec, endSec, items: claims } of findOverlapGroups(listClaims(bookings, capacity))) {
-        const group = { resourceType, resourceId, startSec, endSec, claims, pairCount: countPairs(claims) };
-        conflicts.groups.push(group);
-        conflicts.pairCount += group.pairCount;
-        for (const { booking } of claims) appendToGroup(conflicts.groupsByChangeId, booking.change.id, group);
-      }
-    }
+  const conflicts: Conflicts = { groups: findGroups(production), pairCount: 0, groupsByChangeId: new Map() };
+  for (const group of conflicts.groups) {
+    conflicts.pairCount += group.pairCount;
+    for (const { booking } of group.claims)
+      appendToGroup(conflicts.groupsByChangeId, booking.change.id, group);
   }
   conflicts.groups.sort((first, second) => first.startSec - second.startSec);
   return conflicts;

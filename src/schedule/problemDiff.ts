@@ -1,14 +1,7 @@
 import { differenceBy } from 'es-toolkit/array';
 import { memoizeByIdentity } from '../production/memoize';
 import type { Production, QuickChange } from '../production/schema';
-import {
-  createPair,
-  getConflicts,
-  type Claim,
-  type ConflictGroup,
-  type ConflictPair,
-  type Conflicts,
-} from './conflicts';
+import { createPair, getConflicts, type ConflictGroup, type ConflictPair, type Conflicts } from './conflicts';
 import { countAtMost, isOverlapping, type Interval } from './intervals';
 import { getSchedule } from './schedule';
 import { getWarnings, type Warning } from './warnings';
@@ -38,19 +31,6 @@ function listPreviousClaims(group: ConflictGroup, previous: Conflicts): Interval
       (previousGroup && indexClaims(previousGroup).get(change.id)) ?? { startSec: -index - 1, endSec: -index }
     );
   });
-}
-
-function isUnchanged({ resourceId, claims }: ConflictGroup, previous: Conflicts): boolean {
-  const isSameClaim = ({ booking, startSec, endSec }: Claim, index: number): boolean =>
-    booking === claims[index].booking &&
-    startSec === claims[index].startSec &&
-    endSec === claims[index].endSec;
-  return (previous.groupsByChangeId.get(claims[0].booking.change.id) ?? []).some(
-    (other) =>
-      other.resourceId === resourceId &&
-      other.claims.length === claims.length &&
-      other.claims.every(isSameClaim),
-  );
 }
 
 function insertSorted(values: number[], value: number): void {
@@ -96,9 +76,10 @@ function collectNewPairs(
 
 export function findNewConflicts(previous: Production, next: Production): NewConflicts {
   const previousConflicts = getConflicts(previous);
+  const previousGroups = new Set(previousConflicts.groups);
   const result: NewConflicts = { pairs: [], pairCount: 0 };
   for (const group of getConflicts(next).groups) {
-    if (!isUnchanged(group, previousConflicts))
+    if (!previousGroups.has(group))
       collectNewPairs(group, listPreviousClaims(group, previousConflicts), result);
   }
   return result;

@@ -117,6 +117,23 @@ function compareBookings(first: Booking, second: Booking): number {
   return first.startSec - second.startSec || first.change.cueOrder - second.change.cueOrder;
 }
 
+/** The list that each booking last began. A booking belongs to one venue and one version of its change. */
+const listsByFirstBooking = new WeakMap<Booking, Map<string, Booking[]>>();
+
+/** Keeps the identity of each list that an edit left alone, so that what is derived from it stays cached. */
+function reuseUnchangedLists(listsById: Map<string, Booking[]>): void {
+  for (const [id, bookings] of listsById) {
+    const previousLists = listsByFirstBooking.get(bookings[0]) ?? new Map<string, Booking[]>();
+    const previous = previousLists.get(id);
+    if (
+      previous?.length === bookings.length &&
+      previous.every((booking, index) => booking === bookings[index])
+    )
+      listsById.set(id, previous);
+    else listsByFirstBooking.set(bookings[0], previousLists.set(id, bookings));
+  }
+}
+
 export const getSchedule = memoizeByLists(SCHEDULE_LISTS, (production): Schedule => {
   const resolve = getResolver(production);
   const byResource: Schedule['byResource'] = { station: new Map(), dresser: new Map(), performer: new Map() };
@@ -136,5 +153,6 @@ export const getSchedule = memoizeByLists(SCHEDULE_LISTS, (production): Schedule
     if (stationId !== null) appendToGroup(byResource.station, stationId, booking);
     for (const id of dresserIds) appendToGroup(byResource.dresser, id, booking);
   }
+  Object.values(byResource).forEach(reuseUnchangedLists);
   return schedule;
 });

@@ -2,15 +2,9 @@ import { memoizeByLists } from '../production/memoize';
 import type { QuickChange } from '../production/schema';
 import { listBrokenChains } from './costumes';
 import { appendToGroup } from './grouping';
-import { findFirstStartIndex, findOverlapGroups } from './intervals';
-import {
-  getCapacity,
-  getSchedule,
-  SCHEDULE_LISTS,
-  type Booking,
-  type Schedule,
-  type ScheduleInput,
-} from './schedule';
+import { countAtMost, findFirstStartIndex, findOverlapGroups } from './intervals';
+import { memoizeByResource } from './memoizeByResource';
+import { SCHEDULE_LISTS } from './schedule';
 import { getDresserWalkSec, getLongestDresserWalkSec, isStationMove } from './walks';
 
 export type Warning = { changes: QuickChange[] } & (
@@ -21,70 +15,57 @@ export type Warning = { changes: QuickChange[] } & (
   | { type: 'cueOrder' }
 );
 
-function findPerformerOverlaps({ byResource }: Schedule): Warning[] {
-  const warnings: Warning[] = [];
-  for (const [performerId, bookings] of byResource.performer) {
-    for (const group of findOverlapGroups(bookings)) {
+const findPerformerOverlaps = memoizeByResource(['performer'], ({ resourceId, bookings }) =>
+  findOverlapGroups(bookings).map(({ items }): Warning => ({
+    type: 'performerOverlap',
+    performerId: resourceId,
+    changes: items.map(({ change }) => change),
+  })),
+);
+
+const findOverrunDelays = memoizeByResource(
+  ['dresser', 'station'],
+  ({ resourceType, resourceId, capacity, bookings }) => {
+    const releasesSec = bookings.map((booking) => booking.releaseSec).sort((first, second) => first - second);
+    const countActiveBookings = (timeSec: number): number =>
+      findFirstStartIndex(bookings, timeSec + 1) - countAtMost(releasesSec, timeSec);
+    const warnings: Warning[] = [];
+    for (const { change, endSec, releaseSec } of bookings) {
+      const next = releaseSec > endSec ? bookings.at(findFirstStartIndex(bookings, endSec)) : undefined;
+      if (!next || next.startSec >= releaseSec || countActiveBookings(next.startSec) <= capacity) continue;
       warnings.push({
-        type: 'performerOverlap',
-        performerId,
-        changes: group.items.map(({ change }) => change),
+        type: 'overrunDelay',
+        resourceType,
+        resourceId,
+        delaySec: releaseSec - next.startSec,
+        changes: [change, next.change],
       });
     }
-  }
-  return warnings;
-}
+    return warnings;
+  },
+);
 
-function countActiveBookings(bookings: readonly Booking[], timeSec: number): number {
-  return bookings.filter(({ startSec, releaseSec }) => startSec <= timeSec && timeSec < releaseSec).length;
-}
-
-function findOverrunDelays(production: ScheduleInput, resourceType: 'station' | 'dresser'): Warning[] {
+const findShortTravels = memoizeByResource(['dresser'], ({ resourceId: dresserId, bookings }, venue) => {
+  const longestWalkSec = getLongestDresserWalkSec(venue);
   const warnings: Warning[] = [];
-  for (const [resourceId, bookings] of getSchedule(production).byResource[resourceType]) {
-    const capacity = getCapacity(production, resourceType, resourceId);
-    for (const { change, endSec, releaseSec } of bookings) {
-      if (releaseSec === endSec) continue;
-      const next = bookings.at(findFirstStartIndex(bookings, endSec));
-      if (!next) continue;
-      const delaySec = releaseSec - next.startSec;
-      if (delaySec > 0 && (capacity === 1 || countActiveBookings(bookings, next.startSec) > capacity))
-        warnings.push({
-          type: 'overrunDelay',
-          resourceType,
-          resourceId,
-          delaySec,
-          changes: [change, next.change],
-        });
+  for (const { change, releaseSec } of bookings) {
+    const horizonSec = releaseSec + longestWalkSec;
+    for (
+      let index = findFirstStartIndex(bookings, releaseSec);
+      bookings[index]?.startSec < horizonSec;
+      index += 1
+    ) {
+      const next = bookings[index];
+      if (!isStationMove(change, next.change)) continue;
+      const gapSec = next.startSec - releaseSec;
+      const walkSec = getDresserWalkSec(venue, change.stationId, next.change.stationId);
+      if (gapSec >= walkSec) continue;
+      warnings.push({ type: 'shortTravel', dresserId, gapSec, walkSec, changes: [change, next.change] });
+      break;
     }
   }
   return warnings;
-}
-
-function findShortTravels(production: ScheduleInput): Warning[] {
-  const longestWalkSec = getLongestDresserWalkSec(production);
-  const warnings: Warning[] = [];
-  for (const [dresserId, bookings] of getSchedule(production).byResource.dresser) {
-    bookings.forEach(({ change, releaseSec }, ownIndex) => {
-      const horizonSec = releaseSec + longestWalkSec;
-      if (ownIndex === bookings.length - 1 || bookings[ownIndex + 1].startSec >= horizonSec) return;
-      for (
-        let index = findFirstStartIndex(bookings, releaseSec);
-        bookings[index]?.startSec < horizonSec;
-        index += 1
-      ) {
-        const next = bookings[index];
-        if (!isStationMove(change, next.change)) continue;
-        const gapSec = next.startSec - releaseSec;
-        const walkSec = getDresserWalkSec(production, change.stationId, next.change.stationId);
-        if (gapSec >= walkSec) continue;
-        warnings.push({ type: 'shortTravel', dresserId, gapSec, walkSec, changes: [change, next.change] });
-        break;
-      }
-    });
-  }
-  return warnings;
-}
+});
 
 function findCueOrderInversions(changes: readonly QuickChange[]): Warning[] {
   const warnings: Warning[] = [];
@@ -100,9 +81,8 @@ function findCueOrderInversions(changes: readonly QuickChange[]): Warning[] {
 
 /** Warnings are not conflict pairs and never block approval. */
 export const getWarnings = memoizeByLists(SCHEDULE_LISTS, (production): Warning[] => [
-  ...findPerformerOverlaps(getSchedule(production)),
-  ...findOverrunDelays(production, 'dresser'),
-  ...findOverrunDelays(production, 'station'),
+  ...findPerformerOverlaps(production),
+  ...findOverrunDelays(production),
   ...findShortTravels(production),
   ...listBrokenChains(production.changes).map((changes): Warning => ({ type: 'brokenChain', changes })),
   ...findCueOrderInversions(production.changes),
