@@ -1,0 +1,91 @@
+import { splitParts } from '../../format/text';
+import { isPlaceholder } from '../import/cellText';
+
+/** Returns the fraction of the non-empty `cells` that satisfy `predicate`, or 0 if all are empty. */
+export function getFilledFraction(cells: readonly string[], predicate: (cell: string) => boolean): number {
+  const filledCells = cells.filter(Boolean);
+  return filledCells.length === 0 ? 0 : filledCells.filter(predicate).length / filledCells.length;
+}
+
+export function isMostly(cells: readonly string[], predicate: (cell: string) => boolean): boolean {
+  return getFilledFraction(cells, predicate) > 0.5;
+}
+
+export function countDistinct(cells: readonly string[]): number {
+  return new Set(cells.filter(Boolean).map((cell) => cell.toLowerCase())).size;
+}
+
+/** True for a cell that says that somebody is not on stage. */
+export function isAbsence(cell: string): boolean {
+  return /^\(?([-–—_.☐□]*|0|n|no|false|n\/a|none|off|off[- ]?stage|v[./]?o\.?|o[./]s\.?)\)?$/i.test(cell);
+}
+
+/** True for a cell that repeats the one before it. */
+export function isDitto(cell: string): boolean {
+  return /^(["“”″〃→↓=…]+|''|-+>|same( as (above|before|last|previous))?|as (above|before)|ditto|cont(inued|'d|\.)?)$/i.test(
+    cell,
+  );
+}
+
+/** True for x, ✓, • or "yes", also with a remark: "X (asleep)". */
+export function isSymbolMark(cell: string): boolean {
+  return /^[^\p{L}\d]{1,6}$|^\(?(x{1,3}|[a-z]|yes|on|on ?stage|in|true|present|speaks|sings|silent|enters?|exits?)\)?[*?!.]*( ?\(.*\))?$|^[x✓✔•] \S/iu.test(
+    cell,
+  );
+}
+
+/** True for a number, a page or a range of pages. */
+export function isNumberMark(cell: string): boolean {
+  return /^\(?((pp?|pgs?|pages?)\.? ?)?\d[-–—\d ,./&+]*\)?$/i.test(cell);
+}
+
+/** True for a mark that cannot be a quantity. */
+export function isTick(cell: string): boolean {
+  return cell === '1' || isSymbolMark(cell);
+}
+
+export function isMark(cell: string): boolean {
+  return isSymbolMark(cell) || isNumberMark(cell);
+}
+
+/** Splits "Oberon / Theseus". The slash of "w/" and of "3/4" is part of a name. */
+export function splitCellLooks(cell: string): string[] {
+  const separated = cell.replace(/\([^()]*\)|\b[wb]\/|\d\/\d|[/;→⇒➔➜⟶]|[-=]?>|,? then /gi, (match) =>
+    /^[(\dwb]/i.test(match) ? match : '\n',
+  );
+  return splitParts(separated, '\n');
+}
+
+/** Splits at each match of the global pattern `separator` that is outside brackets. */
+function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  const separated = text
+    .split(/(\([^()]*\))/)
+    .map((part, index) => (index % 2 === 1 ? part : part.replace(separator, '\n')));
+  return splitParts(separated.join(''), '\n');
+}
+
+export function splitNames(cell: string): string[] {
+  return splitOutsideBrackets(cell, /[,;/&+|•·]| and /gi).filter((name) => !isPlaceholder(name));
+}
+
+/** Splits a cell into one piece a line. Commas separate pieces only in a cell of one line. */
+export function splitPieces(cell: string): string[] {
+  const pieces = cell.includes('\n') ? splitParts(cell, '\n') : splitOutsideBrackets(cell, /[,;]/g);
+  return pieces
+    .map((piece) => piece.replace(/^[-•*] /, ''))
+    .filter((piece) => !isPlaceholder(piece) && !isDitto(piece));
+}
+
+/** Replaces each empty cell and ditto mark with the value before it. */
+export function fillForward(cells: readonly string[]): string[] {
+  let previous = '';
+  return cells.map((cell) => {
+    if (cell !== '' && !isDitto(cell)) previous = cell;
+    return previous;
+  });
+}
+
+/** True for a column of changes: "Maid → Queen", "Maid / Queen" or "Maid to Queen". */
+export function hasLookPairs(cells: readonly string[]): boolean {
+  return isMostly(cells, (cell) => /[>→⇒➔➜⟶]|\S (in)?to \S|\p{L}{2} ?\//u.test(cell));
+}

@@ -1,0 +1,52 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { joinCharts, type Chart } from './chart';
+import { getFilledFraction } from './chartCells';
+import { readCostumePlot } from './costumePlotReader';
+import { findHeaderRow, splitBlocks, type Block } from './grid';
+import { isPlotHeading } from './headingTerms';
+import { createListTable } from './listTable';
+import { readMatrix } from './matrixReader';
+import { readRunningOrder } from './runningOrderReader';
+import { isNumberedScene } from './sceneNames';
+
+/** A chart may have a stray "Dresser" column, or a song called "Changes". */
+const MAX_PLOT_HEADING_FRACTION = 0.2;
+
+function isPlotHeader(headerRow: readonly string[]): boolean {
+  return (
+    getFilledFraction(headerRow, isPlotHeading) > MAX_PLOT_HEADING_FRACTION &&
+    getFilledFraction(headerRow, isNumberedScene) < 0.5
+  );
+}
+
+/** Merges `blocks` into one if they have the same header, which was only repeated for each page or group. */
+function mergeRepeatedBlocks(blocks: readonly Block[]): Block | null {
+  const [first, ...others] = blocks;
+  if (!others.every((block) => isEqual(block.grid[0], first.grid[first.headerRowIndex]))) return null;
+  return { ...first, grid: [...first.grid, ...others.flatMap((block) => block.grid.slice(1))] };
+}
+
+function readList(block: Block): Chart | null {
+  const table = createListTable(block);
+  return readRunningOrder(table) ?? readCostumePlot(table);
+}
+
+/** Reads `rows`, the trimmed cells of one sheet, as a chart. Returns null for any other sheet, such as a list of changes. */
+export function recognizeChart(rows: readonly (readonly string[])[]): Chart | null {
+  const headerRow = findHeaderRow(rows);
+  if (!headerRow) return null;
+  const isPlot = isPlotHeader(headerRow);
+  if (isPlot && headerRow.filter(isPlotHeading).length > 1) return null;
+
+  const blocks = splitBlocks(rows);
+  const merged = mergeRepeatedBlocks(blocks);
+  const listChart = merged && readList(merged);
+  if (listChart || isPlot) return listChart;
+  // Under an act heading, the same scene numbers are other scenes.
+  const isOneMatrix = merged && blocks.slice(1).every((block) => block.section === '');
+  const charts = (isOneMatrix ? [merged] : blocks).map(readMatrix);
+  if (!charts.every((chart) => chart !== null)) return null;
+  const chart = charts.length === 1 ? charts[0] : joinCharts(charts);
+  const usedSceneCount = new Set(chart.appearances.map((appearance) => appearance.sceneIndex)).size;
+  return usedSceneCount > 1 ? chart : null;
+}
