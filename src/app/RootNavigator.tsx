@@ -8,6 +8,7 @@ import { ReorderScreen } from '../screens/changes/ReorderScreen';
 import { ShiftScreen } from '../screens/changes/ShiftScreen';
 import { ConflictPairsScreen } from '../screens/conflicts/ConflictPairsScreen';
 import { DresserPlanScreen } from '../screens/dresser-plan/DresserPlanScreen';
+import { PerformerCoverScreen } from '../screens/dresser-plan/PerformerCoverScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ConflictPairs" component={ConflictPairsScreen} />
         <Stack.Screen name="Timeline" component={TimelineScreen} />
         <Stack.Screen name="DresserPlan" component={DresserPlanScreen} />
+        <Stack.Screen name="PerformerCover" component={PerformerCoverScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Rehearse" component={RehearseScreen} />

@@ -10,7 +10,7 @@ import { useProduction } from '../../store/storeHooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
 import { List } from '../../ui/List';
-import { PairCard } from './conflictCards';
+import { PairCard } from './PairCard';
 
 const PAGE_SIZE = 200;
 

@@ -1,112 +1,84 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { CueListNotice } from '../../components/CueListNotice';
-import { ProblemDiff } from '../../components/ProblemDiff';
-import { previewEdit } from '../../edits/edit';
-import { formatOptionalClock } from '../../format/showClock';
+import type { ReactElement, ReactNode } from 'react';
+import { previewEdit, type Edit } from '../../edits/edit';
 import { formatCount } from '../../format/text';
-import { NO_DRESSER } from '../../paperwork/sheetEntry';
-import { applyPlan, summarizePlan, type DresserPlan, type Reassignment } from '../../planning/dresserPlan';
-import { getRecordName } from '../../production/records';
+import { describeConflictCounts, listAlteredChanges } from '../../planning/planDifferences';
 import type { Production } from '../../production/schema';
-import { Badge } from '../../ui/Badge';
-import { Button, ButtonRow } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Footer } from '../../ui/Footer';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
+import { ScrollArea } from '../../ui/ScrollArea';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
-import { useApplyPlan } from './useApplyPlan';
+import { DifferenceCard } from './DifferenceCard';
+import { PlanActions } from './PlanActions';
+import { RemainingProblems } from './RemainingProblems';
 
-export type PlanContext = { production: Production; absentId?: string; header?: ReactNode };
+type Props = {
+  production: Production;
+  /** Undefined until the user has chosen enough. */
+  edit: Edit | undefined;
+  /** The dresser or performer who is out, or empty. */
+  absentName: string;
+  /** Names the edit in the undo history. Without it, the edit can only go into a copy. */
+  description?: string;
+  controls?: ReactNode;
+  note?: string;
+  /** Renders what follows the problems that are left in `planned`. */
+  renderAdvice?: (planned: Production) => ReactNode;
+};
 
-function ReassignmentCard({
-  production,
-  change,
-  dresserIds,
-}: Reassignment & { production: Production }): ReactElement {
-  const formatTeam = (ids: readonly string[]): string =>
-    ids.map((id) => getRecordName(production, 'dresser', id)).join(', ') || 'nobody';
-  const lostCount = change.dresserIds.length - dresserIds.length;
-  return (
-    <Card>
-      <Row wraps spreads gap="xs">
-        <Text variant="heading">
-          {change.cueLabel}{' '}
-          <Text color="muted" style={{ fontWeight: '400' }}>
-            {' '}
-            {formatOptionalClock(change.windowStartSec)}
-          </Text>
-        </Text>
-        {dresserIds.length === 0 && <Badge tone="danger" text={NO_DRESSER} />}
-        {dresserIds.length > 0 && lostCount > 0 && <Badge tone="warning" text={`${lostCount} short`} />}
-      </Row>
-      <Text color="muted">
-        {formatTeam(change.dresserIds)} → <Text variant="strong">{formatTeam(dresserIds)}</Text>
-      </Text>
-    </Card>
-  );
-}
-
+/** Shows what `edit` alters and what is still wrong afterwards, and applies it here or in a copy. */
 export function PlanPreview({
   production,
-  absentId,
-  header,
-  plan,
-}: PlanContext & { plan: DresserPlan }): ReactElement {
-  const applyPlanTo = useApplyPlan(production, plan, absentId);
-  const preview = previewEdit(production, (current, context) => applyPlan(current, plan, context));
-  const { unstaffed, shortHanded, unchecked } = summarizePlan(production, plan);
-  const isEmpty = plan.reassignments.length === 0;
+  edit,
+  controls,
+  note,
+  renderAdvice,
+  ...actionProps
+}: Props): ReactElement {
+  const preview = edit && previewEdit(production, edit);
+  if (!edit || !preview?.ok)
+    return (
+      <>
+        <ScrollArea>
+          {controls}
+          {preview?.ok === false && <Notice tone="danger" text={preview.message} />}
+        </ScrollArea>
+        <Footer />
+      </>
+    );
+  const planned = preview.value;
+  const alteredChanges = listAlteredChanges(production, planned);
+  const title =
+    planned === production
+      ? 'No better turns or teams were found'
+      : describeConflictCounts(production, planned);
   return (
     <>
       <List
-        data={plan.reassignments}
-        keyExtractor={({ change }) => change.id}
-        renderItem={({ item }) => <ReassignmentCard production={production} {...item} />}
+        data={alteredChanges}
+        keyExtractor={(change) => change.id}
+        renderItem={({ item }) => <DifferenceCard previous={production} next={planned} change={item} />}
         ListHeaderComponent={
           <Column>
-            {header}
-            {plan.isCutShort && (
-              <Notice tone="warning" text="The search was cut short, so this plan may not be the best." />
+            {controls}
+            {title !== '' && (
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
             )}
-            <CueListNotice
-              production={production}
-              tone="danger"
-              title={`${formatCount(unstaffed.length, 'change')} left with nobody, which can’t be approved`}
-              changes={unstaffed}
-            />
-            <CueListNotice
-              production={production}
-              tone="warning"
-              title={`${formatCount(shortHanded.length, 'change')} short-handed`}
-              changes={shortHanded}
-            />
-            <CueListNotice
-              production={production}
-              tone="neutral"
-              title={`${formatCount(unchecked.length, 'change')} not timed, so unchecked`}
-              changes={unchecked}
-            />
-            {preview.ok && <ProblemDiff previous={production} next={preview.value} />}
-            <Text role="heading" variant="heading">
-              {formatCount(plan.reassignments.length, 'difference')}
-            </Text>
+            {note && planned !== production ? <Text color="muted">{note}</Text> : null}
+            <RemainingProblems previous={production} next={planned}>
+              {renderAdvice?.(planned)}
+            </RemainingProblems>
+            {alteredChanges.length > 0 && (
+              <SectionHeading>{formatCount(alteredChanges.length, 'difference')}</SectionHeading>
+            )}
           </Column>
         }
       />
-      <Footer>
-        <ButtonRow>
-          <Button grows label="Apply here" disabled={isEmpty} onPress={() => applyPlanTo('production')} />
-          <Button
-            grows
-            variant="primary"
-            label="Make a copy for tonight"
-            disabled={isEmpty}
-            onPress={() => applyPlanTo('copy')}
-          />
-        </ButtonRow>
-      </Footer>
+      <PlanActions {...actionProps} production={production} planned={planned} edit={edit} />
     </>
   );
 }

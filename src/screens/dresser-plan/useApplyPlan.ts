@@ -1,57 +1,37 @@
-import { format } from 'date-fns/format';
 import { useRootNavigation } from '../../commands/routes';
 import { useAddProduction } from '../../commands/useAddProduction';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { useOfferReapproval } from '../../commands/useOfferReapproval';
-import type { Edit, EditContext } from '../../edits/edit';
-import { createDistinctTitle, duplicateProduction } from '../../edits/productions';
-import { deleteRecord } from '../../edits/recordEdits';
-import { formatCount } from '../../format/text';
-import { applyPlan, summarizePlan, type DresserPlan } from '../../planning/dresserPlan';
-import { formatChangeNames } from '../../production/changeNames';
+import type { Edit } from '../../edits/edit';
+import { createTonightsCopy } from '../../planning/tonightsCopy';
 import type { Production } from '../../production/schema';
 import { selectTitles } from '../../store/selectors';
 import { useAppSelector } from '../../store/storeHooks';
-import { useDialogs } from '../../ui/useDialogs';
 
-export function useApplyPlan(
-  production: Production,
-  plan: DresserPlan,
-  absentId: string | undefined,
-): (target: 'production' | 'copy') => Promise<void> {
+type PlanCommands = {
+  applyHere: (description: string, edit: Edit) => void;
+  /** `absentName` is the dresser or performer who is out, or empty. */
+  makeTonightsCopy: (absentName: string, edit: Edit) => void;
+};
+
+/** Both commands end on the board, which shows what is still wrong. */
+export function useApplyPlan(production: Production): PlanCommands {
   const navigation = useRootNavigation();
-  const dialogs = useDialogs();
-  const titles = useAppSelector(selectTitles);
+  const existingTitles = useAppSelector(selectTitles);
   const addProduction = useAddProduction();
   const commitEdit = useCommitEdit();
-  const offerReapproval = useOfferReapproval();
 
-  /** The absent dresser is removed from the copy, so that no fix or picker offers them. */
-  function buildCopy(edit: Edit, context: EditContext): Production {
-    const planned = edit(production, context);
-    const withoutAbsent =
-      absentId === undefined ? planned : deleteRecord(planned, 'dresser', absentId, context);
-    return duplicateProduction(
-      withoutAbsent,
-      createDistinctTitle(production.title, format(new Date(context.now), 'd MMM'), titles),
-      context,
-    );
+  function commitAndLeave(commit: () => Production | null): void {
+    // A screen that is sliding out can still be tapped.
+    if (navigation.isFocused() && commit()) navigation.popTo('Home', { screen: 'Conflicts' });
   }
 
-  return async (target) => {
-    const edit = await offerReapproval((current, context) => applyPlan(current, plan, context), {
-      includesOtherDrafts: true,
-    });
-    if (!edit || !navigation.isFocused()) return;
-    const result =
-      target === 'copy'
-        ? addProduction((context) => buildCopy(edit, context))
-        : commitEdit('Applied the dresser plan', edit, { hasToast: true });
-    if (!result) return;
-    navigation.popTo('Home');
-    const { unstaffed } = summarizePlan(production, plan);
-    if (unstaffed.length === 0) return;
-    const message = `${formatChangeNames(production, unstaffed)}\n\nThey stay in draft. Tracks, station sheets and the Wings view list them under “No dresser”.`;
-    await dialogs.alert(`${formatCount(unstaffed.length, 'change')} left with nobody`, message);
+  return {
+    applyHere: (description, edit) => commitAndLeave(() => commitEdit(description, edit, { hasToast: true })),
+    makeTonightsCopy: (absentName, edit) =>
+      commitAndLeave(() =>
+        addProduction((context) =>
+          createTonightsCopy(production, { edit, absentName, existingTitles }, context),
+        ),
+      ),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { getChangeName } from '../../production/changeNames';
+import { joinParts } from '../../format/text';
+import { getRecordName } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { describeBlock } from '../../timeline/blocks';
 import type { StackedBlock } from '../../timeline/laneLayout';
@@ -17,8 +18,9 @@ type Props = { production: Production; block: StackedBlock; scale: PlotScale; on
 export function BlockLink({ production, block, scale, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { rowHeight, centerY, barHeight } = getRowMetrics(scale);
+  const { change, window } = block.booking;
   const top = block.rowIndex * rowHeight;
-  const overrunBox = getVisibleBox(scale, { startSec: block.booking.window.endSec, endSec: block.endSec });
+  const overrunBox = getVisibleBox(scale, { startSec: window.endSec, endSec: block.endSec });
   return (
     <>
       {overrunBox.width > 0 && (
@@ -39,7 +41,7 @@ export function BlockLink({ production, block, scale, onPress }: Props): ReactEl
         ]}
       >
         <Text variant="small" color={block.isConflicted ? 'danger' : 'text'} numberOfLines={1}>
-          {getChangeName(production, block.booking.change)}
+          {joinParts([getRecordName(production, 'performer', change.performerId), change.cueLabel])}
         </Text>
       </Pressable>
     </>

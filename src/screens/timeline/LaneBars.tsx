@@ -8,7 +8,7 @@ import { formatBar, type PlotScale } from './plotScale';
 
 /** `centerY` is the middle of the bar, measured from the top of its row. */
 const ROW_METRICS = {
-  overview: { rowHeight: 9, centerY: 4.5, barHeight: 7, lineHeight: 1 },
+  overview: { rowHeight: 16, centerY: 8, barHeight: 13, lineHeight: 1 },
   detailed: { rowHeight: MIN_TARGET_SIZE, centerY: 30, barHeight: 16, lineHeight: 2 },
 };
 

@@ -6,7 +6,7 @@ import { findNearestBlock, stackBlocks, type VisibleLane } from '../../timeline/
 import { focusViewport } from '../../timeline/viewport';
 import { acceptTap } from '../../ui/tapGuard';
 import { Text } from '../../ui/Text';
-import { createStyleHook, SPACE } from '../../ui/theme';
+import { createStyleHook, MIN_TARGET_SIZE, SPACE } from '../../ui/theme';
 import { BlockLink } from './BlockLink';
 import { getRowMetrics, LaneBars } from './LaneBars';
 import { PlotArea, type PlotProps } from './PlotArea';
@@ -73,11 +73,11 @@ const useStyles = createStyleHook((colors) => ({
   lane: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 32,
+    minHeight: MIN_TARGET_SIZE,
     paddingVertical: 2,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
   marked: { backgroundColor: colors.accentSoft },
-  label: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xs, paddingVertical: 6 },
+  label: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: 40, paddingHorizontal: SPACE.xs },
 }));

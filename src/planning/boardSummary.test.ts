@@ -1,0 +1,47 @@
+import { buildProduction } from '../../test/support/builders';
+import { canPlanHelp, summarizeBoard } from './boardSummary';
+
+const THREE_CONFLICTS = ['Kim', 'Sam', 'Zoe'].map((name) => ({ windowStartSec: 0, dressers: [name] }));
+
+test('a fully checked show with no problem is all clear', () => {
+  expect(summarizeBoard(buildProduction(), undefined).isAllClear).toBe(true);
+});
+
+test.each([
+  ['no changes', []],
+  ['nothing timed', [{ windowStartSec: null }]],
+  ['an untimed step', [{}, { steps: [null] }]],
+  ['a change with no dresser', [{ dressers: [] }]],
+  ['a short-handed change', [{ teamSize: 2 }]],
+  ['an overrun', [{ steps: [61] }]],
+  ['a warning', [{}, { windowStartSec: 660, station: 'SL' }]],
+])('a show with %s is not all clear', (_, changes) => {
+  expect(summarizeBoard(buildProduction(changes), undefined).isAllClear).toBe(false);
+});
+
+test('without conflicts, the title names the other problems', () => {
+  expect(summarizeBoard(buildProduction([{ dressers: [] }, { teamSize: 2 }]), undefined).title).toBe(
+    'Still to settle: 1 change with no dresser and 1 short-handed change',
+  );
+});
+
+test.each([
+  [0, '3 conflicts need your decision'],
+  [1, '1 of 3 conflicts clears if changes take turns'],
+  [3, 'All 3 conflicts clear if changes take turns'],
+])('with %i cleared, the title is "%s"', (clearedCount, expected) => {
+  expect(summarizeBoard(buildProduction(THREE_CONFLICTS), { clearedCount, tightCount: 0 }).title).toBe(
+    expected,
+  );
+});
+
+test('a verdict that clears every conflict still names an overrun', () => {
+  const production = buildProduction([...THREE_CONFLICTS, { steps: [61] }]);
+  expect(summarizeBoard(production, { clearedCount: 3, tightCount: 0 }).detail).toContain(
+    'Also to settle: 1 overrun.',
+  );
+});
+
+test('no plan is offered for station conflicts that turns do not clear', () => {
+  expect(canPlanHelp(buildProduction(THREE_CONFLICTS), { clearedCount: 0 })).toBe(false);
+});

@@ -1,0 +1,33 @@
+import { joinParts } from '../format/text';
+import type { Production, QuickChange } from '../production/schema';
+import type { ConflictPair } from '../schedule/conflicts';
+import { createTurnFix, listResourceFixes } from './conflictFixes';
+import type { Fix } from './fix';
+import { findTurnOrder } from './turnOrder';
+import { findTurnShortfall } from './turnShortfall';
+
+const NO_FIX_MESSAGES = { station: 'No other station is free.', dresser: 'Nobody else is free.' };
+
+/** `changes` are those to draw, with the turns that `note` speaks of. */
+export type ConflictAdvice = { note: string; changes: QuickChange[]; fixes: Fix[] };
+
+/** With `needsDecision` no turn is offered, because it would only pass the conflict on to a neighbor. */
+export function getConflictAdvice(
+  production: Production,
+  pair: ConflictPair,
+  needsDecision: boolean,
+): ConflictAdvice {
+  const fixes = listResourceFixes(production, pair);
+  const order = needsDecision ? undefined : findTurnOrder(production, pair);
+  if (order)
+    return { note: 'In turn they fit.', changes: order, fixes: [createTurnFix(production, order), ...fixes] };
+  const shortfall = findTurnShortfall(production, pair);
+  const note = joinParts(
+    [
+      shortfall && `In turn they need ${shortfall.shortfallSec} s more.`,
+      fixes.length === 0 && NO_FIX_MESSAGES[pair.resourceType],
+    ],
+    ' ',
+  );
+  return { note, changes: shortfall?.queue ?? [pair.changeA, pair.changeB], fixes };
+}

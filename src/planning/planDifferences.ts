@@ -1,0 +1,75 @@
+import { unionBy } from 'es-toolkit/array';
+import { formatClock } from '../format/showClock';
+import { formatCount, joinParts } from '../format/text';
+import { diffChange } from '../production/changeFields';
+import { getPerformerLabel, resolveNames } from '../production/changeNames';
+import { findChange, listChangesUsing } from '../production/records';
+import type { Production, QuickChange } from '../production/schema';
+import { getConflicts } from '../schedule/conflicts';
+import { getTiming } from '../schedule/schedule';
+import { describeTeam } from '../schedule/staffing';
+import { describeTurnOrder, describeWait, findAwaitedChange } from '../schedule/turns';
+import type { Plan } from './plan';
+
+/** Lists the changes of `next` that differ from those of `previous`, in cue order. */
+export function listAlteredChanges(previous: Production, next: Production): QuickChange[] {
+  return next.changes.filter((change) => findChange(previous, change.id) !== change);
+}
+
+function describeTurn(production: Production, change: QuickChange): string {
+  if (change.waitSec === null) return 'No turn: booked for the whole window';
+  if (change.waitSec === 0) return `${getPerformerLabel(production, change)} starts at once`;
+  const awaited = findAwaitedChange(production, change);
+  return joinParts(
+    [awaited && describeTurnOrder(production, awaited, change), describeWait(production, change)],
+    '. ',
+  );
+}
+
+/** Says how `change`, a member of `next`, differs from its version in `previous`. */
+export function describeDifferences(previous: Production, next: Production, change: QuickChange): string[] {
+  const original = findChange(previous, change.id) ?? change;
+  const fields = diffChange(original, change);
+  const [oldNames, newNames] = [resolveNames(previous, original), resolveNames(next, change)];
+  const [oldTotalSec, newTotalSec] = [
+    getTiming(previous, original).totalSec,
+    getTiming(next, change).totalSec,
+  ];
+  return [
+    fields.includes('performerId') ? `${newNames.performer} covers for ${oldNames.performer}` : '',
+    fields.includes('dresserIds')
+      ? `${describeTeam(oldNames.dressers)} → ${describeTeam(newNames.dressers)}`
+      : '',
+    fields.includes('waitSec') ? describeTurn(next, change) : '',
+    newTotalSec === oldTotalSec
+      ? ''
+      : `Takes ${formatClock(newTotalSec)} instead of ${formatClock(oldTotalSec)}`,
+  ].filter(Boolean);
+}
+
+/** Formats "From 43 conflicts to 1". Returns an empty string when the count is the same. */
+export function describeConflictCounts(previous: Production, next: Production): string {
+  const [oldCount, newCount] = [previous, next].map((production) => getConflicts(production).pairCount);
+  return oldCount === newCount
+    ? ''
+    : `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount.toLocaleString('en')}`;
+}
+
+/** Formats "This plan sets 30 turns and changes no team.", and calls it the best only if that is proven. */
+export function describePlanScope(
+  production: Production,
+  { patches, absentIds, isProvenBest }: Plan,
+): string {
+  const turnCount = patches.filter(
+    ({ id, waitSec }) => waitSec !== findChange(production, id)?.waitSec,
+  ).length;
+  // An untimed change gets no patch, but still loses an absent dresser.
+  const teamCount = unionBy<{ id: string }, string>(
+    patches.filter(({ dresserIds }) => dresserIds !== undefined),
+    absentIds.flatMap((id) => listChangesUsing(production, 'dresser', id)),
+    ({ id }) => id,
+  ).length;
+  const turnsText = turnCount === 0 ? 'no turn' : formatCount(turnCount, 'turn');
+  const teamsText = teamCount === 0 ? 'no team' : formatCount(teamCount, 'team');
+  return `${isProvenBest ? 'This is the best plan. It' : 'This plan'} sets ${turnsText} and changes ${teamsText}.`;
+}

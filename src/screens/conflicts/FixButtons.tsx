@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useOfferReapproval } from '../../commands/useOfferReapproval';
+import { applyFix, type Fix } from '../../planning/fix';
+import { Button, ButtonRow } from '../../ui/Button';
+
+export function FixButtons({ fixes }: { fixes: readonly Fix[] }): ReactElement | null {
+  const commitEdit = useCommitEdit();
+  const offerReapproval = useOfferReapproval();
+  if (fixes.length === 0) return null;
+
+  async function commitFix(fix: Fix): Promise<void> {
+    const edit = await offerReapproval((current, context) => applyFix(current, fix, context));
+    if (edit) commitEdit(fix.description, edit, { hasToast: true });
+  }
+
+  return (
+    <ButtonRow>
+      {fixes.map((fix) => (
+        <Button key={fix.label} grows label={fix.label} onPress={() => commitFix(fix)} />
+      ))}
+    </ButtonRow>
+  );
+}
