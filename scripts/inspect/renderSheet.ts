@@ -10,8 +10,6 @@ export function renderSheet(production: Production, sheetName: string): string {
   const type = SHEET_TYPES.find((candidate) => candidate === sheetName);
   if (!type) throw new Error(`--sheet: "${sheetName}" is not one of ${SHEET_TYPES.join(', ')}`);
   const approved = approveChanges(production, listApprovableDrafts(production.changes), scriptContext);
-  return renderSheetHtml(buildSheet(approved, getSheetScope(approved, null), type, new Date()), {
-    paper: 'A4',
-    hasCssMargins: true,
-  });
+  const sheet = buildSheet(approved, getSheetScope(approved, null), type, new Date());
+  return renderSheetHtml(sheet, { paper: 'A4', hasCssMargins: true });
 }

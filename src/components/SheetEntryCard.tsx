@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { formatOptionalClock, formatStepDuration } from '../format/showClock';
-import { describeStation, type NumberedStep, type SheetEntry } from '../paperwork/sheetEntry';
-import { describeTeam } from '../schedule/staffing';
+import { joinParts } from '../format/text';
+import { describeCrew, describeSides, describeStation } from '../paperwork/entryText';
+import type { SheetEntry } from '../paperwork/sheetEntry';
 import { describeTotals } from '../schedule/timingText';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
-import { Column, Row } from '../ui/layout';
-import { Notice } from '../ui/Notice';
+import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { CueLine, PerformerLine } from './changeParts';
+import { EntryMarks, EntrySteps } from './sheetEntryParts';
 import { StepBar } from './StepBar';
 
 export function IconLine({
@@ -28,63 +28,36 @@ export function IconLine({
   );
 }
 
-function StepLine({ step, isLarge }: { step: NumberedStep; isLarge?: boolean }): ReactElement {
-  return (
-    <Row>
-      <Text grows variant={isLarge ? 'large' : 'body'}>
-        {step.number}. {step.description}
-      </Text>
-      <Text color="muted">{formatStepDuration(step.durationSec)}</Text>
-      <Text variant={isLarge ? 'title' : 'strong'}>{formatOptionalClock(step.cumulativeSec, '')}</Text>
-    </Row>
-  );
-}
+type Props = { entry: SheetEntry; readerId?: string | null; children?: ReactNode };
 
-/** The station, team, steps, notes and alerts of a sheet entry. */
-export function SheetEntryDetails({
-  entry,
-  isLarge,
-}: {
-  entry: SheetEntry;
-  isLarge?: boolean;
-}): ReactElement {
+/** One change in full, as on the Run Sheet. */
+export function SheetEntryCard({ entry, readerId, children }: Props): ReactElement {
+  const { change, timing, turnText } = entry;
+  const alertText = [...entry.conflicts, ...entry.missingTimes].join('\n');
   return (
-    <>
-      <Column gap="xs">
-        <IconLine icon="location" text={describeStation(entry)} isLarge={isLarge} />
-        <IconLine icon="people" text={describeTeam(entry.dressers)} isLarge={isLarge} />
-      </Column>
-      <StepBar timing={entry.timing} />
-      <Column gap={isLarge ? 'sm' : 'xs'}>
-        {entry.steps.map((step) => (
-          <StepLine key={step.number} step={step} isLarge={isLarge} />
-        ))}
-      </Column>
-      <Text variant={isLarge ? 'body' : 'caption'} color="muted">
-        {describeTotals(entry.timing)}
-      </Text>
-      {entry.change.notes !== '' && (
-        <IconLine icon="document-text" text={entry.change.notes} isLarge={isLarge} />
-      )}
-      {entry.alerts.map((alert, index) => (
-        <Notice key={index} tone="danger" text={alert} />
-      ))}
-    </>
-  );
-}
-
-export function SheetEntryCard({
-  entry,
-  children,
-}: {
-  entry: SheetEntry;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <Card role="article" aria-label={entry.change.cueLabel}>
-      <CueLine change={entry.change} timing={entry.timing} />
+    <Card role="article" aria-label={change.cueLabel}>
+      <CueLine change={change} timing={timing} />
       <PerformerLine names={entry} />
-      <SheetEntryDetails entry={entry} />
+      <Text color="muted">
+        {joinParts([describeStation(entry), describeCrew(entry, null), describeSides(entry)])}
+      </Text>
+      <EntryMarks entry={entry} />
+      {turnText !== '' && (
+        <Text variant="strong" color="accent">
+          {turnText}
+        </Text>
+      )}
+      {change.notes !== '' && <IconLine icon="document-text" text={change.notes} />}
+      <StepBar timing={timing} />
+      <EntrySteps entry={entry} readerId={readerId} />
+      <Text variant="caption" color="muted">
+        {describeTotals(timing)}
+      </Text>
+      {alertText !== '' && (
+        <Text variant="label" color="danger">
+          {alertText}
+        </Text>
+      )}
       {children}
     </Card>
   );

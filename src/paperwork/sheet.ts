@@ -1,74 +1,80 @@
-import { format } from 'date-fns/format';
-import { weakMapMemoize } from 'reselect';
-import { formatCount, joinParts } from '../format/text';
-import { describeRecord, getRecords } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
-import { appendToGroup } from '../schedule/grouping';
-import { getResourceIds, type ResourceType } from '../schedule/schedule';
-import { buildSheetEntry, NO_DRESSER, type SheetEntry } from './sheetEntry';
-import { describeCounts, type SheetScope } from './sheetScope';
-import { buildTransition, type Transition } from './transition';
+import { joinParts } from '../format/text';
+import type { Production } from '../production/schema';
+import { listParts } from './parts/listParts';
+import type { PartContent, SheetRow } from './parts/sheetRows';
+import { hashKey } from './revisions/hashText';
+import { FIRST_REVISION, type RevisionLog } from './revisions/revisionLog';
+import { comparePart, type PartComparison, type RevisionMark } from './revisions/revisionMarks';
+import type { SheetScope } from './sheetScope';
+import { BLOCK_SHEET_TYPES, TRACK_SHEET_TYPES, type SheetType } from './sheetTypes';
 
-export const SHEET_TITLES = {
+export const SHEET_TITLES: Record<SheetType, string> = {
   run: 'Run Sheet',
+  plot: 'Quick-Change Plot',
   tracks: 'Dresser Tracks',
   performers: 'Performer Tracks',
   stations: 'Station Sheets',
   cards: 'Pocket Cards',
+  presets: 'Presets and Check-in',
 };
-export type SheetType = keyof typeof SHEET_TITLES;
 export const SHEET_TYPES = Object.keys(SHEET_TITLES) as SheetType[];
 
-/** Each section starts a new page. `heading` is empty when the sheet has only one. */
-export type SheetSection = { heading: string; subheading: string; changes: QuickChange[]; isTrack: boolean };
-export type SheetItem = { entry: SheetEntry; transition: Transition | null };
+/** A row as it is laid out. `heading` is set on the first row of a group. */
+export type SheetLine = { row: SheetRow; heading: string; number: string; mark: RevisionMark | null };
 
-export type Sheet = {
-  type: SheetType;
-  productionTitle: string;
-  /** The sheet's title, the venue and the scope. */
-  description: string;
-  countsText: string;
-  printedText: string;
-  sections: SheetSection[];
-  /** Entries are built on demand, so a preview costs only the rows that it shows. */
-  getItem: (section: SheetSection, index: number) => SheetItem;
+export type SheetPart = Pick<PartContent, 'heading' | 'subheading' | 'readerId'> & {
+  /** Identifies this part of this sheet in the revision log. */
+  copyKey: string;
+  lines: SheetLine[];
+  /** The revision that the marks and `removedNames` compare with. */
+  baseline: number;
+  removedNames: string[];
 };
 
-function groupByResource(production: Production, scope: SheetScope, type: ResourceType): SheetSection[] {
-  const changesByResourceId = new Map<string, QuickChange[]>();
-  for (const change of scope.approved) {
-    for (const id of getResourceIds(change, type)) appendToGroup(changesByResourceId, id, change);
-  }
-  const { filter } = scope;
-  // A filter of another type omits part of each track, so the gaps between its changes would be wrong.
-  const isTrack = type !== 'station' && (filter === null || filter.type === type);
-  const sections: SheetSection[] = [];
-  for (const record of getRecords(production, type)) {
-    const changes = changesByResourceId.get(record.id);
-    if (!changes || (filter?.type === type && filter.id !== record.id)) continue;
-    const subheading = joinParts([describeRecord(production, record), formatCount(changes.length, 'change')]);
-    sections.push({ heading: record.name, subheading, changes, isTrack });
-  }
-  if (scope.unstaffed.length > 0) {
-    const subheading = `${formatCount(scope.unstaffed.length, 'change')} with nobody assigned, not approved`;
-    sections.push({ heading: NO_DRESSER, subheading, changes: scope.unstaffed, isTrack: false });
-  }
-  return sections;
+/** Everything that the PDF and its preview say. They only lay it out. */
+export type Sheet = {
+  production: Production;
+  scope: SheetScope;
+  type: SheetType;
+  revision: number;
+  printedAt: Date;
+  hasFullSteps: boolean;
+  parts: SheetPart[];
+};
+
+export type SheetOptions = {
+  /** The result of `advanceLog` for this production. Without it the sheet is the first revision. */
+  log?: RevisionLog | null;
+  /** Applies to TRACK_SHEET_TYPES. */
+  hasFullSteps?: boolean;
+  /** Applies to TRACK_SHEET_TYPES. Leaves out the parts that have no revision marks, unless none has any. */
+  isChangedOnly?: boolean;
+};
+
+/** Changes count 1, 2, 3, as in the Wings view. The tasks among them count T1, T2, T3. */
+function listLines({ groups }: PartContent, type: SheetType, comparison: PartComparison | null): SheetLine[] {
+  const counts = { change: 0, task: 0, checkIn: 0 };
+  return groups.flatMap(({ heading, rows }) =>
+    rows.map((row, index) => {
+      counts[row.kind] += 1;
+      const prefix = row.kind === 'task' && type !== 'presets' ? 'T' : '';
+      return {
+        row,
+        heading: index === 0 ? heading : '',
+        number: prefix + counts[row.kind],
+        mark: comparison?.getMark(row) ?? null,
+      };
+    }),
+  );
 }
 
-function buildSections(production: Production, scope: SheetScope, type: SheetType): SheetSection[] {
-  switch (type) {
-    case 'run':
-    case 'cards':
-      return [{ heading: '', subheading: '', changes: scope.approved, isTrack: false }];
-    case 'tracks':
-      return groupByResource(production, scope, 'dresser');
-    case 'performers':
-      return groupByResource(production, scope, 'performer');
-    case 'stations':
-      return groupByResource(production, scope, 'station');
-  }
+export function hasRevisionMarks({ lines, removedNames }: SheetPart): boolean {
+  return removedNames.length > 0 || lines.some((line) => line.mark !== null);
+}
+
+/** Somebody who has lost all their changes still gets a page that says so. */
+function hasContent({ lines, removedNames }: SheetPart): boolean {
+  return lines.length > 0 || removedNames.length > 0;
 }
 
 export function buildSheet(
@@ -76,18 +82,32 @@ export function buildSheet(
   scope: SheetScope,
   type: SheetType,
   printedAt: Date,
+  { log = null, hasFullSteps = false, isChangedOnly = false }: SheetOptions = {},
 ): Sheet {
-  const getEntry = weakMapMemoize((change: QuickChange) => buildSheetEntry(production, change));
+  const parts = listParts(production, scope, type).map((content): SheetPart => {
+    const { listKey, heading, subheading, readerId, isTrack } = content;
+    const copyKey = hashKey(joinParts([type, listKey, !isTrack && scope.filter?.id]));
+    const comparison = log && comparePart(log, { production, scope, type, listKey, copyKey });
+    return {
+      heading,
+      subheading,
+      readerId,
+      copyKey,
+      lines: listLines(content, type, comparison),
+      baseline: comparison?.baseline ?? FIRST_REVISION,
+      removedNames: comparison?.removedNames ?? [],
+    };
+  });
+  const isTrackSheet = TRACK_SHEET_TYPES.includes(type);
+  const isPrinted =
+    isTrackSheet && isChangedOnly && parts.some(hasRevisionMarks) ? hasRevisionMarks : hasContent;
   return {
+    production,
+    scope,
     type,
-    productionTitle: production.title,
-    description: joinParts([SHEET_TITLES[type], production.venue, scope.label]),
-    countsText: describeCounts(scope),
-    printedText: `Printed ${format(printedAt, 'yyyy-MM-dd HH:mm')}`,
-    sections: buildSections(production, scope, type),
-    getItem: ({ changes, isTrack }, index) => ({
-      entry: getEntry(changes[index]),
-      transition: isTrack ? buildTransition(production, changes[index], changes.at(index + 1)) : null,
-    }),
+    revision: log?.revision ?? FIRST_REVISION,
+    printedAt,
+    hasFullSteps: isTrackSheet ? hasFullSteps : BLOCK_SHEET_TYPES.includes(type),
+    parts: parts.filter(isPrinted),
   };
 }

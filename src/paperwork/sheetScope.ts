@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { findRecord, getRecordName } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
-import { getResourceIds } from '../schedule/schedule';
+import { formatCount } from '../format/text';
+import { listOwnChanges } from './tracks/trackOrder';
 
 /** Null selects everyone. */
 export const sheetFilterSchema = v.nullable(
@@ -13,14 +14,15 @@ export type SheetFilter = v.InferOutput<typeof sheetFilterSchema>;
 export type SheetScope = {
   filter: SheetFilter;
   label: string;
+  changes: QuickChange[];
   approved: QuickChange[];
   drafts: QuickChange[];
-  /** Changes with an empty team. A dresser filter includes all of them, since they are on no track. */
-  unstaffed: QuickChange[];
 };
 
 export const SAFETY_REMINDER =
   'Rehearse every change under show conditions. Before performance, verify garments, fasteners, routes, assignments, mic cables and emergency releases.';
+
+export const NOTHING_APPROVED_MESSAGE = 'Approve at least one change to export';
 
 /** A `requestedFilter` whose record has been deleted selects everyone. */
 export function getSheetScope(production: Production, requestedFilter: SheetFilter): SheetScope {
@@ -28,22 +30,22 @@ export function getSheetScope(production: Production, requestedFilter: SheetFilt
     requestedFilter && findRecord(production, requestedFilter.type, requestedFilter.id)
       ? requestedFilter
       : null;
-  const changes = filter
-    ? production.changes.filter((change) => getResourceIds(change, filter.type).includes(filter.id))
-    : production.changes;
+  const changes = filter ? listOwnChanges(production, filter.id) : production.changes;
   return {
     filter,
     label: filter
       ? `${filter.type === 'dresser' ? 'Dresser' : 'Performer'}: ${getRecordName(production, filter.type, filter.id)}`
       : 'Everyone',
+    changes,
     approved: changes.filter((change) => change.status === 'approved'),
     drafts: changes.filter((change) => change.status === 'draft'),
-    unstaffed: (filter?.type === 'dresser' ? production.changes : changes).filter(
-      (change) => change.dresserIds.length === 0,
-    ),
   };
 }
 
 export function describeCounts({ approved, drafts }: SheetScope): string {
   return `${approved.length} approved, ${drafts.length} still draft`;
+}
+
+export function describeOmittedDrafts({ drafts }: SheetScope): string {
+  return `${formatCount(drafts.length, 'draft')} left out`;
 }

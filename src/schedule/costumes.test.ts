@@ -1,6 +1,6 @@
-import { buildProduction } from '../../test/support/builders';
+import { buildProduction, getRecordId, listLabels } from '../../test/support/builders';
 import { getRecordName } from '../production/records';
-import { listCarries } from './costumes';
+import { listCarries, listFirstChanges, listPresets } from './costumes';
 
 function listCarriedLooks(changes) {
   const production = buildProduction(
@@ -20,4 +20,23 @@ test.each([
       ['Queen', 'Maid', station],
     ]),
   ).toEqual(expected);
+});
+
+describe('presets', () => {
+  const production = buildProduction([
+    { performer: 'Ada', fromLook: 'Maid', toLook: 'Queen' },
+    { performer: 'Ada', fromLook: 'Queen', toLook: 'Maid' },
+    { performer: 'Ada', fromLook: 'Maid', toLook: 'Queen', station: 'SL' },
+    { performer: '' },
+  ]);
+
+  test('a look is preset where it first goes on, unless it is worn at the top', () => {
+    expect(listPresets(production)).toEqual([
+      { lookId: getRecordId(production, 'look', 'Queen'), use: production.changes[0] },
+    ]);
+  });
+
+  test('the top of the show comes from each performer’s first change', () => {
+    expect(listLabels(listFirstChanges(production.changes))).toEqual(['QC 1']);
+  });
 });

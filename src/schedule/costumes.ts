@@ -1,6 +1,35 @@
+import { uniqBy } from 'es-toolkit/array';
+import { splitParts } from '../format/text';
 import { memoizeByLists } from '../production/memoize';
-import type { QuickChange } from '../production/schema';
+import type { Look, QuickChange } from '../production/schema';
 import { isStationMove } from './walks';
+
+export function listPieces(look: Look | undefined): string[] {
+  return splitParts(look?.garmentNotes ?? '', '\n');
+}
+
+/** Lists each performer's first change. Its from-look is what they wear at the top of the show. */
+export function listFirstChanges(changes: readonly QuickChange[]): QuickChange[] {
+  return uniqBy(
+    changes.filter((change) => change.performerId !== null),
+    (change) => change.performerId,
+  );
+}
+
+/** A look starts the show at the station of `use`, the change that first puts it on. */
+export type Preset = { lookId: string; use: QuickChange };
+
+/** In the cue order of `use`. A look that is worn at the top has no preset. */
+export const listPresets = memoizeByLists(['changes'], ({ changes }): Preset[] => {
+  const placedLookIds = new Set(listFirstChanges(changes).map((change) => change.fromLookId));
+  const presets: Preset[] = [];
+  for (const use of changes) {
+    if (use.toLookId === null || placedLookIds.has(use.toLookId)) continue;
+    placedLookIds.add(use.toLookId);
+    presets.push({ lookId: use.toLookId, use });
+  }
+  return presets;
+});
 
 /** A look comes off at the station of `removal` and next goes on at the different station of `use`. */
 export type Carry = { lookId: string; removal: QuickChange; use: QuickChange };

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { getSheetScope, type SheetScope } from '../paperwork/sheetScope';
 import type { Production } from '../production/schema';
 import { useAppSelector } from './storeHooks';
@@ -6,5 +5,5 @@ import { useAppSelector } from './storeHooks';
 /** Returns what the Run Sheet's stored filter selects. */
 export function useSheetScope(production: Production): SheetScope {
   const filter = useAppSelector((state) => state.openProduction.workspace.sheetFilter);
-  return useMemo(() => getSheetScope(production, filter), [production, filter]);
+  return getSheetScope(production, filter);
 }

@@ -1,160 +1,112 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWakeLock } from '../../commands/useWakeLock';
-import { BufferBadge } from '../../components/changeParts';
 import { listChangeOptions } from '../../components/pickerOptions';
 import { Screen } from '../../components/Screen';
-import { SheetEntryDetails } from '../../components/SheetEntryCard';
 import { usePicker } from '../../components/usePicker';
-import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
-import { EVERYONE_KEY } from '../../paperwork/paperworkState';
-import { buildSheetEntry, NO_DRESSER } from '../../paperwork/sheetEntry';
-import { describeGap } from '../../paperwork/transition';
-import { findWingsPosition } from '../../paperwork/wingsPosition';
-import { resolveNames } from '../../production/changeNames';
-import { describeLooks } from '../../production/looks';
+import { NO_DRESSER } from '../../paperwork/sheetEntry';
+import { getReaderId } from '../../paperwork/stepText';
 import { findChange } from '../../production/records';
-import type { Production, QuickChange } from '../../production/schema';
-import { workspaceUpdated } from '../../store/openProductionSlice';
-import { useAppDispatch, useAppSelector, useProduction } from '../../store/storeHooks';
+import { useProduction } from '../../store/storeHooks';
 import { useSheetScope } from '../../store/useSheetScope';
-import { Button, ButtonRow, IconButton } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { Column, Row } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { OverlayProvider } from '../../ui/OverlayProvider';
 import { ScrollArea } from '../../ui/ScrollArea';
-import { Text } from '../../ui/Text';
+import { SplitView, useIsWide } from '../../ui/SplitView';
 import { ColorSchemeContext } from '../../ui/theme';
-
-function CurrentChange({
-  production,
-  change,
-}: {
-  production: Production;
-  change: QuickChange;
-}): ReactElement {
-  const entry = buildSheetEntry(production, change);
-  return (
-    <>
-      {entry.dressers.length === 0 && (
-        <Notice tone="danger" text={`${NO_DRESSER}: nobody is assigned to this change.`} />
-      )}
-      <Text role="heading" variant="display">
-        {change.cueLabel}
-      </Text>
-      <Row wraps spreads>
-        <Text variant="large" color="muted">
-          {formatOptionalClock(change.windowStartSec)}
-        </Text>
-        <BufferBadge isLarge timing={entry.timing} />
-      </Row>
-      <Column gap="none">
-        <Text variant="display" color="accent">
-          {entry.performer || 'No performer'}
-        </Text>
-        <Text variant="large">{describeLooks(entry)}</Text>
-      </Column>
-      <SheetEntryDetails isLarge entry={entry} />
-    </>
-  );
-}
-
-function NextChange({
-  production,
-  current,
-  next,
-}: {
-  production: Production;
-  current: QuickChange;
-  next: QuickChange;
-}): ReactElement {
-  const { performer, station, dressers } = resolveNames(production, next);
-  return (
-    <Column gap="none">
-      <Text variant="heading">Next: {joinParts([next.cueLabel, station], ' at ')}</Text>
-      <Text color="muted">
-        {joinParts([performer, describeGap(current, next), dressers.length === 0 && NO_DRESSER])}
-      </Text>
-    </Column>
-  );
-}
+import { UpcomingStops } from './UpcomingStops';
+import { useWingsTrack } from './useWingsTrack';
+import { WingsCarries } from './WingsCarries';
+import { WingsChange } from './WingsChange';
+import { WingsFooter } from './WingsFooter';
+import { WingsShortcuts } from './WingsShortcuts';
 
 function Wings(): ReactElement {
   useWakeLock();
   const production = useProduction();
-  const dispatch = useAppDispatch();
   const picker = usePicker();
   const scope = useSheetScope(production);
-  const positions = useAppSelector((state) => state.openProduction.workspace.wingsPositions);
-  const trackKey = scope.filter?.id ?? EVERYONE_KEY;
-  const rememberedId = positions[trackKey] ?? null;
-  const { current, previous, next, index, count } = findWingsPosition(
-    scope,
-    findChange(production, rememberedId),
+  const isWide = useIsWide();
+  const { track, index, goToIndex } = useWingsTrack(production, scope.filter);
+  /** A change off this track that is being looked at. It does not move the stored position. */
+  const [inspectedId, setInspectedId] = useState<string | null>(null);
+  const inspected = findChange(production, inspectedId);
+  const stop = track.stops.at(index);
+
+  function showStop(stopIndex: number): void {
+    setInspectedId(null);
+    goToIndex(stopIndex);
+  }
+
+  async function pickStop(): Promise<void> {
+    const changes = track.stops.map(({ change }) => change);
+    const id = await picker.pickOption({
+      title: 'Go to a cue',
+      options: listChangeOptions(production, changes),
+      selectedIds: stop && [stop.change.id],
+    });
+    if (id !== undefined) showStop(changes.findIndex((change) => change.id === id));
+  }
+
+  const main = inspected ? (
+    <>
+      <ScrollArea key={inspected.id}>
+        <WingsChange production={production} change={inspected} readerId={null} />
+      </ScrollArea>
+      <Footer>
+        <Button isLarge variant="primary" label="Back to the track" onPress={() => setInspectedId(null)} />
+      </Footer>
+    </>
+  ) : (
+    <>
+      <ScrollArea key={stop?.change.id}>
+        <WingsShortcuts
+          production={production}
+          scope={scope}
+          presets={index === 0 ? track.presets : []}
+          onRestart={index === 0 ? undefined : () => showStop(0)}
+          onInspect={setInspectedId}
+        />
+        {index === 0 && (
+          <WingsCarries
+            production={production}
+            title="First"
+            carries={track.openingCarries}
+            filter={scope.filter}
+          />
+        )}
+        {stop && (
+          <>
+            <WingsChange
+              production={production}
+              change={stop.change}
+              delivery={stop.delivery}
+              readerId={getReaderId(scope.filter)}
+            />
+            <WingsCarries production={production} title="Then" carries={stop.carries} filter={scope.filter} />
+          </>
+        )}
+      </ScrollArea>
+      <WingsFooter production={production} stop={stop} index={index} onGoToIndex={showStop} />
+    </>
   );
-
-  function showChange(changeId: string | undefined): void {
-    if (changeId !== undefined)
-      dispatch(workspaceUpdated({ wingsPositions: { ...positions, [trackKey]: changeId } }));
-  }
-
-  async function pickChange(title: string, changes: QuickChange[]): Promise<void> {
-    showChange(
-      await picker.pickOption({
-        title,
-        options: listChangeOptions(production, changes),
-        selectedIds: current && [current.id],
-      }),
-    );
-  }
+  const positionText = stop && joinParts([`${index + 1} of ${track.stops.length}`, stop.change.section]);
 
   return (
     <Screen
       title={scope.label}
-      subtitle={index === -1 ? NO_DRESSER : `${index + 1} of ${count}`}
-      actions={
-        <IconButton
-          label="Go to a cue"
-          icon="list"
-          onPress={() => pickChange('Go to a cue', scope.approved)}
-        />
-      }
+      subtitle={inspected ? NO_DRESSER : positionText}
+      actions={<IconButton label="Go to a cue" icon="list" disabled={!stop} onPress={pickStop} />}
     >
-      <ScrollArea key={current?.id}>
-        {scope.unstaffed.length > 0 && (
-          <Button
-            icon="warning"
-            label={`${NO_DRESSER} (${scope.unstaffed.length})`}
-            onPress={() => pickChange(NO_DRESSER, scope.unstaffed)}
-          />
-        )}
-        {current && <CurrentChange production={production} change={current} />}
-      </ScrollArea>
-      <Footer>
-        {current && next ? (
-          <NextChange production={production} current={current} next={next} />
-        ) : (
-          <Text variant="heading">Last change</Text>
-        )}
-        <ButtonRow>
-          <Button
-            grows
-            isLarge
-            label="Previous"
-            disabled={!previous}
-            onPress={() => showChange(previous?.id)}
-          />
-          <Button
-            isLarge
-            variant="primary"
-            label="Next"
-            disabled={!next}
-            onPress={() => showChange(next?.id)}
-            style={{ flexGrow: 3 }}
-          />
-        </ButtonRow>
-      </Footer>
+      <SplitView
+        main={main}
+        side={
+          isWide && (
+            <UpcomingStops production={production} track={track} index={index} onGoToIndex={showStop} />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { escape } from 'es-toolkit/string';
 
 export type Html = { readonly markup: string };
-type HtmlValue = Html | readonly Html[] | string | number | false | null;
+type HtmlValue = Html | readonly Html[] | string | number | false | null | undefined;
 
 function renderValue(value: HtmlValue): string {
-  if (value === false || value === null) return '';
+  if (value === false || value === null || value === undefined) return '';
   if (typeof value !== 'object') return escape(String(value));
   return 'markup' in value ? value.markup : value.map((part) => part.markup).join('');
 }

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { joinParts } from '../format/text';
+import { describeCrew, describeSides, describeStationName, describeTimeUsed } from '../paperwork/entryText';
+import { getRowText, type ChangeRow } from '../paperwork/parts/sheetRows';
+import { describeRevisionMark } from '../paperwork/revisions/revisionMarks';
+import type { Sheet, SheetLine, SheetPart } from '../paperwork/sheet';
+import { getSheetEntry, type SheetEntry } from '../paperwork/sheetEntry';
+import { summarizeSteps } from '../paperwork/stepText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/layout';
+import { SectionHeading } from '../ui/SectionHeading';
+import { Text } from '../ui/Text';
+import { CueLine, PerformerLine } from './changeParts';
+import { IconLine, SheetEntryCard } from './SheetEntryCard';
+import { EntryMarks } from './sheetEntryParts';
+
+type Props = { sheet: Sheet; part: SheetPart; line: SheetLine };
+
+function ChangeSummary({ entry, readerId }: { entry: SheetEntry; readerId: string | null }): ReactElement {
+  return (
+    <>
+      <CueLine change={entry.change} timing={entry.timing} />
+      <PerformerLine names={entry} />
+      <Text color="muted">
+        {joinParts([
+          describeStationName(entry),
+          describeCrew(entry, readerId),
+          describeSides(entry),
+          describeTimeUsed(entry),
+        ])}
+      </Text>
+      <EntryMarks entry={entry} />
+      {entry.turnText !== '' && (
+        <Text variant="strong" color="accent">
+          {entry.turnText}
+        </Text>
+      )}
+      {entry.change.notes !== '' && <IconLine icon="document-text" text={entry.change.notes} />}
+      {readerId !== null && entry.steps.length > 0 && (
+        <Text>
+          {summarizeSteps(entry.steps, readerId).map(({ text, isOwn }, index) =>
+            isOwn ? (
+              <Text key={index} variant="strong">
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function ChangeRowCard({ sheet, part, row }: Omit<Props, 'line'> & { row: ChangeRow }): ReactElement {
+  const entry = getSheetEntry(sheet.production, row.change);
+  const footer = (
+    <>
+      {sheet.type === 'stations' && entry.pieces.length > 0 && (
+        <IconLine icon="square-outline" text={entry.pieces.join(', ')} />
+      )}
+      {row.nextText !== '' && (
+        <Text variant="label" color="muted">
+          {getRowText(row)}
+        </Text>
+      )}
+    </>
+  );
+  return sheet.hasFullSteps ? (
+    <SheetEntryCard entry={entry} readerId={part.readerId}>
+      {footer}
+    </SheetEntryCard>
+  ) : (
+    <Card>
+      <ChangeSummary entry={entry} readerId={part.readerId} />
+      {footer}
+    </Card>
+  );
+}
+
+/** One row of a sheet on screen, under its heading and revision mark. */
+export function SheetLineCard({ sheet, part, line: { row, heading, mark } }: Props): ReactElement {
+  return (
+    <Column gap="xs">
+      {heading !== '' && <SectionHeading>{heading}</SectionHeading>}
+      {mark && (
+        <Row>
+          <Badge tone="accent" text={describeRevisionMark(mark)} />
+        </Row>
+      )}
+      {row.kind === 'change' ? (
+        <ChangeRowCard sheet={sheet} part={part} row={row} />
+      ) : (
+        <Card>
+          <IconLine icon="square-outline" text={getRowText(row)} />
+        </Card>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,55 @@
+import { joinParts } from '../../format/text';
+import type { Production } from '../../production/schema';
+import { getRowName } from '../parts/sheetRows';
+import { buildSheet, hasRevisionMarks, type Sheet, type SheetPart } from '../sheet';
+import { getSheetScope } from '../sheetScope';
+import { TRACK_SHEET_TYPES, type SheetType } from '../sheetTypes';
+import { isIssued } from './issues';
+import type { RevisionLog } from './revisionLog';
+import { describeRevisionMark } from './revisionMarks';
+
+/** Formats "Since revision 2: 1 new, 3 changed, 1 removed". Returns an empty string on a first issue. */
+export function summarizeRevision(sheet: Sheet, { baseline, lines, removedNames }: SheetPart): string {
+  if (baseline === sheet.revision) return '';
+  const counts = {
+    new: lines.filter(({ mark }) => mark?.status === 'New').length,
+    changed: lines.filter(({ mark }) => mark?.status === 'Changed').length,
+    removed: removedNames.length,
+  };
+  const summary = joinParts(
+    Object.entries(counts).map(([label, count]) => count > 0 && `${count} ${label}`),
+    ', ',
+  );
+  return summary ? `Since revision ${baseline}: ${summary}` : `Same as revision ${baseline}`;
+}
+
+/** Lists each new, changed and removed row of `sheet` as a sentence. */
+export function listDifferences({ production, parts }: Sheet): string[] {
+  return parts.flatMap(({ heading, lines, removedNames }) => {
+    const differences = [
+      ...lines.flatMap(({ row, mark }) =>
+        mark ? joinParts([getRowName(production, row), describeRevisionMark(mark)]) : [],
+      ),
+      ...removedNames.map((name) => joinParts([name, 'Removed'])),
+    ];
+    return differences.map((difference) => joinParts([parts.length > 1 && heading, difference], ': '));
+  });
+}
+
+/** `headings` names the people or stations. */
+export type AffectedSheet = { type: SheetType; headings: string[] };
+
+/** Lists whose tracks and station sheets have marks that have not gone out yet. */
+export function listAffectedSheets(
+  production: Production,
+  log: RevisionLog,
+  printedAt: Date,
+): AffectedSheet[] {
+  const scope = getSheetScope(production, null);
+  return TRACK_SHEET_TYPES.flatMap((type) => {
+    const parts = buildSheet(production, scope, type, printedAt, { log }).parts.filter(
+      (part) => hasRevisionMarks(part) && !isIssued(log, part.copyKey),
+    );
+    return parts.length === 0 ? [] : { type, headings: parts.map((part) => part.heading) };
+  });
+}

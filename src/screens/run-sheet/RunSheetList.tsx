@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useRootNavigation } from '../../commands/routes';
+import { useApproveChanges } from '../../commands/useApproveChanges';
+import { CueListNotice } from '../../components/CueListNotice';
+import { SheetEntryCard } from '../../components/SheetEntryCard';
+import { formatCount } from '../../format/text';
+import { groupChangesBySection } from '../../paperwork/parts/sheetRows';
+import { getSheetEntry } from '../../paperwork/sheetEntry';
+import {
+  describeCounts,
+  describeOmittedDrafts,
+  NOTHING_APPROVED_MESSAGE,
+  type SheetScope,
+} from '../../paperwork/sheetScope';
+import { listApprovableDrafts } from '../../production/completeness';
+import type { Production } from '../../production/schema';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { Text } from '../../ui/Text';
+
+type Props = { production: Production; scope: SheetScope };
+
+function NothingApproved({ production, scope }: Props): ReactElement {
+  const navigation = useRootNavigation();
+  const approveChanges = useApproveChanges(production);
+  const approvableCount = listApprovableDrafts(scope.drafts).length;
+  return (
+    <EmptyState icon="document-text-outline" title="Nothing approved yet" message={NOTHING_APPROVED_MESSAGE}>
+      {approvableCount > 0 && (
+        <Button
+          label={`Approve ${formatCount(approvableCount, 'complete draft')}`}
+          onPress={() => approveChanges(scope.drafts)}
+        />
+      )}
+      {production.changes.length > 0 && (
+        <Button
+          icon="print-outline"
+          label="Print tracks with drafts"
+          onPress={() => navigation.navigate('Export')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function RunSheetList({
+  production,
+  scope,
+  footer,
+}: Props & { footer: ReactElement | null }): ReactElement {
+  const items = groupChangesBySection(production, scope.approved, (change) => change).flatMap(
+    ({ section, items: changes }) =>
+      changes.map((change, index) => ({ change, heading: index === 0 ? section : '' })),
+  );
+  return (
+    <List
+      data={items}
+      keyExtractor={({ change }) => change.id}
+      scrollResetKey={scope.label}
+      renderItem={({ item: { change, heading } }) => (
+        <Column>
+          {heading !== '' && <SectionHeading>{heading}</SectionHeading>}
+          <SheetEntryCard entry={getSheetEntry(production, change)} />
+        </Column>
+      )}
+      ListHeaderComponent={
+        <Column>
+          <Text variant="label" color="muted">
+            {describeCounts(scope)}
+          </Text>
+          <CueListNotice
+            production={production}
+            tone="warning"
+            title={describeOmittedDrafts(scope)}
+            changes={scope.drafts}
+          />
+        </Column>
+      }
+      ListFooterComponent={footer}
+      ListEmptyComponent={<NothingApproved production={production} scope={scope} />}
+    />
+  );
+}
