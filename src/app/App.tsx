@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,7 +13,16 @@ import { ServicesContext } from '../store/useServices';
 import { OverlayProvider } from '../ui/OverlayProvider';
 import { ColorSchemeContext } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
+import { ErrorScreen } from './ErrorScreen';
 import { RootNavigator } from './RootNavigator';
+
+function renderOverlayError(error: unknown, close: () => void): ReactElement {
+  return <ErrorScreen error={error} onLeave={close} />;
+}
+
+function NavigatorFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return <ErrorScreen error={error} leaveLabel="Back to Productions" onLeave={resetErrorBoundary} />;
+}
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createStore(services));
@@ -35,8 +45,10 @@ export function App({ services }: { services: Services }): ReactElement {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ToastProvider>
-                  <OverlayProvider>
-                    <RootNavigator />
+                  <OverlayProvider renderError={renderOverlayError}>
+                    <ErrorBoundary FallbackComponent={NavigatorFallback}>
+                      <RootNavigator />
+                    </ErrorBoundary>
                   </OverlayProvider>
                 </ToastProvider>
               </KeyboardProvider>

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { Edit } from '../edits/edit';
 import type { Production } from '../production/schema';
 import { applyEdit, type EditOptions } from '../store/editThunks';
@@ -22,19 +21,16 @@ export function useCommitEdit(): CommitEdit {
   const dialogs = useDialogs();
   const setToast = useSetToast();
   const { undoEdit } = useHistory();
-  return useCallback<CommitEdit>(
-    (description, edit, options = {}) => {
-      const previous = selectProduction(store.getState());
-      const result = store.dispatch(applyEdit(description, edit, options));
-      if (!result.ok) {
-        void dialogs.alert(REJECTED_EDIT_TITLE, result.message);
-        return null;
-      }
-      // An earlier toast is always replaced: its Undo action would now revert this edit instead.
-      const hasToast = options.hasToast && result.value !== previous;
-      setToast(hasToast ? { text: description, action: { label: 'Undo', onPress: undoEdit } } : null);
-      return result.value;
-    },
-    [store, dialogs, setToast, undoEdit],
-  );
+  return (description, edit, options = {}) => {
+    const previous = selectProduction(store.getState());
+    const result = store.dispatch(applyEdit(description, edit, options));
+    if (!result.ok) {
+      void dialogs.alert(REJECTED_EDIT_TITLE, result.message);
+      return null;
+    }
+    // An earlier toast is always replaced: its Undo action would now revert this edit instead.
+    const hasToast = options.hasToast && result.value !== previous;
+    setToast(hasToast ? { text: description, action: { label: 'Undo', onPress: undoEdit } } : null);
+    return result.value;
+  };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { editRedone, editUndone } from '../store/openProductionSlice';
 import { selectRedoDescription, selectUndoDescription } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';
@@ -8,19 +7,16 @@ import { useSetToast } from '../ui/Toast';
 export function useHistory(): { undoEdit: () => void; redoEdit: () => void } {
   const store = useAppStore();
   const setToast = useSetToast();
-  return useMemo(
-    () => ({
-      undoEdit() {
-        const description = selectUndoDescription(store.getState());
-        store.dispatch(editUndone());
-        if (description) setToast({ text: `Undone: ${description}` });
-      },
-      redoEdit() {
-        const description = selectRedoDescription(store.getState());
-        store.dispatch(editRedone());
-        if (description) setToast({ text: `Redone: ${description}` });
-      },
-    }),
-    [store, setToast],
-  );
+  return {
+    undoEdit() {
+      const description = selectUndoDescription(store.getState());
+      store.dispatch(editUndone());
+      if (description) setToast({ text: `Undone: ${description}` });
+    },
+    redoEdit() {
+      const description = selectRedoDescription(store.getState());
+      store.dispatch(editRedone());
+      if (description) setToast({ text: `Redone: ${description}` });
+    },
+  };
 }

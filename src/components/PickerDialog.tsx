@@ -1,10 +1,11 @@
 import { difference, union } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { normalizeSearchText, splitParts } from '../format/text';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { DialogList } from '../ui/DialogList';
+import { List } from '../ui/List';
 import { CheckboxRow, OptionRow } from '../ui/OptionRow';
 import { toggleItem } from '../ui/selection';
 import { Text } from '../ui/Text';
@@ -12,6 +13,9 @@ import { SearchField } from '../ui/TextField';
 import { SPACE } from '../ui/theme';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
+const ROW_HEIGHT = 48;
+/** How many options show above the selected one when a long list opens. */
+const LEADING_ROW_COUNT = 2;
 
 export type PickerOption = { id: string; label: string; detail?: string; isDisabled?: boolean };
 export type PickerRequest = {
@@ -47,6 +51,10 @@ export function PickerDialog({
   const [options, setOptions] = useState(initial.options);
   const [selectedIds, setSelectedIds] = useState([...(initial.selectedIds ?? [])]);
   const [query, setQuery] = useState('');
+  const { height: windowHeight } = useWindowDimensions();
+  const isLong = options.length > MAX_UNSEARCHED_OPTION_COUNT;
+  const selectedIndex = multipleLabel ? -1 : initial.options.findIndex(({ id }) => id === selectedIds[0]);
+  const initialIndex = selectedIndex > LEADING_ROW_COUNT ? selectedIndex - LEADING_ROW_COUNT : undefined;
   const matches = filterOptions(options, query);
   const selectableIds = matches.filter((option) => !option.isDisabled).map((option) => option.id);
   const isAllSelected = difference(selectableIds, selectedIds).length === 0;
@@ -77,6 +85,13 @@ export function PickerDialog({
     );
   }
 
+  const listProps = {
+    data: matches,
+    keyExtractor: (option: PickerOption) => option.id,
+    renderItem: renderOption,
+    ListEmptyComponent: <Text color="muted">Nothing to choose from.</Text>,
+  };
+
   return (
     <Dialog
       title={title}
@@ -91,8 +106,8 @@ export function PickerDialog({
         </>
       }
     >
-      {options.length > MAX_UNSEARCHED_OPTION_COUNT && (
-        <View style={styles.search}>
+      {isLong && (
+        <View style={styles.padded}>
           <SearchField label="Search" value={query} onChangeText={setQuery} />
         </View>
       )}
@@ -108,17 +123,26 @@ export function PickerDialog({
           style={styles.selectAll}
         />
       )}
-      <DialogList
-        data={matches}
-        keyExtractor={(option) => option.id}
-        renderItem={renderOption}
-        ListEmptyComponent={<Text color="muted">Nothing to choose from.</Text>}
-      />
+      {isLong ? (
+        // A fixed height keeps the search field still while the matches change.
+        <View style={[styles.longList, { height: Math.min(windowHeight, options.length * ROW_HEIGHT) }]}>
+          <List
+            {...listProps}
+            initialScrollIndex={initialIndex}
+            scrollResetKey={query || undefined}
+            ItemSeparatorComponent={null}
+            contentContainerStyle={styles.padded}
+          />
+        </View>
+      ) : (
+        <DialogList {...listProps} />
+      )}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.lg },
+  longList: { flexShrink: 1 },
+  padded: { paddingHorizontal: SPACE.lg },
   selectAll: { alignSelf: 'flex-start', marginHorizontal: SPACE.sm },
 });

@@ -4,10 +4,10 @@ import { useGutter } from './layout';
 import { MessageSlot } from './MessageSlot';
 import { createStyleHook, SPACE } from './theme';
 
-const SIZE = 56;
+const SIZE = 52;
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = SIZE + 2 * SPACE.lg;
+export const FLOATING_BUTTON_CLEARANCE = SIZE + SPACE.xl;
 
 /** Must be the last child of the column that holds the list. Messages appear beside it, and it stays still. */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
@@ -30,7 +30,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
 const useStyles = createStyleHook((colors) => ({
   button: {
     position: 'absolute',
-    bottom: SPACE.lg,
+    bottom: SPACE.sm,
     width: SIZE,
     height: SIZE,
     borderRadius: SIZE / 2,

@@ -1,12 +1,13 @@
 import {
   createContext,
-  useCallback,
   useContext,
-  useRef,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 /** Shows an overlay and resolves with the value passed to `close`. */
@@ -28,39 +29,51 @@ export function useHasOverlay(): boolean {
   return useContext(HasOverlayContext);
 }
 
-/** Draws dialogs as views above `children`. iOS drops a share sheet that opens while a Modal closes. */
-export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [overlays, setOverlays] = useState<{ id: number; content: ReactNode }[]>([]);
-  const lastIdRef = useRef(0);
+type Overlay = { id: number; content: ReactNode; close: () => void };
+type Props = {
+  /** Replaces an overlay that fails to render. `close` resolves that overlay as cancelled. */
+  renderError?: (error: unknown, close: () => void) => ReactNode;
+  children: ReactNode;
+};
 
-  const showOverlay = useCallback<ShowOverlay>(
-    (render) =>
-      new Promise((resolve) => {
-        lastIdRef.current += 1;
-        const id = lastIdRef.current;
-        const content = render((value) => {
-          setOverlays((current) => current.filter((overlay) => overlay.id !== id));
-          resolve(value);
-        });
-        Keyboard.dismiss();
-        setOverlays((current) => [...current, { id, content }]);
-      }),
-    [],
-  );
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
+function createShowOverlay(setOverlays: Dispatch<SetStateAction<Overlay[]>>): ShowOverlay {
+  let lastId = 0;
+  return <Value,>(render: (close: (value?: Value) => void) => ReactNode) =>
+    new Promise<Value | undefined>((resolve) => {
+      lastId += 1;
+      const id = lastId;
+      function close(value?: Value): void {
+        setOverlays((current) => current.filter((overlay) => overlay.id !== id));
+        resolve(value);
+      }
+      const content = render(close);
+      Keyboard.dismiss();
+      setOverlays((current) => [...current, { id, content, close }]);
+    });
+}
+
+/** Draws dialogs as views above `children`. iOS drops a share sheet that opens while a Modal closes. */
+export function OverlayProvider({ renderError = rethrowError, children }: Props): ReactElement {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const [showOverlay] = useState(() => createShowOverlay(setOverlays));
 
   return (
     <OverlayContext value={showOverlay}>
       <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
         <HasOverlayContext value={overlays.length > 0}>{children}</HasOverlayContext>
       </View>
-      {overlays.map(({ id, content }, index) => (
+      {overlays.map(({ id, content, close }, index) => (
         <View
           key={id}
           aria-hidden={index < overlays.length - 1}
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          {content}
+          <ErrorBoundary fallbackRender={({ error }) => renderError(error, close)}>{content}</ErrorBoundary>
         </View>
       ))}
     </OverlayContext>

@@ -57,7 +57,8 @@ export function Toast(): ReactElement | null {
 const useStyles = createStyleHook((colors) => ({
   toast: {
     minHeight: MIN_TARGET_SIZE,
-    marginVertical: SPACE.xs,
+    marginTop: SPACE.sm,
+    marginBottom: SPACE.md,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentSoft,

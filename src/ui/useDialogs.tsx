@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Button, type ButtonVariant } from './Button';
 import { Dialog } from './Dialog';
 import { DialogList } from './DialogList';
@@ -80,6 +79,5 @@ function createDialogs(showOverlay: ShowOverlay): Dialogs {
 }
 
 export function useDialogs(): Dialogs {
-  const showOverlay = useShowOverlay();
-  return useMemo(() => createDialogs(showOverlay), [showOverlay]);
+  return createDialogs(useShowOverlay());
 }

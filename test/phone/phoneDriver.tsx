@@ -21,11 +21,17 @@ export function readStoredProduction({ storage }) {
   return parseDocument([...storage.values].find(([key]) => key.startsWith('production:'))[1]).production;
 }
 
-/** Renders the app on in-memory services and returns them. A given `production` is stored first, then opened. */
-export async function launchApp(production?) {
+/** Renders the app on in-memory services and returns them. A given `production` is stored first. */
+export function renderApp(production?) {
   const entries = production ? [[`production:${production.id}`, serializeDocument(production)]] : [];
   const services = createMemoryServices(createMemoryStorage(entries));
   render(<App services={services} />);
+  return services;
+}
+
+/** Like `renderApp`, but also opens `production`, or else waits for the empty list. */
+export async function launchApp(production?) {
+  const services = renderApp(production);
   if (production) await pressControl(new RegExp(`^${production.title}, `));
   else await screen.findByText('No productions yet');
   return services;

@@ -10,8 +10,9 @@ describeTour(async (app, inspectScreen) => {
   await app.fillField('Time to add', '2:00');
   await inspectScreen('shift-add');
   await app.tap('Cut time', 'radio');
+  const [firstExitText] = (await app.getControl(/^First cue after/).innerText()).match(/\d+(:\d\d)+/);
   await app.tap('At a clock time', 'radio');
-  await app.fillField('Cut begins at', '0:10');
+  await app.fillField('Cut begins at', firstExitText);
   await app.fillField('Time to cut', '19:30');
   await app.tap('Delete', 'radio');
   await inspectScreen('shift-cut');
