@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 import { useCommitEdit } from '../commands/useCommitEdit';
+import type { Edit } from '../edits/edit';
 import {
   createRecord,
   describeUsage,
@@ -11,7 +12,7 @@ import {
   isLookReassigned,
   saveRecord,
 } from '../edits/recordEdits';
-import { findRecord, listChangesUsing } from '../production/records';
+import { findRecord, listChangesUsing, RECORD_NOUNS } from '../production/records';
 import { recordSchemas, type NamedRecord, type RecordType } from '../production/schema';
 import { selectProduction } from '../store/selectors';
 import { useAppSelector } from '../store/storeHooks';
@@ -21,14 +22,17 @@ import { FormDialog } from '../ui/FormDialog';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 import { useDialogs } from '../ui/useDialogs';
+import { useConfirmNewProblems } from './useConfirmNewProblems';
 
 type Props = {
   type: RecordType;
   record: NamedRecord;
   /** Offers to keep the dialog open for another record. */
   canAddAnother?: boolean;
-  /** Extra fields of the form. */
+  /** Extra fields, shown after the name. */
   children?: ReactNode;
+  /** Shown after the last field. */
+  footer?: ReactNode;
   onClose: (saved?: NamedRecord) => void;
 };
 
@@ -42,10 +46,18 @@ function createResolver(type: RecordType): Resolver<NamedRecord> {
     );
 }
 
-export function RecordDialog({ type, record, canAddAnother, children, onClose }: Props): ReactElement {
+export function RecordDialog({
+  type,
+  record,
+  canAddAnother,
+  children,
+  footer,
+  onClose,
+}: Props): ReactElement {
   const production = useAppSelector(selectProduction);
   const commitEdit = useCommitEdit();
   const dialogs = useDialogs();
+  const confirmNewProblems = useConfirmNewProblems();
   const { createId } = useServices();
   const [isNew] = useState(() => findRecord(production, type, record.id) === undefined);
   const [lastAddedName, setLastAddedName] = useState('');
@@ -69,12 +81,12 @@ export function RecordDialog({ type, record, canAddAnother, children, onClose }:
   async function saveValues(values: NamedRecord): Promise<boolean> {
     const message = findDuplicateNameError(production, type, values);
     if (message) form.setError('name', { message }, { shouldFocus: true });
-    if (message || !(await confirmReassignment(values))) return false;
-    return (
-      commitEdit(`${isNew ? 'Added' : 'Edited'} ${values.name}`, (current, context) =>
-        saveRecord(current, type, values, context),
-      ) !== null
-    );
+    if (message) return false;
+    const edit: Edit = (current, context) => saveRecord(current, type, values, context);
+    const isConfirmed = await (type === 'station'
+      ? confirmNewProblems(edit, 'Save anyway')
+      : confirmReassignment(values));
+    return isConfirmed && commitEdit(`${isNew ? 'Added' : 'Edited'} ${values.name}`, edit) !== null;
   }
 
   const saveAndClose = form.handleSubmit(async (values) => {
@@ -89,7 +101,7 @@ export function RecordDialog({ type, record, canAddAnother, children, onClose }:
 
   return (
     <FormDialog
-      title={`${isNew ? 'New' : 'Edit'} ${type}`}
+      title={`${isNew ? 'New' : 'Edit'} ${RECORD_NOUNS[type]}`}
       form={form}
       onCancel={onClose}
       buttons={
@@ -104,7 +116,8 @@ export function RecordDialog({ type, record, canAddAnother, children, onClose }:
         key={lastAddedName}
         name="name"
         label="Name"
-        autoFocus
+        placeholder={type === 'area' ? 'Such as SL or Downstairs' : undefined}
+        autoFocus={isNew}
         autoCorrect={false}
         onSubmitEditing={() => saveAndClose()}
       />
@@ -123,6 +136,7 @@ export function RecordDialog({ type, record, canAddAnother, children, onClose }:
           placeholder="One item a line, for the preset checklist"
         />
       )}
+      {footer}
     </FormDialog>
   );
 }

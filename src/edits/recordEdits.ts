@@ -38,16 +38,19 @@ export function createRecord<Type extends RecordType>(
   return records[type];
 }
 
+/** Lists the records among which the name of `record` is unique. */
+export function listSiblings(production: Production, type: RecordType, record: NamedRecord): NamedRecord[] {
+  return 'performerId' in record
+    ? listPerformerLooks(production, record.performerId)
+    : getRecords(production, type);
+}
+
 export function findDuplicateNameError(
   production: Production,
   type: RecordType,
   record: NamedRecord,
 ): string | null {
-  const siblings =
-    'performerId' in record
-      ? listPerformerLooks(production, record.performerId)
-      : getRecords(production, type);
-  const duplicate = findRecordByName(siblings, record.name);
+  const duplicate = findRecordByName(listSiblings(production, type, record), record.name);
   return duplicate && duplicate.id !== record.id
     ? `There is already a ${RECORD_NOUNS[type]} named ${duplicate.name}`
     : null;

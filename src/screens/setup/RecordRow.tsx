@@ -1,72 +1,72 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCommitEdit } from '../../commands/useCommitEdit';
-import { deleteRecord, describeUsage } from '../../edits/recordEdits';
-import { formatCount, joinParts } from '../../format/text';
-import { listPerformerLooks } from '../../production/looks';
-import { describeRecord, listChangesUsing } from '../../production/records';
-import type { NamedRecord, Production, RecordType } from '../../production/schema';
+import { formatCount } from '../../format/text';
 import { IconButton } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { OptionRow } from '../../ui/OptionRow';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
-import { SPACE } from '../../ui/theme';
-import { useDialogs } from '../../ui/useDialogs';
+import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import type { RecordItem } from './setupItems';
+import { SetupRow } from './SetupRow';
+import type { SetupCommands } from './useSetupCommands';
 
-type Props = { production: Production; type: RecordType; record: NamedRecord; onEdit: () => void };
+type Props = { item: RecordItem; commands: SetupCommands; isSelected: boolean; onPress: () => void };
 
-export function RecordRow({ production, type, record, onEdit }: Props): ReactElement {
-  const dialogs = useDialogs();
-  const commitEdit = useCommitEdit();
-
-  async function removeRecord(): Promise<void> {
-    const changeCount = listChangesUsing(production, type, record.id).length;
-    const lookCount = listPerformerLooks(production, record.id).length;
-    const message = joinParts(
-      [
-        changeCount > 0 &&
-          `${record.name} will be removed from ${changeCount === 1 ? 'that change, and it returns' : 'those changes, and they return'} to draft.`,
-        lookCount > 0 && `Their ${formatCount(lookCount, 'look')} will be deleted too.`,
-      ],
-      ' ',
-    );
-    const title = changeCount > 0 ? describeUsage(changeCount) : `Remove ${record.name}?`;
-    if (
-      message !== '' &&
-      !(await dialogs.confirm({ title, message, confirmLabel: 'Remove', variant: 'danger' }))
-    )
-      return;
-    commitEdit(
-      `Removed ${record.name}`,
-      (current, context) => deleteRecord(current, type, record.id, context),
-      { hasToast: true },
+/** Leads to the changes that use the record. A dresser who is out has none, and is marked back in here. */
+function UsageLink({
+  item,
+  commands,
+  isDisabled,
+}: Pick<Props, 'item' | 'commands'> & { isDisabled: boolean }): ReactElement {
+  const { record, changeCount } = item;
+  const isOut = 'isOut' in record && record.isOut;
+  if (!isOut && changeCount === 0) {
+    return (
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.usage}>
+        No changes
+      </Text>
     );
   }
+  const text = isOut ? 'Mark back in' : formatCount(changeCount, 'change');
+  const runCommand = (): void => (isOut ? commands.toggleDresserOut(record) : commands.showChanges(item));
+  return (
+    <Touchable
+      label={`${text}: ${record.name}`}
+      onPress={isDisabled ? undefined : runCommand}
+      style={styles.usage}
+    >
+      <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {isOut ? text : `${text} ›`}
+      </Text>
+    </Touchable>
+  );
+}
 
+export function RecordRow({ item, commands, isSelected, onPress }: Props): ReactElement {
+  const removeRecord = (): Promise<void> => commands.removeRecord(item);
   return (
     <SwipeToDelete
       onDelete={removeRecord}
       renderContent={(isSwiping) => (
-        <Card style={styles.row}>
-          <OptionRow
-            label={record.name}
-            detail={describeRecord(production, record)}
-            onPress={isSwiping ? undefined : onEdit}
-            style={styles.content}
-          />
+        <SetupRow
+          title={item.record.name}
+          detail={item.detail}
+          isSelected={isSelected}
+          onPress={isSwiping ? undefined : onPress}
+        >
+          <UsageLink item={item} commands={commands} isDisabled={isSwiping} />
           <IconButton
-            label={`Delete ${record.name}`}
+            label={`Delete ${item.record.name}`}
             icon="trash-outline"
             color="muted"
             onPress={isSwiping ? undefined : removeRecord}
           />
-        </Card>
+        </SetupRow>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: SPACE.xs },
-  content: { flex: 1, paddingLeft: SPACE.md },
+  usage: { justifyContent: 'center', maxWidth: '40%', paddingHorizontal: SPACE.sm },
 });

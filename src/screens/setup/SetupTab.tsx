@@ -1,25 +1,15 @@
-import { groupBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { RecordDialog } from '../../components/RecordDialog';
-import { createRecord } from '../../edits/recordEdits';
-import { getRecords } from '../../production/records';
-import type { NamedRecord, Production, RecordType } from '../../production/schema';
+import { StyleSheet, View } from 'react-native';
 import { useProduction } from '../../store/storeHooks';
-import { useServices } from '../../store/useServices';
 import { Button, ButtonRow } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { ActionBar } from '../../ui/Footer';
-import type { IconName } from '../../ui/Icon';
-import { Column, useGutter } from '../../ui/layout';
-import { List } from '../../ui/List';
-import { useShowOverlay } from '../../ui/OverlayProvider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { PasteNamesDialog } from './PasteNamesDialog';
-import { PerformerField } from './PerformerField';
-import { RecordRow } from './RecordRow';
-
-type ListedType = Exclude<RecordType, 'area'>;
+import { SplitView, useIsWide } from '../../ui/SplitView';
+import { SPACE } from '../../ui/theme';
+import { RecordPane } from './RecordPane';
+import { listSetupItems, type ListedType } from './setupItems';
+import { SetupList } from './SetupList';
+import { useSetupCommands } from './useSetupCommands';
 
 const TYPE_LABELS: Record<ListedType, string> = {
   performer: 'Performers',
@@ -28,38 +18,21 @@ const TYPE_LABELS: Record<ListedType, string> = {
   dresser: 'Dressers',
 };
 
-const EMPTY_STATES: Record<ListedType, { icon: IconName; message: string }> = {
-  performer: { icon: 'person-outline', message: 'Add everyone who has a quick change.' },
-  look: { icon: 'shirt-outline', message: 'A look is one costume of one performer.' },
-  station: { icon: 'location-outline', message: 'Add each booth, wing or crossover where changes happen.' },
-  dresser: { icon: 'people-outline', message: 'Add the crew who run the changes.' },
-};
-
-/** Looks are grouped by performer. Other records stay in the order in which they were added. */
-function listRecords(production: Production, type: RecordType): NamedRecord[] {
-  if (type !== 'look') return getRecords(production, type);
-  const looksByPerformerId = groupBy(production.looks, (look) => look.performerId);
-  return production.performers.flatMap((performer) => looksByPerformerId[performer.id] ?? []);
-}
-
 export function SetupTab(): ReactElement {
   const production = useProduction();
-  const showOverlay = useShowOverlay();
-  const { createId } = useServices();
+  const commands = useSetupCommands();
+  const isWide = useIsWide();
   const [type, setType] = useState<ListedType>('performer');
-  const defaultPerformerId = production.performers.length === 1 ? production.performers[0].id : '';
+  const [selectedId, setSelectedId] = useState('');
+  const items = listSetupItems(production, type);
+  const recordItems = items.filter((item) => item.type === 'record');
+  const selectedItem = isWide
+    ? (recordItems.find((item) => item.key === selectedId) ?? recordItems.at(0))
+    : undefined;
 
-  function editRecord(record: NamedRecord, isNew: boolean): void {
-    void showOverlay<NamedRecord>((close) => (
-      <RecordDialog type={type} record={record} canAddAnother={isNew} onClose={close}>
-        {type === 'look' && <PerformerField />}
-      </RecordDialog>
-    ));
-  }
-
-  return (
-    <Column grows gap="xs">
-      <View style={{ paddingHorizontal: useGutter() }}>
+  const main = (
+    <>
+      <View style={styles.header}>
         <SegmentedControl
           label="People & Places"
           labelsByValue={TYPE_LABELS}
@@ -67,19 +40,12 @@ export function SetupTab(): ReactElement {
           onChange={setType}
         />
       </View>
-      <List
-        data={listRecords(production, type)}
-        keyExtractor={(record) => record.id}
-        scrollResetKey={type}
-        renderItem={({ item }) => (
-          <RecordRow
-            production={production}
-            type={type}
-            record={item}
-            onEdit={() => editRecord(item, false)}
-          />
-        )}
-        ListEmptyComponent={<EmptyState title={`No ${type}s yet`} {...EMPTY_STATES[type]} />}
+      <SetupList
+        type={type}
+        items={items}
+        commands={commands}
+        selectedId={selectedItem?.key}
+        onPressRecord={isWide ? (item) => setSelectedId(item.record.id) : commands.editRecord}
       />
       <ActionBar>
         <ButtonRow>
@@ -87,21 +53,26 @@ export function SetupTab(): ReactElement {
             grows
             icon="clipboard-outline"
             label="Paste names"
-            onPress={() =>
-              showOverlay((close) => (
-                <PasteNamesDialog type={type} performerId={defaultPerformerId} onClose={close} />
-              ))
-            }
+            onPress={() => commands.pasteNames(type)}
           />
           <Button
             grows
             variant="primary"
             icon="add"
             label={`Add ${type}`}
-            onPress={() => editRecord(createRecord(type, createId(), '', defaultPerformerId), true)}
+            onPress={() => commands.addRecord(type)}
           />
         </ButtonRow>
       </ActionBar>
-    </Column>
+    </>
+  );
+
+  return (
+    <SplitView
+      main={main}
+      side={selectedItem && <RecordPane production={production} item={selectedItem} commands={commands} />}
+    />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });

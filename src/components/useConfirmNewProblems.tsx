@@ -1,0 +1,49 @@
+import { previewEdit, type Edit } from '../edits/edit';
+import { formatCount, formatList } from '../format/text';
+import { findNewProblems } from '../schedule/problemDiff';
+import { selectProduction } from '../store/selectors';
+import { useAppStore } from '../store/storeHooks';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { useShowOverlay } from '../ui/OverlayProvider';
+import { ScrollArea } from '../ui/ScrollArea';
+import { ProblemDiff } from './ProblemDiff';
+
+/** Resolves to true if the edit may go ahead. `confirmLabel` is the button that accepts its problems. */
+type ConfirmNewProblems = (edit: Edit, confirmLabel: string) => Promise<boolean>;
+
+/** Asks before an edit that causes an overrun, conflict or warning in changes that are not on screen. */
+export function useConfirmNewProblems(): ConfirmNewProblems {
+  const store = useAppStore();
+  const showOverlay = useShowOverlay();
+  return async (edit, confirmLabel) => {
+    const production = selectProduction(store.getState());
+    const preview = previewEdit(production, edit);
+    // Committing a rejected edit shows the reason.
+    if (!preview.ok) return true;
+    const { overruns, pairCount, warnings } = findNewProblems(production, preview.value);
+    const counts = [
+      overruns.length > 0 && formatCount(overruns.length, 'overrun'),
+      pairCount > 0 && formatCount(pairCount, 'conflict'),
+      warnings.length > 0 && formatCount(warnings.length, 'warning'),
+    ].filter(Boolean);
+    if (counts.length === 0) return true;
+    const isConfirmed = await showOverlay<boolean>((close) => (
+      <Dialog
+        title={`This brings ${formatList(counts)}`}
+        onDismiss={close}
+        buttons={
+          <>
+            <Button grows label="Go back" onPress={() => close()} />
+            <Button grows variant="primary" label={confirmLabel} onPress={() => close(true)} />
+          </>
+        }
+      >
+        <ScrollArea isInDialog>
+          <ProblemDiff previous={production} next={preview.value} />
+        </ScrollArea>
+      </Dialog>
+    ));
+    return isConfirmed ?? false;
+  };
+}

@@ -1,0 +1,80 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useCommitEdit } from '../../commands/useCommitEdit';
+import { useConfirmNewProblems } from '../../components/useConfirmNewProblems';
+import type { Edit } from '../../edits/edit';
+import { setWalk, walkFormSchema } from '../../edits/walkEdits';
+import { NOT_TIMED } from '../../format/showClock';
+import { listAreaPairs, type AreaPair } from '../../schedule/recordUsage';
+import { selectProduction } from '../../store/selectors';
+import { useAppSelector } from '../../store/storeHooks';
+import { Button } from '../../ui/Button';
+import { FormDialog } from '../../ui/FormDialog';
+import { FormTextField } from '../../ui/FormTextField';
+import { describeAreaPair } from './setupItems';
+
+/** `initialIndex` is an index into the result of `listAreaPairs`. */
+type Props = { initialIndex: number; onClose: () => void };
+
+function createFormValues({ durationSec }: AreaPair): { durationSec: string } {
+  return { durationSec: String(durationSec ?? '') };
+}
+
+export function WalkDialog({ initialIndex, onClose }: Props): ReactElement {
+  const production = useAppSelector(selectProduction);
+  const commitEdit = useCommitEdit();
+  const confirmNewProblems = useConfirmNewProblems();
+  const [pairs] = useState(() => listAreaPairs(production));
+  const [index, setIndex] = useState(initialIndex);
+  const form = useForm({
+    defaultValues: createFormValues(pairs[initialIndex]),
+    resolver: valibotResolver(walkFormSchema),
+  });
+  const title = describeAreaPair(production, pairs[index]);
+
+  async function saveWalk(durationSec: number | null): Promise<boolean> {
+    const edit: Edit = (current) => setWalk(current, pairs[index].areaIds, durationSec);
+    return (
+      (await confirmNewProblems(edit, 'Save anyway')) &&
+      commitEdit(`Timed the walk from ${title}`, edit) !== null
+    );
+  }
+
+  const saveAndClose = form.handleSubmit(async ({ durationSec }) => {
+    if (await saveWalk(durationSec)) onClose();
+  });
+
+  const saveAndContinue = form.handleSubmit(async ({ durationSec }) => {
+    if (!(await saveWalk(durationSec))) return;
+    setIndex(index + 1);
+    form.reset(createFormValues(pairs[index + 1]));
+  });
+
+  return (
+    <FormDialog
+      title={title}
+      form={form}
+      onCancel={onClose}
+      buttons={
+        <>
+          {index < pairs.length - 1 && (
+            <Button grows label="Save and next" onPress={() => saveAndContinue()} />
+          )}
+          <Button grows variant="primary" label="Save" onPress={() => saveAndClose()} />
+        </>
+      }
+    >
+      <FormTextField
+        key={index}
+        name="durationSec"
+        label="Seconds to walk"
+        placeholder={NOT_TIMED}
+        inputMode="numeric"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => saveAndClose()}
+      />
+    </FormDialog>
+  );
+}
