@@ -5,7 +5,7 @@ const MAX_NAME_LENGTH = 80;
 const MAX_FILE_NAME_BYTES = 240;
 const LONGEST_EXTENSION = '.json';
 
-type FileExtension = 'pdf' | 'csv' | 'json';
+type FileExtension = 'pdf' | 'csv' | 'json' | 'xlsx';
 
 function trimEdges(name: string): string {
   return name.replace(/^[.\s]+|[.\s]+$/g, '');
