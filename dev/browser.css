@@ -23,3 +23,8 @@ textarea {
 [aria-hidden='true'] input[role='switch'] {
   display: none;
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}

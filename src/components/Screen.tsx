@@ -30,7 +30,7 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
       ]}
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Row gap="none" style={[styles.header, { paddingHorizontal: gutter - SPACE.md }]}>
+      <Row gap="none" style={[styles.header, isRoot && { paddingHorizontal: gutter - SPACE.md }]}>
         {!isRoot && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
         <Column grows gap="none" style={isRoot && styles.rootTitle}>
           <Text
@@ -61,6 +61,6 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { minHeight: 56 },
+  header: { minHeight: 56, paddingHorizontal: SPACE.xs },
   rootTitle: { paddingLeft: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
 }));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { IconButton } from './Button';
-import { useGutter } from './layout';
 import { MessageSlot } from './MessageSlot';
 import { createStyleHook, SPACE } from './theme';
 
@@ -12,17 +11,10 @@ export const FLOATING_BUTTON_CLEARANCE = SIZE + SPACE.xl;
 /** Must be the last child of the column that holds the list. Messages appear beside it, and it stays still. */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const gutter = useGutter();
   return (
     <>
       <MessageSlot position="actions" endInset={SIZE + SPACE.lg} />
-      <IconButton
-        label={label}
-        icon="add"
-        color="onAccent"
-        onPress={onPress}
-        style={[styles.button, { end: gutter }]}
-      />
+      <IconButton label={label} icon="add" color="onAccent" onPress={onPress} style={styles.button} />
     </>
   );
 }
@@ -30,6 +22,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
 const useStyles = createStyleHook((colors) => ({
   button: {
     position: 'absolute',
+    end: SPACE.lg,
     bottom: SPACE.sm,
     width: SIZE,
     height: SIZE,

@@ -62,8 +62,8 @@ export function MessageSlot({
   if (activeId !== id) return null;
   return (
     <View style={{ paddingEnd: endInset }}>
-      <Toast />
       {banner}
+      <Toast />
     </View>
   );
 }
