@@ -1,15 +1,18 @@
 import * as v from 'valibot';
 import { fieldSchemas } from '../production/fieldSchemas';
+import { WALK_RANGE } from '../production/limits';
 import type { Production, Walk } from '../production/schema';
 import { getWalkSec } from '../schedule/walks';
 
-/** Parses the typed seconds of a walk. An empty field is null, and other text NaN, which the range rejects. */
+/** Returns null for an empty `text`, and NaN for one that is not a number. */
+export function parseWalkText(text: string): number | null {
+  return text.trim() === '' ? null : Number(text);
+}
+
 export const walkFormSchema = v.object({
-  durationSec: v.pipe(
+  durationText: v.pipe(
     v.string(),
-    v.trim(),
-    v.transform((text) => (text === '' ? null : Number(text))),
-    v.nullable(fieldSchemas.walkSec),
+    v.check((text) => v.is(v.nullable(fieldSchemas.walkSec), parseWalkText(text)), WALK_RANGE.message),
   ),
 });
 

@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 
 const CHANGES = [
   { performer: 'Ada', fromLook: 'Maid', toLook: 'Queen' },
-  { performer: 'Bo', fromLook: 'Cook' },
+  { performer: 'Bo', toLook: 'Cook' },
 ];
 
 async function openSetup(app, production, listName = 'Performers') {

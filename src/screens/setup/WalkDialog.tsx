@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { useConfirmNewProblems } from '../../components/useConfirmNewProblems';
 import type { Edit } from '../../edits/edit';
-import { setWalk, walkFormSchema } from '../../edits/walkEdits';
+import { parseWalkText, setWalk, walkFormSchema } from '../../edits/walkEdits';
 import { NOT_TIMED } from '../../format/showClock';
 import { listAreaPairs, type AreaPair } from '../../schedule/recordUsage';
 import { selectProduction } from '../../store/selectors';
@@ -17,8 +17,8 @@ import { describeAreaPair } from './setupItems';
 /** `initialIndex` is an index into the result of `listAreaPairs`. */
 type Props = { initialIndex: number; onClose: () => void };
 
-function createFormValues({ durationSec }: AreaPair): { durationSec: string } {
-  return { durationSec: String(durationSec ?? '') };
+function createFormValues({ durationSec }: AreaPair): { durationText: string } {
+  return { durationText: String(durationSec ?? '') };
 }
 
 export function WalkDialog({ initialIndex, onClose }: Props): ReactElement {
@@ -33,20 +33,20 @@ export function WalkDialog({ initialIndex, onClose }: Props): ReactElement {
   });
   const title = describeAreaPair(production, pairs[index]);
 
-  async function saveWalk(durationSec: number | null): Promise<boolean> {
-    const edit: Edit = (current) => setWalk(current, pairs[index].areaIds, durationSec);
+  async function saveWalk(durationText: string): Promise<boolean> {
+    const edit: Edit = (current) => setWalk(current, pairs[index].areaIds, parseWalkText(durationText));
     return (
       (await confirmNewProblems(edit, 'Save anyway')) &&
       commitEdit(`Timed the walk from ${title}`, edit) !== null
     );
   }
 
-  const saveAndClose = form.handleSubmit(async ({ durationSec }) => {
-    if (await saveWalk(durationSec)) onClose();
+  const saveAndClose = form.handleSubmit(async ({ durationText }) => {
+    if (await saveWalk(durationText)) onClose();
   });
 
-  const saveAndContinue = form.handleSubmit(async ({ durationSec }) => {
-    if (!(await saveWalk(durationSec))) return;
+  const saveAndContinue = form.handleSubmit(async ({ durationText }) => {
+    if (!(await saveWalk(durationText))) return;
     setIndex(index + 1);
     form.reset(createFormValues(pairs[index + 1]));
   });
@@ -67,7 +67,7 @@ export function WalkDialog({ initialIndex, onClose }: Props): ReactElement {
     >
       <FormTextField
         key={index}
-        name="durationSec"
+        name="durationText"
         label="Seconds to walk"
         placeholder={NOT_TIMED}
         inputMode="numeric"
