@@ -2,76 +2,110 @@ import { addRecords, approveAll, buildProduction } from '../support/builders';
 import { importSample } from '../support/samples';
 import { expect, test } from './fixtures';
 
+const ALL_CLEAR = 'No conflicts found in entered data';
+
 test.describe('with one dresser conflict', () => {
   test.beforeEach(async ({ app }) => {
-    await app.seedProduction(
-      addRecords(
-        approveAll(buildProduction([{}, { windowStartSec: 630, station: 'SL' }, { windowStartSec: 5000 }])),
-        'dresser',
-        'Zoë',
-      ),
-    );
+    const production = buildProduction([
+      { performer: 'Ada' },
+      { performer: 'Bo', windowStartSec: 630, station: 'SL' },
+    ]);
+    await app.seedProduction(addRecords(approveAll(production), 'dresser', 'Zoë'));
     await app.openTab('Conflicts');
+    await expect(app.getText('1 conflict clears if changes take turns')).toBeVisible();
   });
 
   test('tapping the card opens the first change', async ({ app }) => {
     await app.tap(/^Dresser: Kim, 30 s overlap/);
-    await expect(app.getField('Cue label')).toHaveValue('QC 1');
+    await expect(app.getControl(/^QC 1/, 'heading')).toBeVisible();
   });
 
-  test('the offered fix clears the board', async ({ app }) => {
-    await app.tap('Give QC 2 to Zoë');
-    await app.tap('Re-approve 1 change');
-    await expect(app.getText('No conflicts found in entered data')).toBeVisible();
+  test('a row of the picture opens the other change', async ({ app }) => {
+    await app.tap('Open QC 2 (Bo)');
+    await expect(app.getControl(/^QC 2/, 'heading')).toBeVisible();
   });
+
+  for (const fixLabel of ['Ada first, then Bo', 'Give QC 2 (Bo) to Zoë']) {
+    test(`“${fixLabel}” clears the board`, async ({ app }) => {
+      await app.tap(fixLabel);
+      await app.tap('Re-approve 1 change');
+      await expect(app.getText(ALL_CLEAR)).toBeVisible();
+    });
+  }
 
   test('a plan and its re-approval are one undo step', async ({ app }) => {
     await app.tap('Fix dresser conflicts');
     await app.tap('Apply here');
-    await app.tap('Re-approve 1 change');
-    await expect(app.getText('No conflicts found in entered data')).toBeVisible();
+    await expect(app.getText(ALL_CLEAR)).toBeVisible();
     await app.tap('Undo: Applied the dresser plan');
     await expect(app.getText('30 s overlap')).toBeVisible();
     await expect(app.getControl('Nothing to undo')).toBeVisible();
   });
 
-  test('a whole track goes to a new substitute', async ({ app }) => {
-    await app.tap('A dresser is out');
-    await app.tap('Kim', 'radio');
-    await app.tap('One substitute', 'radio');
-    await app.tap('New dresser');
-    await app.fillField('Name', 'Lee');
-    await app.tap('Save');
-    await expect(app.getText('Kim → Lee')).toHaveCount(3);
-  });
-
-  test('Next problem zooms to blocks that open their change', async ({ app }) => {
-    await app.tap('Next problem');
-    await expect(app.getControl(/^QC/, 'link')).toHaveCount(2);
-    await app.tap('QC 2, 10:30 to 11:30, overlaps another change', 'link');
-    await expect(app.getField('Cue label')).toHaveValue('QC 2');
-  });
-
-  test('dragging the timeline pans it', async ({ app }) => {
-    await app.tap('Next problem');
-    await app.tap('Full-screen timeline');
-    await expect(app.getText('9:50 to 12:20')).toBeVisible();
-    await app.dragByTouch(app.getControl(/^QC 2/, 'link'), -150, 0);
-    await expect(app.getText(/^1[01]:\d\d to 13:\d\d$/)).toBeVisible();
+  test('a plan leaves its changes in draft if re-approval is switched off', async ({ app }) => {
+    await app.tap('Fix dresser conflicts');
+    await app.tap('Re-approve 1 change', 'switch');
+    await app.tap('Apply here');
+    await expect(app.getText(ALL_CLEAR)).toBeVisible();
+    await expect
+      .poll(() => app.readStoredProductions())
+      .toMatchObject([{ changes: [{ status: 'draft' }, { status: 'approved' }] }]);
   });
 });
 
-test('a section chip lists its cards at once, below a tall timeline', async ({ app }) => {
+for (const [name, prepare] of [
+  ['freshly imported', (production) => production],
+  ['approved', approveAll],
+]) {
+  test(`the play, ${name}, goes from 43 conflicts to its one clash in 3 taps`, async ({ app }) => {
+    await app.seedProduction(prepare(await importSample('plays/dream-for-eight.csv')));
+    app.resetCounts();
+    await app.openTab('Conflicts');
+    await expect(app.getText('42 of 43 conflicts clear if changes take turns')).toBeVisible();
+    await app.tap('Fix dresser conflicts');
+    await app.tap('Apply here');
+    await expect(app.getText('1 conflict needs your decision')).toBeVisible();
+    await expect(app.getControl(/^Station: SR booth, \d+ s overlap/)).toBeInViewport();
+    expect(app.tapCount).toBe(3);
+  });
+}
+
+test('one tap marks the nine changes of the play that have no dresser as self-changes', async ({ app }) => {
+  await app.seedProduction(await importSample('plays/dream-for-eight.csv'));
+  await app.openTab('Conflicts');
+  await app.tap('No dresser 9', 'radio');
+  await app.tap('Mark all 9 “Dresses self”');
+  await expect(app.getControl('Conflicts, 43 problems', 'tab')).toBeVisible();
+});
+
+test('a double tap on a fix does not apply the fix of the next card', async ({ app }) => {
+  const changes = [0, 0, 600, 600].map((windowStartSec) => ({ windowStartSec, station: '' }));
+  await app.seedProduction(buildProduction(changes));
+  await app.openTab('Conflicts');
+  await expect(app.getText('All 2 conflicts clear if changes take turns')).toBeVisible();
+  await app.doubleTap('Performer 1 first, then Performer 2');
+  await expect(app.getText('1 conflict clears if changes take turns')).toBeVisible();
+});
+
+test('a short-handed change keeps the board from saying that all is clear', async ({ app }) => {
+  await app.seedProduction(addRecords(buildProduction([{ teamSize: 2 }]), 'dresser', 'Sam'));
+  await app.openTab('Conflicts');
+  await expect(app.getText('Still to settle: 1 short-handed change')).toBeVisible();
+  await app.tap('Add Sam');
+  await expect(app.getText(ALL_CLEAR)).toBeVisible();
+});
+
+test('a section chip lists its cards at once', async ({ app }) => {
   await app.seedProduction(await importSample('musical.csv'));
   await app.openTab('Conflicts');
-  await app.tap('Overrun (22)', 'radio');
+  await app.tap('Overrun 22', 'radio');
   await expect(app.getControl(/Overrun, /).nth(3)).toBeInViewport();
 });
 
 test('an empty board counts the changes that it could not check', async ({ app }) => {
-  await app.seedProduction(buildProduction([{ windowStartSec: null }, { dressers: [] }]));
+  await app.seedProduction(buildProduction([{ windowStartSec: null }, { station: '' }]));
   await app.openTab('Conflicts');
-  await expect(app.getText('No conflicts found in entered data')).toBeVisible();
+  await expect(app.getText(ALL_CLEAR)).toBeVisible();
   await expect(app.getText(/^2 changes could not be fully checked/)).toBeVisible();
 });
 
@@ -80,6 +114,6 @@ test('1,000 overlapping changes make one card whose pairs can be fixed', async (
   await app.seedProduction(addRecords(buildProduction(changes), 'station', 'SL'));
   await app.openTab('Conflicts');
   await app.tap('Show all 499,500 pairs');
-  await app.tap('Move QC 2 to SL');
+  await app.tap('Move QC 2 (Performer 2) to SL');
   await expect(app.getText('498,501 pairs')).toBeVisible();
 });

@@ -1,19 +1,32 @@
 import { screen } from '@testing-library/react-native';
+import { buildProduction } from '../support/builders';
 import { buildSmallShow, launchApp, pressControl } from './phoneDriver';
 
-test('the timeline moves to a conflict and opens its change', async () => {
-  await launchApp(buildSmallShow());
+async function openBoard(production) {
+  await launchApp(production);
   await pressControl(/^Conflicts/, 'tab');
-  await pressControl('Next problem');
-  await pressControl(/^LX 41/, 'link');
-  expect(await screen.findByDisplayValue('44:45')).toBeOnTheScreen();
+}
+
+test('the cards are shown before the verdict is known', async () => {
+  await openBoard(buildSmallShow());
+  expect(screen.getByText(/^Checking 1 conflict/)).toBeOnTheScreen();
+  expect(screen.getByText('20 s overlap')).toBeOnTheScreen();
+});
+
+test('an edit withdraws the verdict until it is worked out again', async () => {
+  await openBoard(
+    buildProduction([0, 0, 600, 600].map((windowStartSec) => ({ windowStartSec, station: '' }))),
+  );
+  await screen.findByText('All 2 conflicts clear if changes take turns');
+  await pressControl('Performer 1 first, then Performer 2');
+  expect(screen.queryByText(/clears? if changes take turns|Clear by taking turns/)).toBeNull();
+  expect(await screen.findByText('1 conflict clears if changes take turns')).toBeOnTheScreen();
 });
 
 test('a dresser search shows progress and can be cancelled', async () => {
-  await launchApp(buildSmallShow());
-  await pressControl(/^Conflicts/, 'tab');
+  await openBoard(buildSmallShow());
   await pressControl('Fix dresser conflicts');
-  expect(screen.getByText('Looking for the best plan: 0%')).toBeOnTheScreen();
+  expect(screen.getByText('Trying turns and teams: 0%')).toBeOnTheScreen();
   await pressControl('Cancel');
   expect(await screen.findByText('20 s overlap')).toBeOnTheScreen();
 });
