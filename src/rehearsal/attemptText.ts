@@ -2,9 +2,8 @@ import { maxBy } from 'es-toolkit/array';
 import { formatClock } from '../format/showClock';
 import { joinParts } from '../format/text';
 import type { Attempt } from '../production/attemptSchema';
-import { getOwnerName } from '../production/changeNames';
-import { getRecordName } from '../production/records';
-import { SELF_OWNER_ID, type Production, type QuickChange, type Step } from '../production/schema';
+import type { Production, QuickChange, Step } from '../production/schema';
+import { getLaneName } from '../schedule/laneNames';
 import type { Timing } from '../schedule/timing';
 
 /** Formats the window and what the walks and the turn take from it. Returns an empty string if they take nothing. */
@@ -32,12 +31,14 @@ export function describeLongestStep({ steps }: Attempt): string {
   return `Costs the most: ${longest.description}`;
 }
 
-/** Names the lane of `ownerId`, which is a dresser, the performer, or null for anyone. */
-export function getLaneName(production: Production, change: QuickChange, ownerId: string | null): string {
-  const performer = ownerId === SELF_OWNER_ID && getRecordName(production, 'performer', change.performerId);
-  return performer || getOwnerName(production, ownerId) || 'Anyone';
+export function describeStep(production: Production, change: QuickChange, step: Step): string {
+  return joinParts([
+    step.description,
+    step.ownerId && getLaneName(production, change.performerId, step.ownerId),
+  ]);
 }
 
-export function describeStep(production: Production, change: QuickChange, step: Step): string {
-  return joinParts([step.description, step.ownerId && getLaneName(production, change, step.ownerId)]);
+/** Formats a measured time against the planned one, as in "13 / 6 s". */
+export function formatStepTime(measuredSec: number, { durationSec }: Step): string {
+  return durationSec === null ? `${measuredSec} s` : `${measuredSec} / ${durationSec} s`;
 }

@@ -40,14 +40,9 @@ describe('listRunRows', () => {
     ]);
   });
 
-  test('puts an unplanned change before the row whose sort key it has', () => {
+  test('puts an unplanned change at its row index', () => {
     const production = buildProduction([{}, {}]);
-    const run = addUnplannedChange(
-      production,
-      buildRun(production, []),
-      { changeId: 'new', sortSec: 780 },
-      0,
-    );
+    const run = addUnplannedChange(production, buildRun(production, []), { changeId: 'new', rowIndex: 1 }, 0);
     expect(listRowLabels(production, run)).toEqual(['QC 1', 'Unplanned 1', 'QC 2']);
   });
 });

@@ -6,8 +6,7 @@ import { getChangeProgress, indexMarks, isPending } from './runMarks';
 import type { RunThrough } from './runThrough';
 import { createUnplannedDraft, listUnappliedChanges } from './unplannedChanges';
 
-/** `sortSec` is the planned entrance. A change with no start has that of the change before it. */
-export type RunRow = { change: QuickChange; sortSec: number; isUnplanned: boolean };
+export type RunRow = { change: QuickChange; isUnplanned: boolean };
 
 /** Lists the changes from the first cue of the run onward, and any earlier one that has a mark. */
 function listPlannedChanges(production: Production, run: RunThrough): QuickChange[] {
@@ -23,21 +22,27 @@ function listPlannedChanges(production: Production, run: RunThrough): QuickChang
   );
 }
 
-/** Lists the rows by planned entrance. No mark affects the order, so no tap moves a row. */
+/**
+ * Lists the rows by planned entrance. A change with no start follows the one before it in cue order.
+ * No mark affects the order, so no tap moves a row.
+ */
 export function listRunRows(production: Production, run: RunThrough): RunRow[] {
-  const rows: RunRow[] = listUnappliedChanges(production, run).map((unplanned) => ({
-    change: createUnplannedDraft(production, unplanned),
-    sortSec: unplanned.sortSec,
-    isUnplanned: true,
-  }));
-  let sortSec = 0;
-  for (const change of listPlannedChanges(production, run)) {
-    sortSec = getWindow(change)?.endSec ?? change.windowStartSec ?? sortSec;
-    rows.push({ change, sortSec, isUnplanned: false });
-  }
-  return [...rows.keys()]
-    .sort((first, second) => rows[first].sortSec - rows[second].sortSec || first - second)
-    .map((index) => rows[index]);
+  let entranceSec = 0;
+  const rows: RunRow[] = listPlannedChanges(production, run)
+    .map((change) => {
+      entranceSec = getWindow(change)?.endSec ?? change.windowStartSec ?? entranceSec;
+      return { change, entranceSec, isUnplanned: false };
+    })
+    .sort(
+      (first, second) =>
+        first.entranceSec - second.entranceSec || first.change.cueOrder - second.change.cueOrder,
+    );
+  for (const unplanned of listUnappliedChanges(production, run))
+    rows.splice(unplanned.rowIndex, 0, {
+      change: createUnplannedDraft(production, unplanned),
+      isUnplanned: true,
+    });
+  return rows;
 }
 
 function isSameExit(first: QuickChange, second: QuickChange): boolean {

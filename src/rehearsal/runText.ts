@@ -1,9 +1,9 @@
 import { formatDateTime } from '../format/dateText';
-import { formatClock, formatClockRange } from '../format/showClock';
+import { formatClock, formatClockRange, formatWindow } from '../format/showClock';
 import { getChangeName } from '../production/changeNames';
 import { WINDOW_LENGTH_RANGE, WINDOW_START_RANGE } from '../production/limits';
 import type { Production } from '../production/schema';
-import type { WindowWarning } from './measuredWindows';
+import type { MarkedTimes, MeasuredWindow, WindowWarning } from './measuredWindows';
 import { listLastTapMarks } from './runMarks';
 import type { RunRow } from './runRows';
 import type { MarkType, RunThrough } from './runThrough';
@@ -34,4 +34,13 @@ export function formatRunDate(timeMs: number): string {
 
 export function describeRunStart({ startedAtMs }: RunThrough): string {
   return startedAtMs === null ? 'Date not recorded' : `Started ${formatRunDate(startedAtMs)}`;
+}
+
+export function describeMeasuredTimes({ startSec, lengthSec }: MarkedTimes): string {
+  return `Measured: ${lengthSec === null ? `only the exit, at ${formatClock(startSec)}` : formatWindow(startSec, lengthSec)}`;
+}
+
+export function describePlannedTimes({ change, isUnplanned, isAlreadyPlanned }: MeasuredWindow): string {
+  if (isUnplanned) return 'Not in the plan. Applying it adds a draft.';
+  return `Planned: ${isAlreadyPlanned ? 'the same' : formatWindow(change.windowStartSec, change.windowLengthSec)}`;
 }

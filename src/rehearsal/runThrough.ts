@@ -33,10 +33,10 @@ const choiceSchema = v.object({
 /** A change that was noted during the run. Applying it creates a change whose id is `changeId`. */
 const unplannedChangeSchema = v.object({
   changeId: v.string(),
-  number: v.number(),
+  cueLabel: v.string(),
   performerName: v.optional(v.string(), ''),
-  /** The sort key of its row. */
-  sortSec: v.number(),
+  /** Where its row is inserted in the list. */
+  rowIndex: v.number(),
 });
 
 const currentSchema = v.object({
@@ -111,17 +111,3 @@ export const runThroughSchema = v.union([
   currentSchema,
   v.pipe(version1Schema, v.transform(migrateVersion1)),
 ]);
-
-/** Rewrites every change id in `run`, for a copy of its production. An id that is not in `idMap` is kept. */
-export function remapRunChangeIds(run: RunThrough, idMap: ReadonlyMap<string, string>): RunThrough {
-  const mapId = (id: string): string => idMap.get(id) ?? id;
-  const mapItems = <Item extends { changeId: string }>(items: Item[]): Item[] =>
-    items.map((item) => ({ ...item, changeId: mapId(item.changeId) }));
-  return {
-    ...run,
-    firstChangeId: run.firstChangeId && mapId(run.firstChangeId),
-    marks: mapItems(run.marks),
-    unplannedChanges: mapItems(run.unplannedChanges),
-    choices: mapItems(run.choices),
-  };
-}

@@ -9,7 +9,7 @@ const production = buildProduction([{ performer: 'Ada', section: 'Act 1' }, { se
 const run = addUnplannedChange(
   production,
   startRunThrough(null, 0, 0),
-  { changeId: 'new', sortSec: 0 },
+  { changeId: 'new', rowIndex: 0 },
   690_000,
 );
 const applyRun = (source) =>
@@ -38,4 +38,14 @@ test('an applied change cannot be added twice', () => {
 
 test('undoing its exit removes it', () => {
   expect(undoLastTap(run).unplannedChanges).toEqual([]);
+});
+
+test('its label differs from that of an earlier run’s unplanned change', () => {
+  const nextRun = addUnplannedChange(
+    applyRun(run),
+    startRunThrough(null, 0, 0),
+    { changeId: 'next', rowIndex: 0 },
+    0,
+  );
+  expect(nextRun.unplannedChanges[0].cueLabel).toBe('Unplanned 2');
 });

@@ -8,7 +8,7 @@ import type { RunThrough, UnplannedChange } from './runThrough';
 export function createUnplannedDraft(production: Production, unplanned: UnplannedChange): QuickChange {
   return {
     ...createBlankChange(production, unplanned.changeId),
-    cueLabel: `Unplanned ${unplanned.number}`,
+    cueLabel: unplanned.cueLabel,
     performerId: findRecordByName(production.performers, unplanned.performerName)?.id ?? null,
     attempts: [],
     status: 'draft',
@@ -24,14 +24,23 @@ export function listUnappliedChanges(
   return unplannedChanges.filter(({ changeId }) => !findChange(production, changeId));
 }
 
+function createUnusedLabel(production: Production, run: RunThrough): string {
+  const usedLabels = new Set(
+    [...production.changes, ...run.unplannedChanges].map(({ cueLabel }) => cueLabel),
+  );
+  let number = 1;
+  while (usedLabels.has(`Unplanned ${number}`)) number += 1;
+  return `Unplanned ${number}`;
+}
+
 /** Adds an unplanned change and marks its exit. Its performer can be named later. */
 export function addUnplannedChange(
   production: Production,
   run: RunThrough,
-  fields: Pick<UnplannedChange, 'changeId' | 'sortSec'>,
+  fields: Pick<UnplannedChange, 'changeId' | 'rowIndex'>,
   nowMs: number,
 ): RunThrough {
-  const unplanned = { ...fields, number: (run.unplannedChanges.at(-1)?.number ?? 0) + 1, performerName: '' };
+  const unplanned = { ...fields, cueLabel: createUnusedLabel(production, run), performerName: '' };
   const next = { ...run, unplannedChanges: [...run.unplannedChanges, unplanned] };
   return addMarks(next, [createUnplannedDraft(production, unplanned)], 'exit', nowMs);
 }

@@ -1,5 +1,5 @@
 import { approveAll, buildProduction, setVenue } from '../support/builders';
-import { installDeviceClock, setElapsedTime, tapAtTimes } from './deviceClock';
+import { installDeviceClock, setElapsedTime, tapAtTimes } from './clockDriver';
 import { expect, test } from './fixtures';
 
 async function openRehearsal(app, production) {
@@ -25,7 +25,7 @@ test.describe('rehearsing a change', () => {
   });
 
   test('the window counts down by timestamps, without ticks in between', async ({ app, page }) => {
-    await setClock(app, 41);
+    await setElapsedTime(app, 41);
     await expect(page.getByRole('timer')).toContainText('0:19');
   });
 

@@ -9,19 +9,22 @@ import { Text } from '../../ui/Text';
 import { createStyleHook } from '../../ui/theme';
 
 const PLOT_HEIGHT = 90;
+/** A line above this multiple of the tallest bar would flatten the bars, so it is omitted. */
+const MAX_LINE_RATIO = 2;
 
 type Props = { attempts: readonly Attempt[]; availableSec: number | null };
 
 /** One bar for each attempt, oldest first, against a line at `availableSec`. */
 export function AttemptChart({ attempts, availableSec }: Props): ReactElement {
   const styles = useStyles();
-  const limitSec = availableSec === null ? null : Math.max(0, availableSec);
   const totalsSec = attempts.map(getAttemptTotalSec);
+  const hasLine = availableSec !== null && availableSec <= MAX_LINE_RATIO * Math.max(...totalsSec);
+  const limitSec = hasLine ? Math.max(0, availableSec) : null;
   const pointsPerSec = PLOT_HEIGHT / Math.max(1, limitSec ?? 0, ...totalsSec);
   const caption =
     limitSec === null
       ? 'Seconds for each try.'
-      : `Seconds for each try. The line is the ${formatClock(limitSec)} that the steps have.`;
+      : `Seconds for each try. The line is the ${formatClock(limitSec)} allowed.`;
   return (
     <Column accessible role="img" aria-label={`${caption} Oldest first: ${totalsSec.join(', ')}`} gap="xs">
       <Row gap="xs" style={styles.plot}>

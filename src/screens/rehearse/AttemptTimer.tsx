@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StopwatchToolbar, ToolbarButton } from '../../components/StopwatchToolbar';
 import { listStepProgress } from '../../rehearsal/activeAttempt';
 import { hasConcurrentSteps } from '../../rehearsal/stepPhases';
@@ -18,16 +18,17 @@ const VISIBLE_STEP_COUNT = 8;
 export function AttemptTimer(props: AttemptProps): ReactElement {
   const gutter = useGutter();
   const { production, change, active, rehearsal } = props;
+  const isPaused = !isRunning(active.stopwatch);
+  const isWhole = active.steps.length === 0;
   const hasLanes = hasConcurrentSteps(active.steps);
   const firstIndex = Math.max(0, Math.min(active.taps.length - 1, active.steps.length - VISIBLE_STEP_COUNT));
   return (
     <>
-      <View style={{ paddingHorizontal: gutter, paddingBottom: SPACE.xs }}>
-        <Countdown production={production} change={change} stopwatch={active.stopwatch} />
+      <View style={[styles.countdown, isWhole && styles.centered, { paddingHorizontal: gutter }]}>
+        <Countdown production={production} change={change} stopwatch={active.stopwatch} isPaused={isPaused} />
       </View>
-      {hasLanes ? (
-        <LaneButtons {...props} />
-      ) : (
+      {hasLanes && <LaneButtons {...props} />}
+      {!hasLanes && !isWhole && (
         <ScrollArea>
           <StepProgressList
             production={production}
@@ -39,7 +40,7 @@ export function AttemptTimer(props: AttemptProps): ReactElement {
       <Footer>
         {!hasLanes && <SequentialButton {...props} />}
         <StopwatchToolbar
-          isPaused={!isRunning(active.stopwatch)}
+          isPaused={isPaused}
           canUndo={active.taps.length > 0}
           onUndo={rehearsal.undoTap}
           onTogglePause={rehearsal.pauseOrResume}
@@ -50,3 +51,8 @@ export function AttemptTimer(props: AttemptProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingBottom: SPACE.xs },
+  centered: { flex: 1, justifyContent: 'center' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useElapsedSec } from '../../commands/useElapsedSec';
 import { StepBar } from '../../components/StepBar';
 import { formatClock } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import type { Production, QuickChange } from '../../production/schema';
 import { getAvailableSec, getMeasuredTiming } from '../../rehearsal/attempts';
 import { describeDeductions } from '../../rehearsal/attemptText';
@@ -10,10 +11,10 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
 
-type Props = { production: Production; change: QuickChange; stopwatch: Stopwatch };
+type Props = { production: Production; change: QuickChange; stopwatch: Stopwatch; isPaused?: boolean };
 
 /** Counts down the time that the walks and the turn leave for the steps, or up when the window has no length. */
-export function Countdown({ production, change, stopwatch }: Props): ReactElement {
+export function Countdown({ production, change, stopwatch, isPaused }: Props): ReactElement {
   const elapsedSec = useElapsedSec(stopwatch);
   const timing = getMeasuredTiming(production, change, elapsedSec);
   const availableSec = getAvailableSec(timing);
@@ -30,7 +31,7 @@ export function Countdown({ production, change, stopwatch }: Props): ReactElemen
           {formatClock(timing.bufferSec ?? elapsedSec)}
         </Text>
         <Text {...captionProps} color={timing.isOverrun ? 'danger' : 'muted'}>
-          {caption}
+          {joinParts([caption, isPaused && 'Paused'])}
         </Text>
         {deductions ? (
           <Text {...captionProps} variant="caption" color="muted">

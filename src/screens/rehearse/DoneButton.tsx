@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../ui/theme';
@@ -12,12 +13,16 @@ type Props = Pick<TouchableProps, 'label' | 'disabled' | 'onPress' | 'style'> & 
   lineCount: number;
 };
 
-/** A large target that shows what it ends, so that the current step is always in view. */
+/** A large target that shows what it ends, so that the current step is always in view. Without `onPress` it is idle. */
 export function DoneButton({ heading, description, time, lineCount, style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  const textProps = { color: 'onAccent', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
-  return (
-    <Touchable {...props} accessibilityHint={description} style={[styles.button, style]}>
+  const isIdle = !props.onPress;
+  const textProps = {
+    color: isIdle ? 'muted' : 'onAccent',
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+  } as const;
+  const content = (
+    <>
       <Row>
         <Text {...textProps} grows variant="strong" numberOfLines={1}>
           {heading}
@@ -27,16 +32,29 @@ export function DoneButton({ heading, description, time, lineCount, style, ...pr
       <Text {...textProps} variant="title" numberOfLines={lineCount}>
         {description}
       </Text>
+    </>
+  );
+  if (isIdle)
+    return (
+      <View accessible style={[styles.frame, styles.idle, style]}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable {...props} accessibilityHint={description} style={[styles.frame, styles.active, style]}>
+      {content}
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: {
+  frame: {
     justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
-    paddingVertical: 6,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.accentFill,
   },
+  active: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
+  idle: { borderColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../ui/layout';
-import { formatStepDuration } from '../../format/showClock';
+import { joinParts } from '../../format/text';
 import { STEP_DURATION_RANGE } from '../../production/limits';
 import { isApplicableDuration, type StepMeasurement } from '../../rehearsal/stepMeasurements';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 
@@ -15,9 +14,6 @@ export function MeasurementRow({
   latestSec,
   slowestSec,
 }: StepMeasurement & { title: string }): ReactElement {
-  const [planned, latest, slowest] = [step.durationSec, latestSec, slowestSec].map((seconds) =>
-    formatStepDuration(seconds, '–'),
-  );
   const excessSec = latestSec !== null && step.durationSec !== null ? latestSec - step.durationSec : 0;
   return (
     <Column gap="none">
@@ -32,7 +28,11 @@ export function MeasurementRow({
         )}
       </Row>
       <Text color="muted">
-        Planned {planned} · Latest {latest} · Slowest {slowest}
+        {joinParts([
+          step.durationSec === null ? 'No planned time' : `Planned ${step.durationSec} s`,
+          latestSec !== null && `Latest ${latestSec} s`,
+          slowestSec !== null && `Slowest ${slowestSec} s`,
+        ])}
       </Text>
       {latestSec !== null && !isApplicableDuration(latestSec) && (
         <Notice

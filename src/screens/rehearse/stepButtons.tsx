@@ -8,8 +8,9 @@ import {
   type ActiveAttempt,
   type StepProgress,
 } from '../../rehearsal/activeAttempt';
-import { describeStep, getLaneName } from '../../rehearsal/attemptText';
+import { describeStep, formatStepTime } from '../../rehearsal/attemptText';
 import { isRunning, type Stopwatch } from '../../rehearsal/stopwatch';
+import { getLaneName } from '../../schedule/laneNames';
 import { useGutter } from '../../ui/layout';
 import { SPACE } from '../../ui/theme';
 import { DoneButton } from './DoneButton';
@@ -19,8 +20,7 @@ const STEP_BUTTON_HEIGHT_RATIO = 0.2;
 
 function StepTime({ stopwatch, progress }: { stopwatch: Stopwatch; progress: StepProgress }): string {
   const elapsedSec = useElapsedSec(stopwatch, progress.startMs);
-  const { durationSec } = progress.step;
-  return durationSec === null ? `${elapsedSec} s` : `${elapsedSec} / ${durationSec} s`;
+  return formatStepTime(elapsedSec, progress.step);
 }
 
 export type AttemptProps = {
@@ -41,8 +41,8 @@ export function SequentialButton({ production, change, active, rehearsal }: Atte
       <DoneButton
         {...props}
         label="Change done"
-        heading="Tap when the performer is dressed"
-        description="Change done"
+        heading="Tap when dressed"
+        description="✓ Change done"
         onPress={rehearsal.markChangeDone}
       />
     );
@@ -51,7 +51,7 @@ export function SequentialButton({ production, change, active, rehearsal }: Atte
     <DoneButton
       {...props}
       label="Step done"
-      heading={`Step done · ${current.stepIndex + 1} of ${active.steps.length}`}
+      heading={`✓ Step done · ${current.stepIndex + 1} of ${active.steps.length}`}
       description={describeStep(production, change, current.step)}
       time={<StepTime stopwatch={active.stopwatch} progress={current} />}
       onPress={() => rehearsal.markStepDone(current.stepIndex)}
@@ -59,13 +59,13 @@ export function SequentialButton({ production, change, active, rehearsal }: Atte
   );
 }
 
-/** One button for each person, in the same position throughout. It is disabled while they wait for the others. */
+/** One button for each person, in the same position throughout. It is idle while they wait for the others. */
 export function LaneButtons({ production, change, active, rehearsal }: AttemptProps): ReactElement {
   const gutter = useGutter();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.lanes, { paddingHorizontal: gutter }]}>
       {listLaneProgress(active).map(({ ownerId, next }) => {
-        const laneName = getLaneName(production, change, ownerId);
+        const laneName = getLaneName(production, change.performerId, ownerId);
         const idleText = next ? 'Waiting' : '';
         return (
           <DoneButton
@@ -75,8 +75,8 @@ export function LaneButtons({ production, change, active, rehearsal }: AttemptPr
             description={next?.step.description ?? 'Finished'}
             time={next?.isCurrent ? <StepTime stopwatch={active.stopwatch} progress={next} /> : idleText}
             lineCount={1}
-            disabled={!next?.isCurrent || !isRunning(active.stopwatch)}
-            onPress={() => next && rehearsal.markStepDone(next.stepIndex)}
+            disabled={!isRunning(active.stopwatch)}
+            onPress={next?.isCurrent ? () => rehearsal.markStepDone(next.stepIndex) : undefined}
             style={styles.lane}
           />
         );

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../ui/layout';
 import { StyleSheet } from 'react-native';
 import { useUpdateRun } from '../../commands/useRunThrough';
 import { BufferBadge } from '../../components/changeParts';
-import { formatWindow } from '../../format/showClock';
 import { getChangeName } from '../../production/changeNames';
 import type { Production } from '../../production/schema';
 import { selectWindows, type MeasuredWindow } from '../../rehearsal/measuredWindows';
-import { WINDOW_WARNING_MESSAGES } from '../../rehearsal/runText';
+import {
+  describeMeasuredTimes,
+  describePlannedTimes,
+  WINDOW_WARNING_MESSAGES,
+} from '../../rehearsal/runText';
 import { getTiming } from '../../schedule/schedule';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { CheckboxRow } from '../../ui/OptionRow';
 import { Text } from '../../ui/Text';
@@ -20,15 +22,10 @@ import { useShowMarkMenu } from './useShowMarkMenu';
 
 type Props = { production: Production; measured: MeasuredWindow };
 
-function describePlan({ change, isUnplanned, isAlreadyPlanned }: MeasuredWindow): string {
-  if (isUnplanned) return 'Not in the plan. Applying it adds a draft.';
-  return `Planned: ${isAlreadyPlanned ? 'the same' : formatWindow(change.windowStartSec, change.windowLengthSec)}`;
-}
-
 export function MeasuredWindowCard({ production, measured }: Props): ReactElement {
   const updateRun = useUpdateRun();
   const showMarkMenu = useShowMarkMenu(production);
-  const { startSec, lengthSec, warning, isSelected } = measured;
+  const { warning, isSelected } = measured;
   const changeName = getChangeName(production, measured.change);
   return (
     <Card style={styles.card}>
@@ -52,10 +49,10 @@ export function MeasuredWindowCard({ production, measured }: Props): ReactElemen
         />
       </Row>
       <Row wraps spreads>
-        <Text variant="strong">Measured: {formatWindow(startSec, lengthSec)}</Text>
+        <Text variant="strong">{describeMeasuredTimes(measured)}</Text>
         {warning !== 'outOfRange' && <BufferBadge timing={getTiming(production, measured.measuredChange)} />}
       </Row>
-      <Text color="muted">{describePlan(measured)}</Text>
+      <Text color="muted">{describePlannedTimes(measured)}</Text>
       {warning && <Notice tone="warning" text={WINDOW_WARNING_MESSAGES[warning]} />}
     </Card>
   );

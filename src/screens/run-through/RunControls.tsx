@@ -15,11 +15,11 @@ import { useRecordTap } from './useRecordTap';
 
 type Props = RunProps & {
   onExit: (nextRun: RunThrough, changeIds: string[]) => void;
-  /** Returns the sort key at which a new row is visible. */
-  getUnplannedSortSec: () => number;
+  /** Returns the index at which a new row is visible. */
+  getNewRowIndex: () => number;
 };
 
-export function RunControls({ production, run, onExit, getUnplannedSortSec }: Props): ReactElement {
+export function RunControls({ production, run, onExit, getNewRowIndex }: Props): ReactElement {
   const { createId } = useServices();
   const updateRun = useUpdateRun();
   const recordTap = useRecordTap();
@@ -35,7 +35,7 @@ export function RunControls({ production, run, onExit, getUnplannedSortSec }: Pr
   }
 
   function noteUnplannedChange(): void {
-    const fields = { changeId: createId(), sortSec: getUnplannedSortSec() };
+    const fields = { changeId: createId(), rowIndex: getNewRowIndex() };
     void recordTap((current, nowMs) => addUnplannedChange(production, current, fields, nowMs));
   }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../ui/layout';
+import { Row, Column } from '../../ui/layout';
 import { useUpdateRun } from '../../commands/useRunThrough';
 import { ProblemDiff } from '../../components/ProblemDiff';
 import { previewEdit } from '../../edits/edit';
@@ -10,7 +10,6 @@ import { getAppliedAtMs, selectWindows, type MeasuredWindow } from '../../rehear
 import { getLastTapShowSec } from '../../rehearsal/runClock';
 import { formatRunDate } from '../../rehearsal/runText';
 import { Button } from '../../ui/Button';
-import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import type { RunProps } from './runProps';

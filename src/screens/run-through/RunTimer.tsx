@@ -44,9 +44,10 @@ export function RunTimer({ production, run }: RunProps): ReactElement {
     if (index !== null) void list.scrollToIndex({ index, animated: true });
   }
 
-  function getTopSortSec(): number {
-    const topIndex = listRef.current ? getFullyVisibleRange(listRef.current).startIndex : 0;
-    return rows.at(findPendingRowIndex(rows, run, topIndex))?.sortSec ?? 0;
+  function getFirstVisiblePendingIndex(): number {
+    const topIndex =
+      listRef.current && rows.length > 0 ? getFullyVisibleRange(listRef.current).startIndex : 0;
+    return findPendingRowIndex(rows, run, topIndex);
   }
 
   const status = (
@@ -59,8 +60,8 @@ export function RunTimer({ production, run }: RunProps): ReactElement {
       style={[styles.status, isPaused && styles.pausedStatus]}
     >
       {isPaused
-        ? `Paused · ${describeRunStart(run)}`
-        : describeLastTap(rows, production, run) || 'Running · Soonest entrance first'}
+        ? 'The clock is paused'
+        : describeLastTap(rows, production, run) || 'Running. Soonest entrance first.'}
     </Text>
   );
   const list = (
@@ -90,12 +91,21 @@ export function RunTimer({ production, run }: RunProps): ReactElement {
     />
   );
   const controls = (
-    <RunControls production={production} run={run} onExit={revealRows} getUnplannedSortSec={getTopSortSec} />
+    <RunControls
+      production={production}
+      run={run}
+      onExit={revealRows}
+      getNewRowIndex={getFirstVisiblePendingIndex}
+    />
   );
 
   if (!isWide) {
     return (
-      <Screen title={RUN_SCREEN_TITLE} actions={<ShowClock stopwatch={run.stopwatch} />}>
+      <Screen
+        title={RUN_SCREEN_TITLE}
+        subtitle={describeRunStart(run)}
+        actions={<ShowClock stopwatch={run.stopwatch} />}
+      >
         {status}
         {list}
         {controls}
@@ -103,7 +113,7 @@ export function RunTimer({ production, run }: RunProps): ReactElement {
     );
   }
   return (
-    <Screen title={RUN_SCREEN_TITLE} subtitle={production.title}>
+    <Screen title={RUN_SCREEN_TITLE} subtitle={describeRunStart(run)}>
       <SplitView
         main={list}
         side={

@@ -11,6 +11,7 @@ import { addMarks, getChangeProgress, isPending, type ChangeMarks } from '../../
 import { MARK_LABELS } from '../../rehearsal/runText';
 import type { Stopwatch } from '../../rehearsal/stopwatch';
 import { listChangeMarks } from '../../schedule/changeIssues';
+import { Icon } from '../../ui/Icon';
 import { useGutter } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../ui/theme';
@@ -19,6 +20,7 @@ import { useRecordTap } from './useRecordTap';
 import { useShowMarkMenu } from './useShowMarkMenu';
 
 const ACTION_WIDTH = 104;
+const MENU_ICON_SIZE = 16;
 
 type OffstageTimeProps = { stopwatch: Stopwatch; exitMs: number; windowLengthSec: number | null };
 
@@ -71,12 +73,19 @@ export function RunTimerRow({
         onPress={() => showMarkMenu({ change, isUnplanned, marks })}
         style={styles.summary}
       >
-        <Text numberOfLines={2} color="muted">
-          <Text variant="strong" color={isPending(marks) ? 'text' : 'muted'}>
+        <View style={styles.menuIcon}>
+          <Icon name="ellipsis-vertical" color="muted" size={MENU_ICON_SIZE} />
+        </View>
+        <View style={styles.title}>
+          <Text variant="strong" color={isPending(marks) ? 'text' : 'muted'} numberOfLines={1}>
             {performer || change.cueLabel}
           </Text>
-          {performer && ` · ${change.cueLabel}`}
-        </Text>
+          {performer ? (
+            <Text color="muted" numberOfLines={1}>
+              {change.cueLabel}
+            </Text>
+          ) : null}
+        </View>
         <Text
           variant={isOffstage ? 'label' : 'caption'}
           color={isOffstage ? 'accent' : 'muted'}
@@ -127,7 +136,14 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
   },
   pendingRow: { backgroundColor: colors.surface },
-  summary: { flex: 1, justifyContent: 'center' },
+  summary: {
+    flex: 1,
+    justifyContent: 'center',
+    marginStart: -SPACE.sm,
+    paddingStart: MENU_ICON_SIZE + SPACE.xs,
+  },
+  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  menuIcon: { position: 'absolute', start: 0 },
   action: {
     width: ACTION_WIDTH,
     alignSelf: 'stretch',

@@ -1,6 +1,8 @@
 import { buildProduction, setVenue } from '../../support/builders';
-import { installDeviceClock, setElapsedTime } from '../deviceClock';
+import { installDeviceClock, setElapsedTime } from '../clockDriver';
 import { describeTour } from './describeTour';
+
+const SHORTEST_PHONE = { width: 320, height: 568 };
 
 function buildProductionWithLanes() {
   const steps = [
@@ -85,6 +87,9 @@ describeTour(async (app, inspectScreen) => {
   let elapsedSec = 0;
   const advanceTime = (seconds) => setElapsedTime(app, (elapsedSec += seconds));
   const [{ title }] = await app.readStoredProductions();
+  const { width } = app.page.viewportSize();
+  // Both clocks have fixed parts above and below a scrolling area, so the shortest phone is their worst case.
+  if (width === SHORTEST_PHONE.width) await app.page.setViewportSize(SHORTEST_PHONE);
   await installDeviceClock(app);
   for (const tour of [tourAttempts, tourRunThrough]) {
     await app.reloadAndOpen(title);

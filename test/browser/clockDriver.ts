@@ -1,3 +1,5 @@
+import { approveAll } from '../support/builders';
+
 const START_MS = Date.parse('2027-01-08T19:30:00Z');
 
 /**
@@ -27,4 +29,11 @@ export async function tapAtTimes(app, taps) {
     await setElapsedTime(app, elapsedSec);
     await app.tap(name);
   }
+}
+
+export async function openRunThrough(app, production) {
+  await installDeviceClock(app);
+  await app.seedProduction(approveAll(production));
+  await app.tap('Production menu');
+  await app.tap('Time a run-through');
 }
