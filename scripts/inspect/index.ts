@@ -8,13 +8,15 @@ import { describeProduction } from '../describeProduction';
 import { importProduction } from '../importProduction';
 import { applyBestPlan } from './applyBestPlan';
 import { renderSheet } from './renderSheet';
+import { updateProduction } from './updateProduction';
 
-const USAGE = `Usage: npm run -s inspect -- FILE [--plan [--without NAME]] [--sheet ${SHEET_TYPES.join('|')}]`;
+const USAGE = `Usage: npm run -s inspect -- FILE [--update NEWER] [--plan [--without NAME]] [--sheet ${SHEET_TYPES.join('|')}]`;
 
 async function inspectFile(): Promise<string> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
+      update: { type: 'string' },
       plan: { type: 'boolean' },
       without: { type: 'string', multiple: true },
       sheet: { type: 'string' },
@@ -23,14 +25,16 @@ async function inspectFile(): Promise<string> {
   if (positionals.length !== 1 || (values.without && !values.plan)) throw new Error(USAGE);
   const [path] = positionals;
   const bytes = await readFile(path);
-  const imported = bytes.toString('utf8', 0, 100).trimStart().startsWith('{')
+  const opened = bytes.toString('utf8', 0, 100).trimStart().startsWith('{')
     ? { production: readBackupFile(bytes), problems: [] }
     : await importProduction(bytes, suggestTitle(basename(path)));
-  const production = values.plan
-    ? applyBestPlan(imported.production, values.without ?? [])
-    : imported.production;
+  const { production: imported, ...report } =
+    values.update === undefined
+      ? opened
+      : await updateProduction(opened.production, await readFile(values.update));
+  const production = values.plan ? applyBestPlan(imported, values.without ?? []) : imported;
   if (values.sheet !== undefined) return renderSheet(production, values.sheet);
-  return JSON.stringify({ ...describeProduction(production), problems: imported.problems }, null, 2);
+  return JSON.stringify({ ...describeProduction(production), ...report }, null, 2);
 }
 
 inspectFile().then(console.log, (error: Error) => {

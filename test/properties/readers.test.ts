@@ -1,26 +1,23 @@
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
+import { readImportContent } from '../../scripts/importProduction';
 import { restoreProduction } from '../../src/edits/productions';
 import { formatClock, parseClock } from '../../src/format/showClock';
 import { parseDocument } from '../../src/production/document';
 import { serializeDocument } from '../../src/production/serialization';
 import { getValidationMessage } from '../../src/production/validationError';
-import { applyImport } from '../../src/spreadsheet/import/applyImport';
-import { readSpreadsheetFile } from '../../src/spreadsheet/import/importFile';
-import { guessInterpretation } from '../../src/spreadsheet/import/interpretation';
 import { parseTimeText } from '../../src/spreadsheet/import/timeText';
+import { applyImportContent } from '../../src/spreadsheet/importContent';
 import { readBackupFile } from '../../src/store/backupFile';
 import { specialText } from '../support/arbitraries';
 import { buildProduction, context } from '../support/builders';
 import { getSamplePath } from '../support/samples';
+import { buildWorkbook } from '../support/spreadsheets';
 
 async function readSpreadsheet(bytes) {
-  return applyImport(
-    buildProduction([]),
-    guessInterpretation(await readSpreadsheetFile(bytes)).proposal,
-    context,
-  );
+  const { content } = await readImportContent(bytes);
+  return applyImportContent(buildProduction([]), content, context);
 }
 
 function readBackup(bytes) {
@@ -73,7 +70,49 @@ const timeText = fc
     { maxLength: 6 },
   )
   .map((parts) => parts.join(''));
-const workbookBytes = readFileSync(getSamplePath('excel-times.xlsx'));
+const wardrobeText = fc.constantFrom(
+  'Act 2',
+  'INTERVAL',
+  'Actor: Orla',
+  'Total',
+  '"',
+  'Self',
+  'Pim (wig, hat)',
+  'Orla & Tavi',
+  'Zoe',
+  'Zoë.',
+  'Wig (8s), Gown - 40s',
+  'OFF: Maid\nON: Queen',
+  '7:42 PM',
+  '19:42',
+  '0:45:00',
+  '2.00',
+  '10:00-10:45',
+  '#N/A',
+  'SL',
+  'yes',
+  '2.1',
+);
+const cellText = fc.oneof(
+  fc.constant(''),
+  timeText,
+  wardrobeText,
+  specialText,
+  specialText.map((text) => text.repeat(12)),
+);
+
+function defineTable(headings) {
+  const rows = fc.array(fc.array(cellText, { maxLength: headings.length, size: 'max' }), { maxLength: 8 });
+  return fc
+    .tuple(fc.shuffledSubarray(headings, { minLength: 2 }), rows)
+    .map(([header, body]) => [header, ...body]);
+}
+
+const changeTable = defineTable(
+  'Cue,Order,Cue order,Act,Start,Length,Entrance,Time,Time needed,Actor,From,To,Costume,Where,Exit side,Crew,Team size,Wait,Step,Step no,Seconds,By,With previous,Notes,Other'.split(
+    ',',
+  ),
+);
 
 test('any time text gives whole non-negative seconds or null', () => {
   fc.assert(
@@ -97,52 +136,59 @@ test('a formatted time parses to the same seconds', () => {
 });
 
 test('random cells under known headings', () => {
-  const headings = [
-    'Cue',
-    'Order',
-    'Start',
-    'Length',
-    'Entrance',
-    'Actor',
-    'From',
-    'To',
-    'Costume',
-    'Where',
-    'Crew',
-    'Step',
-    'Step no',
-    'Seconds',
-    'Notes',
-    'Other',
-  ];
-  const cell = fc.oneof(
-    fc.constant(''),
-    timeText,
-    specialText,
-    specialText.map((text) => text.repeat(12)),
-  );
-  const rows = fc.array(fc.array(cell, { maxLength: headings.length, size: 'max' }), { maxLength: 8 });
   const formatRow = (cells) => cells.map((text) => `"${text.replaceAll('"', '""')}"`).join(',');
-  const table = fc.tuple(fc.shuffledSubarray(headings, { minLength: 2 }), rows);
   return checkReader(
     readSpreadsheet,
-    table.map(([header, body]) => Buffer.from([header, ...body].map(formatRow).join('\n'))),
+    changeTable.map((rows) => Buffer.from(rows.map(formatRow).join('\n'))),
   );
+});
+
+test.each(['\t', '|'])('random cells pasted unquoted between %j', (delimiter) =>
+  checkReader(
+    readSpreadsheet,
+    changeTable.map((rows) => Buffer.from(rows.map((cells) => cells.join(delimiter)).join('\n'))),
+  ),
+);
+
+test('a workbook of random acts and lists of records', () => {
+  const defineSheet = (table) => fc.record({ rows: table });
+  const sheets = fc.record({
+    'Act 1': defineSheet(changeTable),
+    'Act 2': defineSheet(changeTable),
+    Stations: defineSheet(defineTable(['Station', 'Side', 'Holds', 'Location note'])),
+    Walks: defineSheet(defineTable(['From', 'To', 'Seconds'])),
+    Looks: defineSheet(defineTable(['Actor', 'Look', 'Pieces'])),
+    Performers: defineSheet(defineTable(['Actor', 'Role'])),
+    Dressers: defineSheet(defineTable(['Dresser', 'Out'])),
+  });
+  return checkReader(async (sheetsByName) => readSpreadsheet(await buildWorkbook(sheetsByName)), sheets);
 });
 
 test('random bytes as a spreadsheet', () => checkReader(readSpreadsheet, fc.uint8Array()));
 
-test('a mutated CSV file', () =>
-  checkReader(readSpreadsheet, defineMutation(readFileSync(getSamplePath('steps-below.csv')))));
+test.each([
+  'steps-below.csv',
+  'excel-times.xlsx',
+  'reported/excel-97.xls',
+  'reported/open-document.ods',
+  'reported/utf-16.txt',
+  'reported/markdown-table.txt',
+  'charts/marks-by-scene.csv',
+  'charts/running-order.csv',
+])('a mutated %s', (fileName) =>
+  checkReader(readSpreadsheet, defineMutation(readFileSync(getSamplePath(fileName)))),
+);
 
-test('a mutated XLSX archive', () => checkReader(readSpreadsheet, defineMutation(workbookBytes)));
-
-test('an XLSX archive with mutated sheet XML', () => {
-  const parts = unzipSync(workbookBytes);
-  const path = 'xl/worksheets/sheet2.xml';
+test.each([
+  ['excel-times.xlsx', 'xl/worksheets/sheet2.xml'],
+  ['reported/two-header-rows.xlsx', 'xl/worksheets/sheet1.xml'],
+  ['reported/struck-words.xlsx', 'xl/worksheets/sheet1.xml'],
+  ['reported/open-document.ods', 'content.xml'],
+])('%s with a mutated %s', (fileName, path) => {
+  const parts = unzipSync(readFileSync(getSamplePath(fileName)));
   return checkReader(
     readSpreadsheet,
-    defineMutation(parts[path]).map((sheet) => zipSync({ ...parts, [path]: sheet })),
+    defineMutation(parts[path]).map((part) => zipSync({ ...parts, [path]: part })),
   );
 });
 

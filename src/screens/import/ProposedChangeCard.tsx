@@ -1,32 +1,39 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CueLine, PerformerLine } from '../../components/changeParts';
-import { IconLine } from '../../components/SheetEntryCard';
-import { formatCount, joinParts } from '../../format/text';
+import { formatStepDuration } from '../../format/showClock';
+import { joinParts } from '../../format/text';
+import { resolveNames } from '../../production/changeNames';
+import type { Production, QuickChange } from '../../production/schema';
+import { getTiming } from '../../schedule/schedule';
 import { describeTeam } from '../../schedule/staffing';
-import { computeTiming } from '../../schedule/timing';
 import { describeTotals } from '../../schedule/timingText';
-import type { ProposedChange } from '../../spreadsheet/import/changeReader';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 
-export const ProposedChangeCard = memo(function ProposedChangeCard({
-  change,
-}: {
-  change: ProposedChange;
-}): ReactElement {
-  const timing = computeTiming(change);
+type Props = { production: Production; change: QuickChange };
+
+/** Shows every value that was read, steps included, so that a misreading can be seen. */
+export function ProposedChangeCard({ production, change }: Props): ReactElement {
+  const timing = getTiming(production, change);
+  const names = resolveNames(production, change);
+  const stepTexts = change.steps.map(
+    ({ description, durationSec }) => `${description}: ${formatStepDuration(durationSec, 'not timed')}`,
+  );
+  const details = joinParts([describeTotals(timing), joinParts(stepTexts), change.notes], '\n');
   return (
-    <Card>
+    <Card style={styles.card}>
       <CueLine change={change} timing={timing} />
-      <PerformerLine names={change} />
-      <IconLine
-        icon="location"
-        text={joinParts([change.station || 'No station', describeTeam(change.dressers)])}
-      />
-      {change.notes !== '' && <IconLine icon="document-text" text={change.notes} />}
+      <PerformerLine names={names} />
+      <Text variant="caption">
+        {joinParts([names.station || 'No station', describeTeam(names.dressers, change.isSelfChange)])}
+      </Text>
       <Text variant="caption" color="muted">
-        Row {change.rowNumber} · {formatCount(change.steps.length, 'step')} · {describeTotals(timing)}
+        {details}
       </Text>
     </Card>
   );
-});
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.xs } });

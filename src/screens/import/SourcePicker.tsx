@@ -1,73 +1,111 @@
 import { useState, type ReactElement } from 'react';
-import { useLeaveGuard } from '../../commands/useLeaveGuard';
-import { useReadFile } from '../../commands/useReadFile';
+import { StyleSheet } from 'react-native';
+import { useExportSpreadsheet } from '../../commands/useExportSpreadsheet';
 import { catchValidationError } from '../../production/validationError';
-import { readSpreadsheetFile, readSpreadsheetText } from '../../spreadsheet/import/importFile';
-import { guessInterpretation, type Interpretation } from '../../spreadsheet/import/interpretation';
-import type { Table } from '../../spreadsheet/import/table';
-import { Button } from '../../ui/Button';
+import { SHEET_EXAMPLES } from '../../spreadsheet/import/examples';
+import { readSpreadsheetText } from '../../spreadsheet/import/importFile';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { confirmDiscard } from '../../ui/FormDialog';
 import { ScrollArea } from '../../ui/ScrollArea';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { SplitView, useIsWide } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { useDialogs } from '../../ui/useDialogs';
+import { ExampleCard } from './ExampleCard';
+import type { ImportSource } from './useImportDraft';
 
-export type ImportSource = { fileName: string; tables: Table[]; guess: Interpretation };
+type Props = {
+  pastedText: string;
+  onPastedTextChange: (text: string) => void;
+  onPickFile: () => void;
+  onReadCells: (source: ImportSource) => void;
+  /** Set when there is a preview to return to. */
+  onResume?: () => void;
+};
 
-function interpretTables(tables: Table[]): Omit<ImportSource, 'fileName'> {
-  return { tables, guess: guessInterpretation(tables) };
-}
-
-export function SourcePicker({ onRead }: { onRead: (source: ImportSource) => void }): ReactElement {
-  const readFile = useReadFile();
-  const dialogs = useDialogs();
-  const [pastedText, setPastedText] = useState('');
+export function SourcePicker({
+  pastedText,
+  onPastedTextChange,
+  onPickFile,
+  onReadCells,
+  onResume,
+}: Props): ReactElement {
+  const isWide = useIsWide();
+  const { exportTemplate } = useExportSpreadsheet();
   const [error, setError] = useState<string>();
-  useLeaveGuard(pastedText !== '', () => confirmDiscard(dialogs));
+  const hasPastedText = pastedText.trim() !== '';
 
-  async function pickSpreadsheet(): Promise<void> {
-    const file = await readFile(async (bytes) => interpretTables(await readSpreadsheetFile(bytes)));
-    if (file) onRead({ fileName: file.name, ...file.content });
+  function changePastedText(text: string): void {
+    setError(undefined);
+    onPastedTextChange(text);
   }
 
-  async function readPastedText(): Promise<void> {
-    const result = await dialogs.runWithProgress('Reading the cells…', () =>
-      catchValidationError(() => interpretTables(readSpreadsheetText(pastedText))),
-    );
-    if (result.ok) onRead({ fileName: '', ...result.value });
+  function readPastedText(): void {
+    const result = catchValidationError(() => readSpreadsheetText(pastedText));
+    if (result.ok) onReadCells({ fileName: '', tables: result.value });
     else setError(result.message);
   }
 
+  const controls = (
+    <>
+      <Text>
+        Choose an Excel, OpenDocument or CSV file, or paste cells. You see a preview before anything is saved.
+      </Text>
+      {onResume && <Button icon="arrow-forward" label="Return to the preview" onPress={onResume} />}
+      <TextField
+        label="Pasted cells"
+        placeholder="Copy the cells with their headings"
+        multiline
+        autoCorrect={false}
+        value={pastedText}
+        onChangeText={changePastedText}
+        error={error}
+        style={styles.pastedText}
+      />
+      <Button
+        variant="plain"
+        icon="download-outline"
+        label="Get an empty template"
+        onPress={exportTemplate}
+      />
+    </>
+  );
+  const examples = (
+    <>
+      <SectionHeading>What it can read</SectionHeading>
+      {SHEET_EXAMPLES.map((example) => (
+        <ExampleCard key={example.title} example={example} />
+      ))}
+    </>
+  );
   return (
     <>
-      <ScrollArea>
-        <Text>
-          Choose a CSV, TSV or XLSX file, or paste cells. Headings such as Cue, Start, Length, Performer,
-          From, To, Station and Dressers are recognised. You will see a preview before anything is saved.
-        </Text>
-        <TextField
-          label="Pasted cells"
-          placeholder="Copy the cells with their headings"
-          multiline
-          autoCorrect={false}
-          value={pastedText}
-          onChangeText={setPastedText}
-          error={error}
-        />
-      </ScrollArea>
+      <SplitView
+        sidePosition="start"
+        side={isWide && <ScrollArea>{controls}</ScrollArea>}
+        main={
+          <ScrollArea>
+            {!isWide && controls}
+            {examples}
+          </ScrollArea>
+        }
+      />
       <Footer>
-        {pastedText.trim() === '' ? (
+        <ButtonRow>
           <Button
-            variant="primary"
+            grows
+            variant={hasPastedText ? 'secondary' : 'primary'}
             icon="folder-open-outline"
             label="Choose a file"
-            onPress={pickSpreadsheet}
+            onPress={onPickFile}
           />
-        ) : (
-          <Button variant="primary" label="Read pasted cells" onPress={readPastedText} />
-        )}
+          {hasPastedText && (
+            <Button grows variant="primary" label="Read pasted cells" onPress={readPastedText} />
+          )}
+        </ButtonRow>
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({ pastedText: { maxHeight: 200 } });

@@ -1,55 +1,95 @@
-import { splitParts } from '../../format/text';
-import { parseTimeText } from './timeText';
+import { normalizeName } from '../../format/text';
 
-const ARROW_PATTERN = /\s*(?:[-–—=]*>|[→⇒➔➜➝⟶➡]\uFE0F?)\s*/;
+/** Stands in for a formula whose result the file does not store. */
+export const MISSING_FORMULA_VALUE = '#NO VALUE!';
 
-/** Bounds the backtracking of the separator patterns. Two valid look names are much shorter. */
-const MAX_LOOK_PAIR_LENGTH = 300;
+const ORDINAL = 'first|second|third|fourth|fifth|1st|2nd|3rd|[45]th';
+const NUMBER = String.raw`\d+|[ivx]+\b|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b`;
+const ACT_PATTERN = new RegExp(
+  String.raw`^\W*(?:(?:act|akt|acte|part|half)(?:\W+|(?=\d))(?:${NUMBER})|(?:${ORDINAL}) (?:half|act|part)\b|(?:prologue|epilogue|pre.?show|post.?show|curtain calls?|bows|finale|encore)\W*$)`,
+  'i',
+);
+const SCENE_PATTERN = new RegExp(String.raw`^\W*(?:scene|sc)\W*(?:${NUMBER})`, 'i');
 
-/** Splits "From → To". Returns null unless `text` has exactly one separator. */
-export function splitLooks(text: string): { fromLook: string; toLook: string } | null {
-  if (text.length > MAX_LOOK_PAIR_LENGTH) return null;
-  for (const separator of [ARROW_PATTERN, /\s+(?:to|into)\s+/i, /\s+[-–—]\s+|\s*\/\s*/]) {
-    const parts = text.split(separator);
-    if (parts.length > 1) return parts.length === 2 ? { fromLook: parts[0], toLook: parts[1] } : null;
-  }
-  return null;
+export function isSameText(first: string, second: string): boolean {
+  return first === second || normalizeName(first) === normalizeName(second);
 }
 
-/** In the app's own CSV only ";" separates dressers, since a name may contain any other character. */
-export function splitDressers(text: string, isAppExport: boolean): string[] {
-  return splitParts(text, isAppExport ? ';' : /[;,/&+|\n]|\sand\s/i);
+export function isFormulaError(text: string): boolean {
+  return /^(#(N\/A|[A-Z/0 ]+[!?]|#+)|Err:\d+)$/.test(text);
 }
 
-type StepText = { description: string; durationText: string };
-
-/** Splits a cell that lists several steps, each with an optional time in parentheses: "Wig (8s); Shoes". */
-export function splitSteps(text: string): StepText[] {
-  return splitParts(text, /[;\n]/).map((line) => {
-    const match = /^(.+)\(([^()]+)\)$/.exec(line);
-    const isTimed = match !== null && parseTimeText(match[2], null) !== null;
-    return isTimed
-      ? { description: match[1].trim(), durationText: match[2] }
-      : { description: line, durationText: '' };
-  });
-}
-
-/** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */
-export function isPlaceholder(text: string): boolean {
-  return /^([-–—?"“”]+|n\/a|none|nobody|tb[acd]|same|ditto)$/i.test(text);
-}
-
-export function isSectionHeading(text: string): boolean {
-  return /^\W*(act|scene|part|interval|intermission|prologue|epilogue|(first|second|1st|2nd) (half|act))(?![a-z])/i.test(
+/** True for text that means "the same as the cell above". */
+export function isDitto(text: string): boolean {
+  return /^([-–— ]*(["“”„″〃]|['‘’,]{2})[-–— "“”]*|[\^↑]+|do\.|\(?(ditto|idem|same|s\/a|(same as|as|see) (above|before|prev(ious)?))\.?\)?)$/i.test(
     text,
   );
 }
 
-/** True for a row that holds only units, such as "(s)" or "mm:ss". */
-export function isUnitsRow(cells: readonly string[]): boolean {
-  return cells.every((cell) => /^(|-|\(.*\)|\[.*\]|s|secs?|seconds|mins?|minutes|(h+:)?m+:ss)$/i.test(cell));
+/** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */
+export function isPlaceholder(text: string): boolean {
+  return (
+    /^[([]?([-–—?_.…/]+|n\/a|n\.a|none|nil|null|(nobody|no[ -]one)( yet)?|yes|needed|needs? (one|someone|a dresser)|t\.?b\.?[acd]|unknown|unassigned|to be (confirmed|decided|cast|assigned)|(no|none|not)( dressers?| help)?( needed| required| assigned)?( yet)?)[.?!]*[)\]]?$/i.test(
+      text,
+    ) ||
+    isDitto(text) ||
+    isFormulaError(text)
+  );
 }
 
-export function isTotalsRow(cells: readonly string[]): boolean {
-  return /^(grand |sub)?totals?:?$/i.test(cells.find(Boolean) ?? '');
+export function isActHeading(text: string): boolean {
+  return ACT_PATTERN.test(text);
+}
+
+export function isSceneHeading(text: string): boolean {
+  return SCENE_PATTERN.test(text);
+}
+
+export function isIntervalHeading(text: string): boolean {
+  return /^\W*(\d+\W*min\w*\W*|(first|second|short) )?(interval|intermission|entr.acte|half.?time|((dinner|lunch|tea) )?(break|pause)(?! [a-z]))\b/i.test(
+    text,
+  );
+}
+
+export function isSectionHeading(text: string): boolean {
+  return isActHeading(text) || isSceneHeading(text) || isIntervalHeading(text);
+}
+
+/** Reads a yes-or-no cell. An empty cell is false. Returns null for any other text. */
+export function parseFlag(text: string): boolean | null {
+  if (/^(y|yes|true|x|1|[✓✔☑✅•*]\uFE0F?)[.!]*$/i.test(text)) return true;
+  return /^(|n|no|false|0|[-–—☐✗✘])$/i.test(text) ? false : null;
+}
+
+/** True for the name of a side of the stage. */
+export function isStageSide(text: string): boolean {
+  return /^((off|up|down)? ?(stage)? ?(left|right|cent(re|er))|(up|down) ?(stage|stairs)|[ud]?\.?[s/]?\.?[lr]\.?|[ud]s?c|[ud]s|ps|op|prompt( side)?|vom|foh)$/i.test(
+    text,
+  );
+}
+
+/** True for text that names a location backstage. */
+export function isBackstageLocation(text: string): boolean {
+  return (
+    isStageSide(text) ||
+    /\b([ud]?s[lr]|booth|wings?|(dressing|green) ?(room|rm)|backstage|crossover|corridor|stage (left|right)|(qc|change) (area|room))\b/i.test(
+      text,
+    )
+  );
+}
+
+/** Splits `text` at each match of `separator` that is outside brackets. `separator` needs the g flag. */
+export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  const maskedText = text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
+  const parts: string[] = [];
+  let startIndex = 0;
+  for (const match of maskedText.matchAll(separator)) {
+    parts.push(text.slice(startIndex, match.index));
+    startIndex = match.index + match[0].length;
+  }
+  return [...parts, text.slice(startIndex)].map((part) => part.trim()).filter(Boolean);
+}
+
+export function removeBrackets(text: string): string {
+  return text.replace(/ ?(\([^()]*\)|\[[^[\]]*\])/g, '').trim();
 }

@@ -1,20 +1,16 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
-import { writeXlsx } from 'hucre';
-import { readFileSync } from 'node:fs';
+import { zipSync } from 'fflate';
+import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { describeProduction } from '../../../scripts/describeProduction';
-import { importProduction } from '../../../scripts/importProduction';
-import { buildProduction, context } from '../../../test/support/builders';
+import { updateProduction } from '../../../scripts/inspect/updateProduction';
 import { getSamplePath, importSample, readExpected } from '../../../test/support/samples';
-import { buildBoard } from '../../schedule/conflictBoard';
-import { applyImport, findLikelyDuplicates } from './applyImport';
-import { readSpreadsheetText } from './importFile';
-import { guessInterpretation } from './interpretation';
-import { createSampleProduction } from './sampleProduction';
+import { inspectContent, readChanges } from '../../../test/support/spreadsheets';
+import { SHEET_EXAMPLES } from './examples';
 
-async function importContent(content) {
-  const { production, problems } = await importProduction(Buffer.from(content), 'Imported');
-  return { ...describeProduction(production), problems };
+function listSamples(directory) {
+  return readdirSync(getSamplePath(directory))
+    .filter((name) => !name.endsWith('.json'))
+    .map((name) => `${directory}/${name}`);
 }
 
 describe('samples', () => {
@@ -24,21 +20,46 @@ describe('samples', () => {
     expect(conflicts).toEqual(readExpected(fileName).conflicts);
   });
 
-  test.each(['no-clock.csv', 'steps-below.csv', 'excel-times.xlsx'])(
-    '%s has the expected values',
+  test.each(['no-clock.csv', 'steps-below.csv', 'excel-times.xlsx', ...listSamples('reported')])(
+    '%s has the expected changes',
     async (fileName) => {
-      const { changes } = describeProduction(await importSample(fileName));
-      expect(changes.map((change) => ({ ...change, dressers: [...change.dressers].sort() }))).toMatchObject(
-        readExpected(fileName),
-      );
+      expect(describeProduction(await importSample(fileName)).changes).toMatchObject(readExpected(fileName));
     },
   );
 
-  test('the sample show has one conflict, one overrun and nothing else to fix', () => {
-    expect(
-      Object.values(buildBoard(createSampleProduction(context))).map((section) => section.count),
-    ).toEqual([1, 1, 0, 0]);
+  test.each(listSamples('charts'))('%s has the expected changes, in any order', async (fileName) => {
+    const expected = readExpected(fileName);
+    const listSorted = (changes) =>
+      changes.map((change) => JSON.stringify(change, Object.keys(expected[0]))).sort();
+    expect(listSorted(describeProduction(await importSample(fileName)).changes)).toEqual(
+      listSorted(expected),
+    );
   });
+
+  describe.each(['plays/dream', 'plays/antony'])('%s', (name) => {
+    test('has the expected changes, conflicts and carries, and no problem', async () => {
+      const { changes, conflicts, carries } = readExpected(`${name}.xlsx`);
+      expect(await inspectContent(readFileSync(getSamplePath(`${name}.xlsx`)))).toMatchObject({
+        changes,
+        conflicts,
+        carries,
+        problems: [],
+      });
+    });
+
+    test('is updated from its revision', async () => {
+      const revision = readFileSync(getSamplePath(`${name}-revised.xlsx`));
+      const { production, update } = await updateProduction(await importSample(`${name}.xlsx`), revision);
+      expect(update).toEqual({ added: 1, changed: 8, removed: 2 });
+      expect(describeProduction(production)).toMatchObject(readExpected(`${name}-revised.xlsx`));
+    });
+  });
+});
+
+test.each(SHEET_EXAMPLES)('the example $title gives changes and no problem', async ({ rows }) => {
+  const { changes, problems } = await inspectContent(Papa.unparse(rows));
+  expect(changes.length).toBeGreaterThan(0);
+  expect(problems).toEqual([]);
 });
 
 describe.each(['farce.csv', 'steps-below.csv'])('%s reads the same', (fileName) => {
@@ -51,114 +72,53 @@ describe.each(['farce.csv', 'steps-below.csv'])('%s reads the same', (fileName) 
     ['with upper-case headings', [header.map((cell) => cell.toUpperCase()), ...rows], {}],
     ['with title rows', [['Plot, version 3; final'], [], header, ...rows], { delimiter: '\t' }],
     ['with empty rows', [header, ...rows.flatMap((row) => [row, row.map(() => '')])], {}],
-    ['with headings and a repeated header', [header, ['ACT ONE'], rows[0], header, ...rows.slice(1)], {}],
+    ['with a repeated header', [header, rows[0], header, ...rows.slice(1)], {}],
     ['with an empty first column', [header, ...rows].map((row) => ['', ...row]), {}],
     ['with padded cells', [header, ...rows].map((row) => row.map((cell) => ` ${cell} `)), {}],
   ])('%s', async (_, table, options) => {
-    expect(await importContent(Papa.unparse(table, options))).toEqual({
-      ...describeProduction(await importSample(fileName)),
-      problems: [],
-    });
+    expect(await readChanges(Papa.unparse(table, options))).toEqual(
+      describeProduction(await importSample(fileName)).changes,
+    );
   });
 });
 
 test.each([
-  ['exit with entrance', 'Cue,Exit,Entrance\nA1,10:00,10:45', [{ windowStartSec: 600, windowLengthSec: 45 }]],
-  ['From and To as times', 'Cue,From,To\nA1,10:00,10:45', [{ windowStartSec: 600, windowLengthSec: 45 }]],
-  ['a row of units', 'Cue,Length\n-,(min)\nA1,2', [{ windowLengthSec: 120 }]],
-  ['hours and minutes in the heading', 'Cue,Start (h:mm)\nA1,1:15', [{ windowStartSec: 4500 }]],
+  ['a quoted word that starts a pasted cell', 'Cue\tActor\n"Reel" ends\tOrla\nQ8\tTavi', '"Reel" ends'],
+  ['a quoted word that starts a CSV cell', 'Cue,Actor\n"Reel" ends,Orla\nQ8,Tavi', '"Reel" ends'],
   [
-    'full-width text',
-    'Cue,Start,Dresser\nA1,１０：００,Kim/Ｋｉｍ',
-    [{ windowStartSec: 600, dressers: ['Kim'] }],
+    'an unclosed quotation in a pasted cell',
+    'Cue\tActor\tLength\n"O Romeo\tOrla\t45"\nQ8\tTavi\t30"',
+    '"O Romeo',
   ],
+  ['a pasted cell of two lines', 'Cue\tActor\n"Reel\nends"\tOrla\nQ8\tTavi', 'Reel\nends'],
+  ['unescaped ditto marks in a CSV', 'Cue,Where,Actor\nQ3,",Orla\nQ8,",Tavi', 'Q3'],
+  ['a space before a quoted cell', 'Actor, Cue\nOrla, "Reel, end"\nTavi, Q8', 'Reel, end'],
   [
-    'longer headings',
-    'Cue,Actor,No. of dressers,Dresser notes,Assigned dressers\nA1,Ada,1,Quiet,Kim',
-    [{ dressers: ['Kim'], notes: 'Quiet\nNo. of dressers: 1' }],
+    'Markdown with emphasis and alignment',
+    '# Plot\n| **Cue** | **Actor** |\n|:--|--:|\n| `Q3` | Orla |\n| Q8 | *Tavi* |',
+    'Q3',
   ],
-  ['a row of totals', 'Cue,Length\nA1,45\nTotal,45', [{ cueLabel: 'A1' }]],
-  ['looks under Change', 'Actor,Change\nAda,Maid to Queen', [{ fromLook: 'Maid', toLook: 'Queen' }]],
-  ['a unit in the heading', 'Cue,Length (min)\nA1,1.5', [{ windowLengthSec: 90 }]],
-  ['Time beside a start column', 'Cue,Start,Time\nA1,10:00,0:45', [{ windowLengthSec: 45 }]],
-  [
-    'several dresser columns',
-    'Cue,Dresser 1,Dresser 2\nA1,Kim and Sam,kim + Zoë',
-    [{ dressers: ['Kim', 'Sam', 'Zoë'] }],
-  ],
-  [
-    'an ensemble on one cue',
-    'Cue,Actor,Step\nA1,Ada,Hat\nA1,Ada,Coat\nA1,Bo,Hat',
-    [{ performer: 'Ada', steps: [{}, {}] }, { performer: 'Bo' }],
-  ],
-  [
-    'steps in one cell',
-    'Cue,Steps\nA1,Hat (8s); Coat (red)',
-    [
-      {
-        steps: [
-          { description: 'Hat', durationSec: 8 },
-          { description: 'Coat (red)', durationSec: null },
-        ],
-      },
-    ],
-  ],
-  [
-    'step times in the length column',
-    'Cue,Length,Action\nA1,45,\n,8,Hat',
-    [{ windowLengthSec: 45, totalSec: 8 }],
-  ],
-  ['unmapped columns', 'Cue,Notes,Wig\nA1,Quiet,Red', [{ notes: 'Quiet\nWig: Red' }]],
-  ['rows out of cue order', 'Order,Cue\n5,B1\n2,A1', [{ cueOrder: 2, cueLabel: 'A1' }, { cueOrder: 5 }]],
-])('reads %s', async (_, text, expected) => {
-  expect((await importContent(text)).changes).toMatchObject(expected);
+  ['Markdown without outer pipes', 'Cue | Actor\n--- | ---\nA \\| B | Orla\nQ8 | Tavi', 'A | B'],
+  ['big-endian UTF-16', Buffer.from('\uFEFFCue,Actor\nQ3,Orla\nQ8,Tavi', 'utf16le').swap16(), 'Q3'],
+])('reads %s', async (_, content, cueLabel) => {
+  expect(await readChanges(content)).toMatchObject([
+    { cueLabel, performer: 'Orla' },
+    { cueLabel: 'Q8', performer: 'Tavi' },
+  ]);
 });
 
 test.each([
   ['Start', '45', { windowStartSec: null }],
-  ['Start', '10:00:00', { windowStartSec: null }],
-  ['Length', '0', { windowLengthSec: null }],
-  ['Length', '2 pages', { windowLengthSec: null }],
+  ['Start', '600:00', { windowStartSec: null }],
   ['Entrance', '10:45', { windowLengthSec: null }],
   ['Dresser', 'TBC', { dressers: [] }],
   ['Station', 'x'.repeat(41), { station: null }],
   ['Into', 'Queen', { toLook: null }],
 ])('the rejected %s value %p is reported and kept in the notes', async (heading, text, expected) => {
-  expect(await importContent(`Cue,${heading}\nA1,${text}`)).toMatchObject({
+  expect(await inspectContent(`Cue,${heading}\nA1,${text}`)).toMatchObject({
     changes: [{ ...expected, notes: `${heading}: ${text}` }],
     problems: [expect.stringContaining(`Row 2, ${heading}: “${text}”`)],
   });
-});
-
-test('a blank cue is named after its row', async () => {
-  expect((await importContent('Cue,Actor\n\n,Ada')).changes[0].cueLabel).toBe('Row 3');
-});
-
-test('a workbook keeps padded cue numbers and fills merged cells', async () => {
-  const sheet = {
-    name: 'Plot',
-    rows: [
-      ['Cue', 'Actor'],
-      [112.1, 'Ada'],
-      [113, null],
-    ],
-    cells: new Map([['1,0', { value: 112.1, style: { numFmt: '0.00' } }]]),
-    merges: [{ startRow: 1, endRow: 2, startCol: 1, endCol: 1 }],
-  };
-  expect((await importContent(await writeXlsx({ sheets: [sheet] }))).changes).toMatchObject([
-    { cueLabel: '112.10' },
-    { performer: 'Ada' },
-  ]);
-});
-
-test('a workbook ignores formatted empty rows beyond the row limit', async () => {
-  const parts = unzipSync(readFileSync(getSamplePath('excel-times.xlsx')));
-  const path = 'xl/worksheets/sheet2.xml';
-  const sheet = strFromU8(parts[path]).replace(
-    '</sheetData>',
-    '<row r="200000"><c r="B200000" s="1"/></row></sheetData>',
-  );
-  expect((await importContent(zipSync({ ...parts, [path]: Buffer.from(sheet) }))).changes).toHaveLength(3);
 });
 
 const buildLongSheet = (changeCount) =>
@@ -168,42 +128,29 @@ test.each([
   ['1,000 changes', buildLongSheet(1000), 1000],
   ['exactly 5 MB', buildLongSheet(1).padEnd(5_000_000), 1],
 ])('accepts %s', async (_, content, changeCount) => {
-  expect((await importContent(content)).changes).toHaveLength(changeCount);
+  expect((await inspectContent(content)).changes).toHaveLength(changeCount);
 });
 
 test.each([
   ['an empty file', '', 'every cell is empty'],
   ['no header', 'a,b\nc,d', 'No header row was found'],
-  ['an ambiguous Time column', 'Cue,Time\nA1,1:30', 'when each change starts, or how long it lasts'],
-  ['Time beside an Exit column of places', 'Cue,Exit,Time\nA1,SL,1:30', 'when each change starts'],
   ['an unclosed quote', 'Cue,Actor\nA1,"Ada\nA2,Bo', 'Row 2 has a cell that starts with a quotation mark'],
   ['Latin-1 text', Buffer.from('Cue,Actor\nA1,Zoë', 'latin1'), 'Save it as CSV UTF-8'],
   ['notes that do not fit', `Cue,Actor,Wig\nA1,Ada,${'x'.repeat(996)}`, 'Leave a column out'],
+  [
+    '21 dressers',
+    `Cue,Dressers\nA1,${Array.from({ length: 21 }, (_, index) => `Dresser ${index}`).join(' & ')}`,
+    'Row 2, Dressers: A change takes at most 20 dressers',
+  ],
   ['51 steps', `Cue,Step\n${'A1,Hat\n'.repeat(51)}`, 'at most 50 steps'],
   ['1,001 changes', buildLongSheet(1001), 'at most 1,000 changes'],
   ['one byte over 5 MB', buildLongSheet(1).padEnd(5_000_001), 'larger than 5 MB'],
-  ['a zip that is not a workbook', zipSync({ 'a.xml': Buffer.from('<a/>') }), 'not an Excel workbook'],
+  ['a zip that is not a workbook', zipSync({ 'a.xml': Buffer.from('<a/>') }), 'is not a workbook'],
   [
     'a zip that unpacks huge',
-    zipSync({ 'xl/a.xml': new Uint8Array(30_000_001) }, { level: 1 }),
-    'unpacks to more than 30 MB',
+    zipSync({ 'xl/a.xml': new Uint8Array(15_000_001) }, { level: 1 }),
+    'unpacks to more than 15 MB',
   ],
 ])('rejects %s with its cause', async (_, content, message) => {
-  await expect(importContent(content)).rejects.toThrow(message);
-});
-
-describe('into an open production', () => {
-  const production = buildProduction([{ cueOrder: 7, performer: "O'Neill" }]);
-  const { proposal } = guessInterpretation(readSpreadsheetText('Cue\tActor\nqc 1\to’neill\nQC 2\tO’NEILL'));
-
-  test('changes follow the last cue and reuse matching records', () => {
-    expect(applyImport(production, proposal, context)).toMatchObject({
-      performers: production.performers,
-      changes: [{ cueOrder: 7 }, { cueOrder: 8 }, { cueOrder: 9 }],
-    });
-  });
-
-  test('likely duplicates are flagged by row', () => {
-    expect(findLikelyDuplicates(production, proposal).map((problem) => problem.rowNumber)).toEqual([2]);
-  });
+  await expect(inspectContent(content)).rejects.toThrow(message);
 });

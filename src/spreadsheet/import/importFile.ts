@@ -1,30 +1,29 @@
 import { countUtf8Bytes, truncateText } from '../../format/text';
-import { assertImportSize, decodeUtf8 } from '../../production/fileInput';
+import { assertImportSize } from '../../production/fileInput';
 import { MAX_LENGTH } from '../../production/limits';
 import { ValidationError } from '../../production/validationError';
+import { loadCsvModule } from '../lazyModules';
 import { parseDelimitedText } from './delimitedText';
-import { countColumns, isEmptyRow, MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from './table';
-import { parseWorkbook } from './workbook';
+import { isEmptyRow, TOO_LARGE_MESSAGE, type Table } from './table';
+import { isWorkbook, readWorkbook } from './workbook/readWorkbook';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const NOT_TEXT_MESSAGE =
-  'This file is not UTF-8 text or an XLSX workbook. Save it as CSV UTF-8, or as XLSX without a password.';
+  'This file is not UTF-8 text or a workbook. Save it as CSV UTF-8, or as XLSX without a password.';
 
-function validateTables(tables: Table[]): Table[] {
-  const filledTables = tables.filter((table) => !table.rows.every(isEmptyRow));
+function selectFilledTables(tables: Table[]): Table[] {
+  const filledTables = tables.filter((table) => table.isTooLarge || !table.rows.every(isEmptyRow));
   if (filledTables.length === 0)
     throw new ValidationError('There is nothing to import: every cell is empty.');
-  if (filledTables.some(({ rows }) => rows.length > MAX_ROW_COUNT || countColumns(rows) > MAX_COLUMN_COUNT)) {
-    throw new ValidationError('A sheet can have at most 100,000 rows and 100 columns.');
-  }
+  if (filledTables.every((table) => table.isTooLarge)) throw new ValidationError(TOO_LARGE_MESSAGE);
   return filledTables;
 }
 
 function readTextTables(text: string): Table[] {
-  if (text.includes('\0')) throw new ValidationError(NOT_TEXT_MESSAGE);
-  if (text.startsWith('{"schemaVersion"'))
+  // U+FFFD is what a decoder substitutes for an invalid byte sequence.
+  if (text.includes('\0') || text.includes('\uFFFD')) throw new ValidationError(NOT_TEXT_MESSAGE);
+  if (/^\s*\{\s*"/.test(text))
     throw new ValidationError('This is a backup file. Use “Open a backup file” on the Productions list.');
-  return validateTables([parseDelimitedText(text)]);
+  return selectFilledTables([parseDelimitedText(text)]);
 }
 
 export function readSpreadsheetText(text: string): Table[] {
@@ -35,9 +34,9 @@ export function readSpreadsheetText(text: string): Table[] {
 /** Returns at least one table, or throws ValidationError. The content decides the format, not the file name. */
 export async function readSpreadsheetFile(bytes: Uint8Array): Promise<Table[]> {
   assertImportSize(bytes.length);
-  if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte))
-    return validateTables(await parseWorkbook(bytes));
-  return readTextTables(decodeUtf8(bytes, NOT_TEXT_MESSAGE));
+  if (isWorkbook(bytes)) return selectFilledTables(await readWorkbook(bytes));
+  const { decodeCsvInput } = loadCsvModule();
+  return readTextTables(decodeCsvInput(bytes));
 }
 
 /** Derives a production title from the name of an imported file. */

@@ -1,97 +1,66 @@
-import { sortBy } from 'es-toolkit/array';
-import * as v from 'valibot';
-import type { NamedRecords } from '../../edits/namedRecords';
-import { formatCount } from '../../format/text';
-import { fieldSchemas } from '../../production/fieldSchemas';
-import { LIMIT_MESSAGES, MAX_CHANGE_COUNT } from '../../production/limits';
-import { CellReader, type ImportProblem } from './cellReader';
-import { readChange, type ProposedChange } from './changeReader';
-import { describeColumns, type Columns, type Row } from './columns';
-import type { Mapping } from './mapping';
-import { groupRows, type SkippedRow } from './rowGroups';
-import type { Table } from './table';
+import type { Production } from '../../production/schema';
+import type { ImportContent } from '../importContent';
+import { readCharts, type ChartReading } from './chartContent';
+import { confirmColumns } from './columns/columnQuestions';
+import { resolveLayout } from './columns/sheetLayout';
+import { listProductionNames } from './contentNames';
+import { DEFAULT_CHOICES, type ImportChoices, type SheetChoices } from './importChoices';
+import { createImportLog, describeProblem, type ImportFindings, type ImportLog } from './importLog';
+import { readPlotContent, type SheetSource } from './plotContent';
+import { analyzeSheets, type SheetAnalysis } from './sheetRoles';
+import { TOO_LARGE_MESSAGE, type Table } from './table';
 
-/** What an import would add. `changes` is sorted by `cueOrder`. Nothing is saved yet. */
-export type ImportProposal = {
-  changes: (ProposedChange & { cueOrder: number })[];
-  problems: ImportProblem[];
-  skippedRows: SkippedRow[];
-  records?: NamedRecords;
+/** What an import would bring, and what the user should know first. Nothing is saved yet. */
+export type ImportProposal = ImportFindings & {
+  sheets: SheetSource[];
+  content: ImportContent;
+  /** Set if the changes are derived from a chart. */
+  chartReading: ChartReading | null;
+  /** Why nothing can be imported, or null. */
+  blocker: string | null;
 };
 
-function createBlockedProposal(message: string, heading = ''): ImportProposal {
-  return {
-    changes: [],
-    problems: [{ rowNumber: null, heading, message, isBlocking: true }],
-    skippedRows: [],
-  };
+function resolveSheet(sheet: SheetAnalysis, choices: SheetChoices, log: ImportLog): SheetSource {
+  const role = choices.role ?? sheet.role;
+  const layout = resolveLayout(sheet.table, choices);
+  const columns = role === 'changes' ? confirmColumns(layout, choices, log) : layout.columns;
+  return { ...sheet, role, layout: { ...layout, columns }, log };
 }
 
-/** Returns the cue order of each group, or null unless all of them are valid and distinct. */
-function readCueOrders(groups: readonly Row[][], columns: Columns): number[] | null {
-  const cueOrders = groups.map((rows) =>
-    Number(
-      columns
-        .getCell(rows[0], 'cueOrder')
-        .normalize('NFKC')
-        .replace(/,(?=\d{3}$)/, ''),
+function reportSheet({ table, role, log }: SheetSource): void {
+  if (table.isTooLarge) log.reportProblem({ message: `This sheet is left out. ${TOO_LARGE_MESSAGE}` });
+  else if (role === 'unused')
+    log.reportProblem({ message: `This ${table.isHidden ? 'hidden ' : ''}sheet is left out.` });
+}
+
+function findBlocker({ problems }: ImportFindings, { changes, records }: ImportContent): string | null {
+  const problem = problems.find(({ isBlocking }) => isBlocking);
+  if (problem) return describeProblem(problem);
+  const isEmpty = [changes, ...Object.values(records)].every((list) => list.length === 0);
+  return isEmpty ? 'There are no changes below the header row.' : null;
+}
+
+/** Interprets `tables`. `production` is the one that they would be imported into, or null for a new one. */
+export function buildProposal(
+  tables: readonly Table[],
+  choices: ImportChoices = DEFAULT_CHOICES,
+  production: Production | null = null,
+): ImportProposal {
+  const findings: ImportFindings = { problems: [], questions: [], skippedRows: [] };
+  const log = createImportLog(findings, choices.answers);
+  const sheets = analyzeSheets(tables).map((sheet, index) =>
+    resolveSheet(
+      sheet,
+      choices.sheets[index] ?? {},
+      createImportLog(findings, choices.answers, tables.length > 1 ? sheet.table.name : ''),
     ),
   );
-  const isValid =
-    cueOrders.every((cueOrder) => v.is(fieldSchemas.cueOrder, cueOrder)) &&
-    new Set(cueOrders).size === cueOrders.length;
-  return isValid ? cueOrders : null;
-}
+  sheets.forEach(reportSheet);
+  if (tables[0].warning) log.reportProblem({ message: tables[0].warning });
 
-export function buildProposal(table: Table, mapping: Mapping): ImportProposal {
-  const columns = describeColumns(table, mapping);
-  if (mapping.fields.includes(null)) {
-    return createBlockedProposal(
-      'Is this column when each change starts, or how long it lasts? Choose one, or head it “Start” or “Length”.',
-      columns.headings[mapping.fields.indexOf(null)],
-    );
-  }
-  if (mapping.fields.every((field) => field === 'unmapped' || field === 'excluded')) {
-    return createBlockedProposal(
-      'No header row was found. Choose what each column holds, or add headings such as Cue, Start, Length and Performer.',
-    );
-  }
-  const { groups, skippedRows } = groupRows(table, mapping.headerRowIndex, columns);
-  if (groups.length === 0) return createBlockedProposal('There are no changes below the header row.');
-  if (groups.length > MAX_CHANGE_COUNT)
-    return createBlockedProposal(
-      `${LIMIT_MESSAGES.changeCount} This sheet has ${formatCount(groups.length, 'change')}.`,
-    );
-
-  const cueOrders = readCueOrders(groups, columns);
-  const results = groups.map((rows, index) => {
-    const reader = new CellReader(columns);
-    const cueOrderCell = reader.getCell(rows[0], 'cueOrder');
-    if (!cueOrders && cueOrderCell.text !== '' && Number(cueOrderCell.text) !== index + 1) {
-      reader.moveToNotes(
-        cueOrderCell,
-        'gives way to the row order, because this column is not all different whole numbers',
-      );
-    }
-    return {
-      change: {
-        ...readChange(reader, rows),
-        cueOrder: cueOrders?.[index] ?? index + 1,
-        section:
-          skippedRows
-            .filter((row) => row.reason === 'a heading' && row.rowNumber < rows[0].number)
-            .at(-1)
-            ?.text.slice(0, 60) ?? '',
-      },
-      problems: reader.problems,
-    };
-  });
-  return {
-    changes: sortBy(
-      results.map((result) => result.change),
-      ['cueOrder'],
-    ),
-    problems: results.flatMap((result) => result.problems),
-    skippedRows,
-  };
+  const existingNames = listProductionNames(production);
+  const chartReading = readCharts(sheets, choices.chartAnswers, existingNames, log);
+  const content = chartReading?.proposal.content ?? readPlotContent(sheets, existingNames, log);
+  const blocker = chartReading ? chartReading.proposal.blocker : findBlocker(findings, content);
+  return { ...findings, sheets, content, chartReading, blocker };
 }

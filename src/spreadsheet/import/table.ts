@@ -1,8 +1,28 @@
-/** One sheet of a spreadsheet as trimmed text. `rows[i]` is the row that the user sees as number i + 1. */
-export type Table = { name: string; rows: string[][] };
+export type StruckText = { rowIndex: number; columnIndex: number; text: string };
+
+/** One sheet of a spreadsheet as trimmed text. */
+export type Table = {
+  name: string;
+  /** `rows[i]` is the row that the user sees as number i + 1. Rows can differ in length. */
+  rows: string[][];
+  isHidden?: boolean;
+  hiddenRowIndexes?: ReadonlySet<number>;
+  hiddenColumnIndexes?: ReadonlySet<number>;
+  /** By row index, the columns whose text is copied from a merged cell above. */
+  mergedIndexesByRow?: ReadonlyMap<number, number[]>;
+  /** Struck-through text, which `rows` does not contain. */
+  struckTexts?: StruckText[];
+  /** What the file format prevents the reader from seeing. */
+  warning?: string;
+  /** True for a sheet that exceeds a size limit. Its `rows` are empty. */
+  isTooLarge?: boolean;
+};
 
 export const MAX_ROW_COUNT = 100_000;
-export const MAX_COLUMN_COUNT = 100;
+export const MAX_COLUMN_COUNT = 500;
+export const MAX_CELL_COUNT = 400_000;
+export const TOO_LARGE_MESSAGE =
+  'A sheet can have at most 100,000 rows and 500 columns, and a workbook 400,000 filled cells.';
 
 export function isEmptyRow(row: readonly string[]): boolean {
   return row.every((cell) => cell === '');
@@ -17,4 +37,10 @@ export function countColumns(rows: readonly (readonly string[])[]): number {
     }
   }
   return columnCount;
+}
+
+/** Formats a zero-based column index as A to Z, then AA. */
+export function formatColumnLetter(columnIndex: number): string {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
+  return columnIndex < 26 ? letter : formatColumnLetter(Math.floor(columnIndex / 26) - 1) + letter;
 }

@@ -1,6 +1,5 @@
 import { parseClock } from '../../format/showClock';
-
-export const SECONDS_PER_DAY = 86_400;
+import { SECONDS_PER_DAY } from './times/timeOfDay';
 
 /** Seconds per unit for a number that has no unit of its own. Null rejects such numbers. */
 export type BareNumberUnit = 1 | 60 | null;
@@ -12,11 +11,49 @@ const UNITS_PATTERN = new RegExp(
 );
 const MAX_TIME_TEXT_LENGTH = 50;
 
+const NUMBERS_BY_WORD: Record<string, number> = {
+  a: 1,
+  one: 1,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  eight: 8,
+  nine: 9,
+  ten: 10,
+  fifteen: 15,
+  twenty: 20,
+  thirty: 30,
+  forty: 40,
+  fifty: 50,
+  sixty: 60,
+  ninety: 90,
+};
+const NUMBER_WORD_PATTERN = new RegExp(`\\b(${Object.keys(NUMBERS_BY_WORD).join('|')})([ -]five)?(?= )`, 'g');
+
+/** Rewrites "1 1/2", "1½", "ninety" and "a minute and a half" with decimal numbers. */
+function replaceNumberWords(text: string): string {
+  return text
+    .replace(/[¼½¾]/g, ' $&')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/ (min\w*) and a half/, ' 1/2 $1')
+    .replace(/and a half|^half( a)?/, '1/2')
+    .replace(NUMBER_WORD_PATTERN, (_, word: string, five?: string) =>
+      String(NUMBERS_BY_WORD[word] + (five ? 5 : 0)),
+    )
+    .replace(
+      /(?:\b(\d+)[ -]+)?\b([13])[/⁄]([24])(?!\d)/,
+      (_, whole = '0', numerator: string, denominator: string) =>
+        String(Number(whole) + Number(numerator) / Number(denominator)),
+    );
+}
+
 function normalizeTimeText(text: string): string {
   return (
-    text
-      .normalize('NFKC')
-      .toLowerCase()
+    replaceNumberWords(text)
       .replace(/[’′‘]/g, "'")
       .replace(/[”″“]/g, '"')
       .trim()
@@ -57,12 +94,8 @@ function parseUnits(text: string): number | null {
 /** Parses a time as people write it into whole seconds. Returns null if `text` is not one exact time. */
 export function parseTimeText(text: string, bareNumberUnit: BareNumberUnit): number | null {
   if (text.length > MAX_TIME_TEXT_LENGTH) return null;
-  const normalized = /^[\d:]+$/.test(text) ? text : normalizeTimeText(text);
+  const normalized = /^[\d:]+s?$/.test(text) ? text : normalizeTimeText(text);
   if (normalized.includes(':')) return parseColonTime(normalized);
   if (!BARE_NUMBER_PATTERN.test(normalized)) return parseUnits(normalized);
   return bareNumberUnit === null ? null : toWholeSeconds(Number(normalized) * bareNumberUnit);
-}
-
-export function hasTimeUnit(text: string): boolean {
-  return parseTimeText(text, null) !== null && /[a-z'"]/.test(normalizeTimeText(text));
 }

@@ -1,0 +1,57 @@
+import { removeBrackets, splitOutsideBrackets } from '../cellText';
+
+const LINE_SEPARATOR_PATTERN = /[;\n|]/g;
+const NAME_SEPARATOR_PATTERN =
+  /\bw\/|(?<!\bn)\/|[,;\n|&+、，]|\s(?:and|with|plus|then|or|(?:assisted|helped) by)\s/gi;
+const DUTY_SEPARATOR_PATTERN = /:|=|\s[-–—]|[-–—]\s|[–—]|\s(?:on|for|does|doing|to|takes|helps|if)\s/;
+const BRACKETED_HELPER_PATTERN = /\((?:with |w\/ ?|and |[+&] ?)([A-Z][^()]*)\)/g;
+/** Duties that are written before the name, as in "Wig: Pim". */
+const DUTY_PATTERN =
+  /^(lead|main|assist|second|wig|hair|hat|make-?up|mic|shoe|boot|coat|jacket|dress|gown|costume|top|bottom|zip|prop)s?$/i;
+
+/** True for text that says that the performer needs no dresser. */
+export function isSelfText(text: string): boolean {
+  return /^\W*((none|no dresser|n\/a)\W+)?((dress(es)? |by |does it |actor )?(her|him|them|my)?sel(f|ves)([ -]?(change[ds]?|dress(es|ed|ing)?))?|(on )?((her|his|their) )?own|solo|alone|unassisted|unaided|independent|diy|actor|performer|(none|no dressers?|no help) (needed|required)|actor does it)(\W+no dresser)?\W*$/i.test(
+    text.slice(0, 80),
+  );
+}
+
+/** Splits a list of people. Text in brackets stays with the name before it. */
+export function splitNames(text: string): string[] {
+  return splitOutsideBrackets(text, NAME_SEPARATOR_PATTERN);
+}
+
+/** `hasRemark` is true if the text holds more than the names, such as duties. */
+export type DresserList = { names: string[]; hasRemark: boolean };
+
+/**
+ * Reads the names in "Pim (wig, hat) & Wren" or "Pim: wig, hat; Wren: boots".
+ * `isDresser` tells a name from a duty where the position does not.
+ */
+export function splitDressers(text: string, isDresser: (name: string) => boolean): DresserList {
+  const names: string[] = [];
+  let hasRemark = /[([?*]|\s(or|then)\s/.test(text);
+  for (const line of splitOutsideBrackets(
+    text.replace(BRACKETED_HELPER_PATTERN, ', $1'),
+    LINE_SEPARATOR_PATTERN,
+  )) {
+    let previousDuty = '';
+    // A closing bracket also ends a name: "Pim (wig) Wren (boots)".
+    for (const part of splitNames(line.replace(/([)\]]) (?=[A-Z])/g, '$1, '))) {
+      const plainText = isSelfText(part)
+        ? part
+        : removeBrackets(part)
+            .replace(/[([].*|(?<=\w)[?*!]+$/, '')
+            .trim();
+      const [first, duty = ''] = isSelfText(part)
+        ? [part]
+        : plainText.split(DUTY_SEPARATOR_PATTERN).map((word) => word.trim());
+      const isCapitalizedAfterDuty = /^[a-z]/.test(previousDuty) && /^[^a-z]/.test(first);
+      if (duty !== '') names.push(DUTY_PATTERN.test(first) ? duty : first);
+      else if (previousDuty === '' || isDresser(first) || isCapitalizedAfterDuty) names.push(first);
+      previousDuty = duty || previousDuty;
+      hasRemark ||= duty !== '';
+    }
+  }
+  return { names: names.filter(Boolean), hasRemark };
+}

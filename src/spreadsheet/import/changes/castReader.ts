@@ -1,0 +1,59 @@
+import { uniqBy } from 'es-toolkit/array';
+import { joinParts, normalizeName } from '../../../format/text';
+import { isLookSequence, splitLooks, type LookPair } from '../cells/lookText';
+import { splitNames } from '../cells/peopleText';
+import { isPlaceholder, isSameText } from '../cellText';
+import type { Cell, CellReader } from './cellReader';
+import { isSurnameFirst, removeRole, type NameConventions } from './nameConventions';
+
+/** Returns every performer whom the row names. */
+export function readPerformers(reader: CellReader, conventions: NameConventions): string[] {
+  const firstNameCell = reader.getCell('performer');
+  const cell = {
+    ...firstNameCell,
+    text: joinParts([firstNameCell.text, reader.getCell('surname').text], ' '),
+  };
+  let names = [cell.text];
+  if (!reader.isLiteralName(cell, 'performer') && !isPlaceholder(cell.text)) {
+    const getName = (text: string): string =>
+      conventions.hasRoleSuffixes ? removeRole(text, cell.heading) : text;
+    const isList = isSurnameFirst(cell.text) ? conventions.isCommaSeparator : conventions.hasPerformerLists;
+    const hasOneRole = /^[^,&;+]*$/.test(cell.text) && splitNames(getName(cell.text)).length === 1;
+    names = (isList && !hasOneRole ? splitNames(cell.text) : names).map(getName);
+    if (getName(cell.text) !== cell.text) reader.copyToNotes(cell);
+  }
+  return uniqBy(
+    names.map((text) => reader.readName({ ...cell, text }, 'performer')).filter(Boolean),
+    normalizeName,
+  );
+}
+
+function readLookCells(reader: CellReader, { isLookPairExpected }: NameConventions): Cell[] {
+  const separateCells = [reader.getCell('fromLook'), reader.getCell('toLook')];
+  const pairCell = reader.getCell('looks');
+  if (pairCell.text === '') return separateCells;
+  if (separateCells.some((cell) => cell.text !== '')) {
+    reader.moveToNotes(pairCell, 'is not used, because another column gives the looks');
+    return separateCells;
+  }
+  if (isLookSequence(pairCell.text)) {
+    reader.moveToNotes(pairCell, 'is more than two looks, and a change needs a row of its own');
+    return separateCells;
+  }
+  const isOneName = isPlaceholder(pairCell.text) || reader.isLiteralName(pairCell, 'look');
+  const pair = isOneName ? null : splitLooks(pairCell.text, isLookPairExpected);
+  return [pair?.fromLook ?? '', pair?.toLook ?? pairCell.text].map((text) => ({ ...pairCell, text }));
+}
+
+export function readLooks(reader: CellReader, conventions: NameConventions, hasPerformer: boolean): LookPair {
+  const cells = readLookCells(reader, conventions);
+  if (!hasPerformer) {
+    for (const cell of cells.filter(({ text }) => text !== ''))
+      reader.moveToNotes(cell, 'is a look without a performer');
+    return { fromLook: '', toLook: '' };
+  }
+  const [fromLook, toLook] = cells.map((cell) => reader.readName(cell, 'look'));
+  if (toLook === '' || !isSameText(fromLook, toLook)) return { fromLook, toLook };
+  reader.moveToNotes(cells[1], 'is the same as the from-look');
+  return { fromLook, toLook: '' };
+}

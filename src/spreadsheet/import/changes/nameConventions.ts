@@ -1,0 +1,133 @@
+import { countBy, uniq } from 'es-toolkit/array';
+import { normalizeName } from '../../../format/text';
+import type { RecordType } from '../../../production/schema';
+import { unquoteLiteral } from '../../workbookFormat';
+import { splitLooks } from '../cells/lookText';
+import { splitDressers, splitNames } from '../cells/peopleText';
+import { isPlaceholder, removeBrackets } from '../cellText';
+import type { ColumnField } from '../columns/columnFields';
+import { quoteText } from '../importLog';
+import { getGroupText, type RowGroup } from '../rows/rowGroups';
+import type { SheetContext } from '../sheetContext';
+
+/** How one sheet writes names, which no single cell shows. */
+export type NameConventions = {
+  /** False if a comma separates a surname from a first name. */
+  isCommaSeparator: boolean;
+  hasPerformerLists: boolean;
+  /** True if text after a performer's name, as in "Orla (Bess)", is a role. */
+  hasRoleSuffixes: boolean;
+  isLookPairExpected: boolean;
+  isDresser: (name: string) => boolean;
+};
+
+const SURNAME_FIRST_PATTERN = /^[^,&/+;\n]+,[^,&/+;\n]+$/;
+
+export function isSurnameFirst(text: string): boolean {
+  return SURNAME_FIRST_PATTERN.test(removeBrackets(text)) && !/ and /i.test(text);
+}
+
+/** Removes the role from "Orla (Bess)" or "Orla as Bess", and from "Orla / Bess" if `heading` names both. */
+export function removeRole(text: string, heading: string): string {
+  const separator = /(actor|performer|name).*(character|role)/i.test(heading)
+    ? /\/| as | [-–—] |\n|:/
+    : / as | [-–—] /;
+  return removeBrackets(text).split(separator)[0].trim() || text;
+}
+
+function askYesOrNo(
+  { log }: SheetContext,
+  id: string,
+  text: string,
+  [yesLabel, noLabel]: [string, string],
+  isLikely: boolean,
+): boolean {
+  const options = [
+    { value: 'yes', label: yesLabel },
+    { value: 'no', label: noLabel },
+  ];
+  return log.askQuestion({ id, text, options, answer: isLikely ? 'yes' : 'no' }) === 'yes';
+}
+
+function choosePerformerConventions(
+  texts: readonly string[],
+  context: SheetContext,
+): Pick<NameConventions, 'isCommaSeparator' | 'hasPerformerLists' | 'hasRoleSuffixes'> {
+  const heading = context.columns.getHeading('performer');
+  const roleExample = texts.find((text) => removeRole(text, heading) !== text);
+  const commaTexts = texts.filter(isSurnameFirst);
+  const listExample = texts.find(
+    (text) => splitNames(removeRole(text, heading)).length > 1 && !isSurnameFirst(text),
+  );
+  const singleNames = new Set(texts.filter((text) => !isSurnameFirst(text)).flatMap(splitNames));
+  const firstNameCounts = countBy(commaTexts, (text) => `:${splitNames(text)[1]}`);
+  const hasCommaList =
+    commaTexts.length * 2 <= texts.length ||
+    Object.values(firstNameCounts).some((count) => count > 2) ||
+    commaTexts.some(
+      (text) =>
+        splitNames(text).some((name) => singleNames.has(name) || context.isKnownName('performer', name)) ||
+        splitNames(text).every((name) => name.includes(' ')),
+    );
+  const askAboutList = (id: string, example: string | undefined, isLikely: boolean): boolean =>
+    example !== undefined &&
+    askYesOrNo(
+      context,
+      id,
+      `Is ${quoteText(example)} more than one performer?`,
+      ['Yes, a change for each', 'No, one name'],
+      isLikely,
+    );
+  return {
+    isCommaSeparator: askAboutList('performerComma', commaTexts[0], hasCommaList),
+    hasPerformerLists: askAboutList('performerList', listExample, true),
+    hasRoleSuffixes:
+      roleExample !== undefined &&
+      askYesOrNo(
+        context,
+        'performerRole',
+        `What is the performer in ${quoteText(roleExample)} called?`,
+        [quoteText(removeRole(roleExample, heading)), quoteText(roleExample)],
+        true,
+      ),
+  };
+}
+
+/** "Maid / Queen" is two looks under a heading such as "Change", or if the whole column is written so. */
+function chooseLookConvention(texts: readonly string[], context: SheetContext): boolean {
+  const example = texts.find((text) => splitLooks(text, true) && !splitLooks(text, false));
+  if (example === undefined) return false;
+  const isLikely =
+    /change|\b(from|to|off|out|old)\b/i.test(context.columns.getHeading('looks')) ||
+    ((texts.length > 1 || /\s\W\s/.test(example)) &&
+      texts.every(
+        (text) =>
+          /^[A-Z]/.test(splitLooks(text, true)?.toLook ?? '') && !/^\w{0,5} ?#?\d+\w? [-–—] \D+$/.test(text),
+      ));
+  return askYesOrNo(
+    context,
+    'lookPair',
+    `Is ${quoteText(example)} two looks?`,
+    ['Yes, from and to', 'No, the look put on'],
+    isLikely,
+  );
+}
+
+export function chooseNameConventions(groups: readonly RowGroup[], context: SheetContext): NameConventions {
+  const { columns, isKnownName } = context;
+  const listTexts = (field: ColumnField, type: RecordType): string[] =>
+    columns.format === 'appCsv'
+      ? []
+      : uniq(groups.map((group) => getGroupText(group, field, columns))).filter(
+          (text) => text !== '' && !isPlaceholder(text) && !isKnownName(type, unquoteLiteral(text) ?? text),
+        );
+  const dresserTexts = listTexts('dressers', 'dresser');
+  const dresserKeys = new Set(
+    dresserTexts.flatMap((text) => splitDressers(text, () => false).names).map(normalizeName),
+  );
+  return {
+    ...choosePerformerConventions(listTexts('performer', 'performer'), context),
+    isLookPairExpected: chooseLookConvention(listTexts('looks', 'look'), context),
+    isDresser: (name) => dresserKeys.has(normalizeName(name)) || isKnownName('dresser', name),
+  };
+}

@@ -1,0 +1,48 @@
+import { quoteText, type ImportLog, type QuestionOption } from '../importLog';
+import type { ColumnField } from './columnFields';
+import { createColumns, type Columns } from './columns';
+import type { ColumnGuess } from './guessFields';
+import type { LayoutChoices, SheetLayout } from './sheetLayout';
+
+/** A column with a lower score was recognized by little more than its cells. */
+const MIN_CERTAIN_SCORE = 50;
+
+const TIME_OPTIONS: QuestionOption<ColumnField>[] = [
+  { value: 'start', label: 'When the performer exits' },
+  { value: 'length', label: 'How long they are off' },
+  { value: 'timeNeeded', label: 'How long the change takes' },
+  { value: 'unmapped', label: 'Something else, for the notes' },
+];
+
+function isAmbiguousTimeColumn({ key, cellType, score }: ColumnGuess, field: ColumnField): boolean {
+  if (field === 'unmapped') return cellType === 'clock' || cellType === 'duration';
+  const isVague = score < MIN_CERTAIN_SCORE || /^((quick )?change |qc )?(time|timing)( off)?$/.test(key);
+  return (field === 'start' || field === 'length') && cellType !== 'empty' && isVague;
+}
+
+/** Asks what each vaguely headed column of times holds, and reports a heading that occurs twice. */
+export function confirmColumns(
+  { columns, guesses }: SheetLayout,
+  choices: LayoutChoices,
+  log: ImportLog,
+): Columns {
+  const fields = [...columns.fields];
+  for (const guess of guesses) {
+    const { index, heading, samples } = guess;
+    if (choices.fields?.[index] || (columns.format !== 'other' && fields[index] !== 'unmapped')) continue;
+    if (fields[index] === 'unmapped' && columns.headings.indexOf(heading) < index) {
+      log.reportProblem({
+        heading,
+        message: 'Two columns have this heading. The second is kept in the notes.',
+      });
+    } else if (isAmbiguousTimeColumn(guess, fields[index])) {
+      const options = TIME_OPTIONS.filter(
+        ({ value }) => value === fields[index] || value === 'unmapped' || !fields.includes(value),
+      );
+      const text = `The column ${quoteText(heading)} has times such as ${quoteText(samples[0])}. What are they?`;
+      if (options.length > 1)
+        fields[index] = log.askQuestion({ id: `column:${index}`, text, options, answer: fields[index] });
+    }
+  }
+  return createColumns(columns.format, columns.headings, fields);
+}

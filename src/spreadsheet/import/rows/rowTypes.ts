@@ -1,0 +1,135 @@
+import { NO_SECTION_HEADING, unquoteLiteral } from '../../workbookFormat';
+import { isTotalLabel } from '../cells/stepText';
+import { isActHeading, isFormulaError, isIntervalHeading, isSectionHeading } from '../cellText';
+import { WINDOW_FIELDS, type ColumnField } from '../columns/columnFields';
+import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
+import { findExactField } from '../columns/headingMatches';
+import { parseTimeText } from '../timeText';
+
+const MAX_HEADING_LENGTH = 60;
+const REMARK_PATTERN =
+  /^\W*((last )?(updated?|revised|edited|modified|saved|printed)|(prepared|created|compiled|checked|written|issued)|as of|(rev(ision)?|ver(sion)?|draft)\W*\d|page \d+ ?(of|\/) ?\d+|(notes?|key|legend|date|contact|questions) ?[:?]|n\.?b\b|end of|copyright|please )|^©/i;
+const LABELLED_FIELDS: readonly ColumnField[] = ['performer', 'dressers', 'station', 'cueLabel'];
+/** A row with a value in one of these is a change, whatever its cue says. */
+const CHANGE_FIELDS: readonly ColumnField[] = [
+  'performer',
+  'fromLook',
+  'toLook',
+  'looks',
+  'station',
+  'dressers',
+  'step',
+];
+
+export type RowType =
+  | { type: 'data' }
+  | { type: 'skipped'; reason: string }
+  /** A heading. That of type `name` could be a performer, a station or a section. */
+  | { type: 'act' | 'scene' | 'interval' | 'name'; text: string }
+  /** A heading such as "Actor: Orla", which gives a field to the rows below. */
+  | { type: 'label'; field: ColumnField; text: string };
+
+/** Reduces "QC 12b" to "qc0", so that the cues of one sheet compare equal. Text with no number gives "". */
+export function getCueShape(text: string): string {
+  return /^\D{0,12}\d/.exec(text)?.[0].toLowerCase().replace(/\W/g, '').replace(/\d/, '0') ?? '';
+}
+
+/** True for what the unused rows of a template hold. */
+export function isFillerText(text: string): boolean {
+  return /^(|[-–—=_*~]+|0|0+(:00)+|false)$/i.test(text) || isFormulaError(text);
+}
+
+/** Reads "Actor: Orla", whether it is in one cell or two. */
+function readLabel([first, second = '', ...others]: readonly string[]): RowType | null {
+  const [, heading, ownText] = /^([a-z ]{2,20}?) ?(?::|[-–—] |$)\s*(.*)$/i.exec(first) ?? [];
+  const extraTexts = ownText ? [second, ...others] : others;
+  if (!heading || !(ownText || second) || (extraTexts[0] && !extraTexts[0].includes(':'))) return null;
+  const field = findExactField(heading);
+  return field && LABELLED_FIELDS.includes(field) ? { type: 'label', field, text: ownText || second } : null;
+}
+
+function readSectionHeading(text: string): RowType {
+  if (isIntervalHeading(text)) return { type: 'interval', text };
+  return { type: isActHeading(text) ? 'act' : 'scene', text };
+}
+
+/** Classifies a row above the header, where only a heading affects the changes. */
+export function classifyTitleRow(row: Row): RowType {
+  const texts = row.cells.filter(Boolean);
+  if (texts.length === 1 && isSectionHeading(texts[0])) return readSectionHeading(texts[0]);
+  const label = readLabel(texts);
+  // "Location: Town Hall" and "Wardrobe: Jo" above a table are credits.
+  const isCredit = /^(location|place|wardrobe|crew|name|cast)\b/i.test(texts[0]);
+  return label && !isCredit ? label : { type: 'skipped', reason: 'a title' };
+}
+
+function isTotalsRow(row: Row, texts: readonly string[], columns: Columns): boolean {
+  return (
+    texts.some(isTotalLabel) &&
+    row.cells.some((text, index) => {
+      const field = columns.fields[index];
+      const isFirstWord = text === texts.find((other) => /[a-z]/i.test(other));
+      const isUnnamed = columns.getText(row, 'performer') === '' || field === 'performer';
+      return isTotalLabel(text) && (field === 'step' || (isFirstWord && isUnnamed));
+    })
+  );
+}
+
+function classifyLoneCell(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
+  const index = row.cells.findIndex(Boolean);
+  const [text, field] = [row.cells[index], columns.fields[index]];
+  if (field === 'notes' || (field === 'step' && columns.format !== 'other')) return { type: 'data' };
+  if (isSectionHeading(text)) return readSectionHeading(text);
+  if (field === 'step' || field === 'section') return { type: 'data' };
+  if (REMARK_PATTERN.test(text) || /^\*[^*]+$|^v\d| = |^\d+[./-]\d+[./-]\d{2,4}$/.test(text))
+    return { type: 'skipped', reason: 'a remark' };
+  const shape = getCueShape(text);
+  if (field === 'cueLabel' && shape !== '' && (cueShapes.size === 0 || cueShapes.has(shape)))
+    return { type: 'data' };
+  const isLeftmost = columns.fields.slice(0, index).every((other) => other === 'excluded');
+  if (!isLeftmost && field !== 'cueLabel' && field !== 'performer') return { type: 'data' };
+  const isSentence = text.length > MAX_HEADING_LENGTH || /(\S+ ){2}.*[.!]$|( [a-z]\S*){3}/.test(text);
+  if (isSentence) return { type: 'skipped', reason: 'a remark' };
+  return field === 'performer' ? { type: 'data' } : { type: 'name', text };
+}
+
+/** A heading or a remark can have a time or a date beside it. */
+function classifySeveralCells(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
+  const text = row.cells.find(isIntervalHeading) ?? row.cells.find(Boolean) ?? '';
+  const isRemark = REMARK_PATTERN.test(text);
+  if ((!isRemark && !isSectionHeading(text)) || hasStep(row, columns)) return { type: 'data' };
+  const changeValueCount = row.cells.filter(
+    (other, index) =>
+      other !== text && CHANGE_FIELDS.includes(columns.fields[index]) && !/^\W*(\d+ ?min|$)/i.test(other),
+  ).length;
+  if (isRemark) {
+    const hasWindow = WINDOW_FIELDS.some((field) => parseTimeText(columns.getText(row, field), 1) !== null);
+    const isChange = changeValueCount > (hasWindow || /^end of/i.test(text) ? 0 : 2);
+    return isChange ? { type: 'data' } : { type: 'skipped', reason: 'a remark' };
+  }
+  const isCue = getCueShape(text) !== '' && cueShapes.has(getCueShape(text));
+  return changeValueCount > 0 || isCue ? { type: 'data' } : readSectionHeading(text);
+}
+
+/** `cueShapes` holds the shapes of the cues on rows that are certainly changes. */
+export function classifyRow(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
+  if (isExportedRow(row, columns)) return { type: 'data' };
+  const texts = row.cells.filter(Boolean);
+  const [first] = texts;
+  if (columns.format === 'appWorkbook' && texts.length === 1 && columns.getText(row, 'cueLabel') === first)
+    return { type: 'act', text: first === NO_SECTION_HEADING ? '' : (unquoteLiteral(first) ?? first) };
+  const isUnused = row.cells.every(
+    (text, index) => isFillerText(text) || (columns.fields[index] === 'cueOrder' && /^\d+$/.test(text)),
+  );
+  if (isUnused)
+    return {
+      type: 'skipped',
+      reason: texts.some(isFormulaError) ? 'formulas without values' : 'an unused row',
+    };
+  if (isTotalsRow(row, texts, columns)) return { type: 'skipped', reason: 'a total' };
+  const label = columns.fields[row.cells.findIndex(Boolean)] === 'step' ? null : readLabel(texts);
+  if (label && columns.format === 'other' && columns.getText(row, 'notes') !== texts[0]) return label;
+  return texts.length === 1
+    ? classifyLoneCell(row, columns, cueShapes)
+    : classifySeveralCells(row, columns, cueShapes);
+}
