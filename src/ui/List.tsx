@@ -1,15 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGutter } from './layout';
 import { ListCell } from './ListCell';
 import { SPACE } from './theme';
+import { runAfterPaint } from './waitForPaint';
 
 // Anchoring is meant for chat lists. Here it would scroll a restored first row out of view.
 const SCROLL_ANCHORING = { disabled: true };
 
 /** About one screen of cards, so that the first paint needs fewer layout passes. */
 const FIRST_BATCH = { initialDrawBatchSize: 6 };
+
+/** FlashList's default, in points. */
+const DRAW_DISTANCE = 250;
 
 /** The list scrolls to the top whenever `scrollResetKey` changes. */
 type Props<Item> = FlashListProps<Item> & {
@@ -32,6 +36,9 @@ export function List<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const gutter = useGutter();
   useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => listRef.current);
+  // Left alone, FlashList mounts its off-screen rows before the first paint, which doubles the cost.
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => runAfterPaint(() => setDrawDistance(DRAW_DISTANCE)), []);
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
@@ -42,6 +49,7 @@ export function List<Item>({
       ItemSeparatorComponent={Separator}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      drawDistance={drawDistance}
       tabIndex={0}
       overrideProps={FIRST_BATCH}
       contentContainerStyle={{

@@ -11,6 +11,7 @@ import { useIsWide } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const TAB_ICONS = {
   Changes: 'shirt',
@@ -20,12 +21,48 @@ const TAB_ICONS = {
 } as const;
 const MAX_BADGE_COUNT = 99;
 
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  name: keyof TabParams;
+  isSelected: boolean;
+  isWide: boolean;
+  problemCount: number;
+};
+
+function Tab({ navigation, name, isSelected, isWide, problemCount }: TabProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={problemCount > 0 ? `${name}, ${formatCount(problemCount, 'problem')}` : name}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, isWide && styles.wideTab]}
+    >
+      <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} size={24} />
+      <Text variant={isWide ? 'label' : 'small'} color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {name}
+      </Text>
+      {problemCount > 0 && (
+        <Text
+          variant="small"
+          color="onDanger"
+          isCentered
+          style={[styles.badge, !isWide && styles.cornerBadge]}
+        >
+          {problemCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : problemCount}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const gutter = useGutter();
   const isWide = useIsWide();
-  const production = useProduction();
-  const problemCount = countProblems(production);
+  const problemCount = countProblems(useProduction());
+  usePreloadedTabs({ navigation, state });
   return (
     <>
       <MessageSlot position="tabBar" />
@@ -34,45 +71,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         role="tablist"
         style={[styles.bar, { paddingBottom: insets.bottom, paddingHorizontal: gutter - SPACE.lg }]}
       >
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'muted';
-          const hasBadge = name === 'Conflicts' && problemCount > 0;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              label={hasBadge ? `${name}, ${formatCount(problemCount, 'problem')}` : name}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, isWide && styles.wideTab]}
-            >
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                color={color}
-                size={24}
-              />
-              <Text
-                variant={isWide ? 'label' : 'small'}
-                color={color}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {name}
-              </Text>
-              {hasBadge && (
-                <Text
-                  variant="small"
-                  color="onDanger"
-                  isCentered
-                  style={[styles.badge, !isWide && styles.cornerBadge]}
-                >
-                  {problemCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : problemCount}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            navigation={navigation}
+            name={name as keyof TabParams}
+            isSelected={index === state.index}
+            isWide={isWide}
+            problemCount={name === 'Conflicts' ? problemCount : 0}
+          />
+        ))}
       </Row>
     </>
   );
