@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
+import { ConflictsTab } from '../../src/screens/conflicts/ConflictsTab';
+import { PRELOAD_DELAY_MS } from '../../src/screens/home/usePreloadedTabs';
 import { buildSmallShow, launchApp, pressControl } from './phoneDriver';
 
 test('no screen goes back on a swipe that starts away from the edge', async () => {
@@ -11,4 +13,12 @@ test('no screen goes back on a swipe that starts away from the edge', async () =
     .UNSAFE_getAllByType(ScreenStackItem)
     .map(({ props }) => props.fullScreenSwipeEnabled ?? true);
   expect(isEnabledByScreen).toEqual([false, false, false]);
+});
+
+test('the other tabs are mounted in the background after a production opens', async () => {
+  await launchApp(buildSmallShow());
+  expect(screen.UNSAFE_queryByType(ConflictsTab)).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(PRELOAD_DELAY_MS));
+  expect(screen.UNSAFE_queryByType(ConflictsTab)).not.toBeNull();
+  expect(screen.getByRole('tab', { name: 'Changes' })).toBeSelected();
 });
