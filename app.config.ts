@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { withGradleProperties, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.quickchangeplanning.planner';
 /** AsyncStorage's default of 6 MB holds only a few large productions. */
@@ -10,6 +10,52 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+/** The files that other apps can open in this one: a backup, and each spreadsheet format. */
+const DOCUMENT_TYPES = [
+  { name: 'Backup', uti: 'public.json', mimeTypes: ['application/json'] },
+  {
+    name: 'CSV',
+    uti: 'public.comma-separated-values-text',
+    mimeTypes: ['text/csv', 'text/comma-separated-values', 'application/csv'],
+  },
+  { name: 'TSV', uti: 'public.tab-separated-values-text', mimeTypes: ['text/tab-separated-values'] },
+  {
+    name: 'XLSX',
+    uti: 'org.openxmlformats.spreadsheetml.sheet',
+    mimeTypes: ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  },
+  { name: 'XLS', uti: 'com.microsoft.excel.xls', mimeTypes: ['application/vnd.ms-excel'] },
+  {
+    name: 'ODS',
+    uti: 'org.oasis-open.opendocument.spreadsheet',
+    mimeTypes: ['application/vnd.oasis.opendocument.spreadsheet'],
+  },
+];
+/** Android's mail and chat apps give the last type to an attachment that they do not recognize. */
+const ANDROID_MIME_TYPES = [
+  ...DOCUMENT_TYPES.flatMap(({ mimeTypes }) => mimeTypes),
+  'application/octet-stream',
+];
+
+/** Kotlin for `MainActivity.onCreate`. The manifest can express neither statement. */
+const ON_CREATE_CODE = `
+    // Phones stay upright, and tablets rotate.
+    if (resources.configuration.smallestScreenWidthDp < 600) {
+      requestedOrientation = android.content.pm.ActivityInfo.SCREEN_ORIENTATION_PORTRAIT
+    }
+    // A recreated activity gets its original intent again, which would open a received file twice.
+    if (savedInstanceState != null || (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0) {
+      intent.setData(null)
+    }`;
+
+const withOnCreateCode: ConfigPlugin = (baseConfig) =>
+  withMainActivity(baseConfig, (activityConfig) => {
+    const { modResults } = activityConfig;
+    if (modResults.contents.includes(ON_CREATE_CODE)) return activityConfig;
+    const contents = modResults.contents.replace(/super\.onCreate\(\w+\)/, (call) => call + ON_CREATE_CODE);
+    return { ...activityConfig, modResults: { ...modResults, contents } };
+  });
 
 const withStorageSize: ConfigPlugin = (baseConfig) =>
   withGradleProperties(baseConfig, (gradleConfig) => {
@@ -26,7 +72,6 @@ const config: ExpoConfig = {
   slug: 'quick-change-planning',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
@@ -35,6 +80,17 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Applies to iPhones. `supportsTablet` gives iPads all four orientations under a key of their own.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      CFBundleDocumentTypes: DOCUMENT_TYPES.map(({ name, uti }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: [uti],
+      })),
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -46,6 +102,13 @@ const config: ExpoConfig = {
     allowBackup: false,
     permissions: ['android.permission.VIBRATE'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -65,4 +128,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withStorageSize(config);
+export default withOnCreateCode(withStorageSize(config));
