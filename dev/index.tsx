@@ -5,6 +5,7 @@ import { App } from '../src/app/App';
 import { createDeviceServices } from '../src/device/deviceServices';
 import type { Services } from '../src/services';
 import { browserFileService } from './browserFileService';
+import { indexedDbStorage } from './indexedDbStorage';
 
 const WARNING_VIBRATION_MS = 40;
 
@@ -12,7 +13,7 @@ const services: Services = {
   ...createDeviceServices(),
   // Neither Expo Go nor a browser has the native module of react-native-haptic-feedback.
   triggerWarningHaptic: () => Vibration.vibrate(WARNING_VIBRATION_MS),
-  ...(Platform.OS === 'web' && { files: browserFileService }),
+  ...(Platform.OS === 'web' && { files: browserFileService, replicaStorage: indexedDbStorage }),
 };
 
 registerRootComponent(() => <App services={services} />);

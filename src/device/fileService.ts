@@ -6,11 +6,11 @@ import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 import { PAGE_MARGIN_PT, PAPER_SIZES } from '../paperwork/paper';
 import type { BinaryFile, FileService, PdfFile, PickedFile } from '../services';
-import { getReceivedFile, subscribeToReceivedFiles } from './receivedFiles';
+import { getReceivedFile, RECEIVED_DIRECTORY, subscribeToReceivedFiles } from './receivedFiles';
 
 const EXPORT_DIRECTORY = 'exports';
 /** expo-print and expo-document-picker write into the last two. */
-const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'Print', 'DocumentPicker'];
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, RECEIVED_DIRECTORY, 'Print', 'DocumentPicker'];
 /** expo-print has no timeout of its own. */
 const PRINT_TIMEOUT_MS = 120_000;
 /** The share promise may never settle, so the double-tap guard also expires. */
@@ -50,18 +50,25 @@ async function printPdf({ fileName, paper, renderHtml }: PdfFile): Promise<File>
     html: renderHtml({ paper, hasCssMargins }),
     width: PAPER_SIZES[paper].widthPt,
     height: PAPER_SIZES[paper].heightPt,
+    // In Android's Expo Go, the file at the returned URI is outside the directories that the app may read.
+    base64: true,
     ...(hasCssMargins ? { textZoom: 100 } : { margins }),
   };
   const result = await raceTimeout(printToFileAsync(options), PRINT_TIMEOUT_MS);
-  if (!result) throw new Error(`printToFileAsync did not settle within ${PRINT_TIMEOUT_MS} ms`);
+  if (!result) throw new Error(`printToFileAsync timed out after ${PRINT_TIMEOUT_MS} ms`);
+  if (!result.base64) throw new Error('printToFileAsync returned no base64 data');
   const file = createExportFile(fileName);
-  await new File(result.uri).move(file);
+  await file.write(result.base64, { encoding: 'base64' });
   return file;
 }
 
 async function pickDocument(): Promise<PickedFile | null> {
-  // Android gives CSV files inconsistent MIME types, so any type is accepted and the content decides.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({
+    // Android gives CSV files inconsistent MIME types, so any type is accepted and the content decides.
+    type: '*/*',
+    // In Android's Expo Go the copy is unreadable, so the picked content:// URI is read directly.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
   if (!assets) return null;
   const file = new File(assets[0].uri);
   return { name: assets[0].name, byteCount: file.size, readBytes: () => file.bytes() };

@@ -2,5 +2,6 @@
 import { trigger } from 'react-native-haptic-feedback';
 
 export function triggerWarningHaptic(): void {
-  trigger('notificationWarning');
+  // Phones are silenced backstage, and by default the library skips the haptic in Android's silent mode.
+  trigger('notificationWarning', { ignoreAndroidSystemSettings: true });
 }

@@ -1,13 +1,32 @@
-import { File } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { PickedFile } from '../services';
 
+export const RECEIVED_DIRECTORY = 'received';
 const FILE_URI_PATTERN = /^(file|content):/;
+const IOS_INBOX_URI_PATTERN = /^file:.*\/Documents\/Inbox\/[^/]+$/;
+
+/** iOS copies a received file into Documents, which iCloud backs up. Returns the URI at which to read it. */
+function moveToCache(file: File): string {
+  try {
+    const directory = new Directory(Paths.cache, RECEIVED_DIRECTORY, randomUUID());
+    directory.create({ intermediates: true });
+    file.moveSync(directory);
+  } catch {
+    // A file that cannot be moved is read where it is.
+  }
+  return file.uri;
+}
 
 export function subscribeToReceivedFiles(listener: (fileUri: string) => void): () => void {
-  const handleUrl = (url: string | null | undefined): void => {
-    if (url && FILE_URI_PATTERN.test(url)) listener(url);
-  };
+  function handleUrl(url: string | null | undefined): void {
+    if (!url || !FILE_URI_PATTERN.test(url)) return;
+    if (!IOS_INBOX_URI_PATTERN.test(url)) return listener(url);
+    // The URL that launched the app is also sent as an event, by which time the file may have been moved.
+    const file = new File(url);
+    if (file.exists) listener(moveToCache(file));
+  }
   void Linking.getInitialURL().then(handleUrl);
   const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
   return () => subscription.remove();
@@ -15,5 +34,7 @@ export function subscribeToReceivedFiles(listener: (fileUri: string) => void): (
 
 export async function getReceivedFile(fileUri: string): Promise<PickedFile> {
   const file = new File(fileUri);
-  return { name: file.name, byteCount: file.size, readBytes: () => file.bytes() };
+  // A content:// URI may end in a row id instead of a file name.
+  const name = file.extension ? file.name : '';
+  return { name, byteCount: file.size, readBytes: () => file.bytes() };
 }
