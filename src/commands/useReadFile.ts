@@ -1,7 +1,7 @@
 import { assertImportSize } from '../production/fileInput';
-import { ValidationError } from '../production/validationError';
 import { useServices } from '../store/useServices';
 import { useDialogs } from '../ui/useDialogs';
+import { getErrorMessage } from './errorMessage';
 
 type ReadFile = <Value>(
   parse: (bytes: Uint8Array) => Value | Promise<Value>,
@@ -27,11 +27,7 @@ export function useReadFile(): ReadFile {
         ),
       };
     } catch (error) {
-      const message =
-        error instanceof ValidationError
-          ? error.message
-          : 'Check that the file is on this device, then try again.';
-      await dialogs.alert('Could not read the file', message);
+      await dialogs.alert('Could not read the file', getErrorMessage(error));
       return null;
     }
   };

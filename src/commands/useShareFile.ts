@@ -1,15 +1,22 @@
 import { useDialogs } from '../ui/useDialogs';
+import { getErrorMessage } from './errorMessage';
 
-/** Runs `share` behind a progress indicator, and offers Retry for as long as it fails. */
-export function useShareFile(): (share: () => Promise<void>) => Promise<void> {
+type ShareFile = <Value>(share: () => Promise<Value>) => Promise<Value | undefined>;
+
+/** Runs `share` behind a progress indicator, and offers Retry while it fails. Resolves to undefined on Cancel. */
+export function useShareFile(): ShareFile {
   const dialogs = useDialogs();
-  return async function shareFile(share) {
+  return async function shareFile<Value>(share: () => Promise<Value>): Promise<Value | undefined> {
     try {
-      await dialogs.runWithProgress('Creating the file…', share);
-    } catch {
-      const message = 'Nothing was shared. Check that the device has free space.';
-      if (await dialogs.confirm({ title: 'Could not create file', message, confirmLabel: 'Retry' }))
-        await shareFile(share);
+      return await dialogs.runWithProgress('Creating the file…', share);
+    } catch (error) {
+      const message = `Nothing was shared. ${getErrorMessage(error)}`;
+      const isRetried = await dialogs.confirm({
+        title: 'Could not create file',
+        message,
+        confirmLabel: 'Retry',
+      });
+      return isRetried ? shareFile(share) : undefined;
     }
   };
 }

@@ -1,33 +1,46 @@
 import type { ReactElement } from 'react';
+import { useShareBackup } from '../commands/useShareBackup';
 import { flushWrites } from '../store/editThunks';
-import { selectHasFailedWrite } from '../store/selectors';
-import { useAppDispatch, useAppSelector } from '../store/storeHooks';
+import { selectQuotedTitles } from '../store/selectors';
+import type { FailedWrite } from '../store/storageStatusSlice';
+import { useAppSelector, useAppStore } from '../store/storeHooks';
 import { Button } from '../ui/Button';
-import { Column, Row, useGutter } from '../ui/layout';
-import { Text } from '../ui/Text';
-import { createStyleHook, SPACE } from '../ui/theme';
+import { useDialogs } from '../ui/useDialogs';
+import { StorageBanner } from './StorageBanner';
 
-export function NotSavedBanner(): ReactElement | null {
-  const styles = useStyles();
-  const gutter = useGutter();
-  const dispatch = useAppDispatch();
-  const hasFailedWrite = useAppSelector(selectHasFailedWrite);
-  if (!hasFailedWrite) return null;
+function FailedWritesBanner({ failedWrites }: { failedWrites: FailedWrite[] }): ReactElement {
+  const store = useAppStore();
+  const dialogs = useDialogs();
+  const shareBackupFile = useShareBackup();
+  const ids = failedWrites.map(({ id }) => id);
+  const titles = useAppSelector((state) => selectQuotedTitles(state, ids));
+
+  async function retryWrites(): Promise<void> {
+    await store.dispatch(flushWrites());
+    const { storageStatus, openProduction } = store.getState();
+    if (storageStatus.failedWrites.length === 0) return;
+    const isOpen = storageStatus.failedWrites.some(({ id }) => id === openProduction.present?.id);
+    const isShared = await dialogs.askQuestion({
+      title: 'Still not saved',
+      message: storageStatus.failedWrites[0].cause,
+      answers: isOpen ? [{ label: 'Share a backup file', value: true }] : [],
+      dismissLabel: 'Close',
+    });
+    if (isShared) await shareBackupFile();
+  }
+
   return (
-    <Row role="alert" style={[styles.banner, { paddingHorizontal: gutter }]}>
-      <Column grows gap="none">
-        <Text variant="strong" color="danger">
-          Not saved
-        </Text>
-        <Text variant="caption" color="danger">
-          Keep the app open. Free some space, or share a backup file.
-        </Text>
-      </Column>
-      <Button variant="danger" label="Retry" onPress={() => dispatch(flushWrites())} />
-    </Row>
+    <StorageBanner
+      tone="danger"
+      title="Not saved"
+      message={`${titles}: ${failedWrites[0].cause} Keep the app open, or share a backup file.`}
+    >
+      <Button variant="danger" label="Retry" onPress={retryWrites} />
+    </StorageBanner>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  banner: { paddingVertical: SPACE.sm, marginBottom: SPACE.sm, backgroundColor: colors.dangerSoft },
-}));
+export function NotSavedBanner(): ReactElement | null {
+  const failedWrites = useAppSelector((state) => state.storageStatus.failedWrites);
+  return failedWrites.length > 0 ? <FailedWritesBanner failedWrites={failedWrites} /> : null;
+}

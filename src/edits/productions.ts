@@ -82,15 +82,28 @@ export function duplicateProduction(production: Production, title: string, conte
   };
 }
 
-/** Turns a backup into a new production. A title that is in `existingTitles` gets a suffix. */
+export function isTitleTaken(title: string, existingTitles: readonly string[]): boolean {
+  return existingTitles.map(normalizeName).includes(normalizeName(title));
+}
+
+/** Adds `note` to the title of `production` if that is among `existingTitles`. */
+export function disambiguateTitle(
+  production: Production,
+  note: string,
+  existingTitles: readonly string[],
+): Production {
+  if (!isTitleTaken(production.title, existingTitles)) return production;
+  return { ...production, title: createDistinctTitle(production.title, note, existingTitles) };
+}
+
+/**
+ * Turns a backup into a new production. It keeps `createdAt` and the ids of its records and changes,
+ * by which a later backup of the same show is recognized and compared.
+ */
 export function restoreProduction(
   backup: Production,
   existingTitles: readonly string[],
   context: EditContext,
 ): Production {
-  const { createdAt, lastBackupAt } = backup;
-  const title = existingTitles.includes(backup.title)
-    ? createDistinctTitle(backup.title, 'restored', existingTitles)
-    : backup.title;
-  return { ...duplicateProduction(backup, title, context), createdAt, lastBackupAt };
+  return disambiguateTitle({ ...backup, id: context.createId() }, 'restored', existingTitles);
 }

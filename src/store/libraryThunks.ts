@@ -1,28 +1,30 @@
+import { pick } from 'es-toolkit/object';
 import type { EditContext } from '../edits/edit';
-import { buildDefaultName, buildFileName } from '../paperwork/fileName';
+import { describeFailure } from '../format/failureText';
 import { assertStorable } from '../production/integrity';
 import type { Production } from '../production/schema';
-import { serializeDocument } from '../production/serialization';
-import { catchValidationError, type Result } from '../production/validationError';
-import type { Services } from '../services';
+import { catchValidationError, ValidationError, type Result } from '../production/validationError';
+import { createJsonFile, serializeBackup } from './backupFile';
 import { createEditContext } from './editThunks';
 import { libraryLoaded, libraryLoadFailed, productionLoadFailed, summaryUpdated } from './librarySlice';
-import { backupCreated, productionDeleted, productionOpened } from './openProductionSlice';
-import { summarizeProduction } from './persistence/productionIndex';
-import { selectProduction } from './selectors';
+import { productionDeleted, productionOpened, workspaceUpdated } from './openProductionSlice';
+import type { LoadedWorkspace } from './persistence/workspaceStorage';
+import { summarizeProduction } from './productionSummary';
+import { selectLibraryEntries, selectProduction, selectTitle } from './selectors';
+import { fieldFailuresAcknowledged } from './storageStatusSlice';
 import type { AppThunk } from './store';
-import { EMPTY_WORKSPACE } from './workspace';
+import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 
-/** Reads a production and updates its library entry. Resolves to null if it cannot be loaded. */
-function loadProduction(id: string): AppThunk<Promise<Production | null>> {
+/** Reads a production without opening it. Resolves to null, and flags its library entry, if that fails. */
+export function loadProduction(id: string): AppThunk<Promise<Production | null>> {
   return async (dispatch, _getState, { repository }) => {
     const result = await repository.loadProduction(id);
-    dispatch(
-      result.ok
-        ? summaryUpdated(summarizeProduction(result.production))
-        : productionLoadFailed({ id, failure: result.reason }),
-    );
-    return result.ok ? result.production : null;
+    if (!result.ok) {
+      dispatch(productionLoadFailed({ id, failure: result.reason }));
+      return null;
+    }
+    dispatch(summaryUpdated(summarizeProduction(result.value)));
+    return result.value;
   };
 }
 
@@ -30,55 +32,68 @@ function loadProduction(id: string): AppThunk<Promise<Production | null>> {
 export function loadLibrary(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, repository }) => {
     services.files.clearCache();
-    dispatch(await repository.listProductions().then(libraryLoaded, () => libraryLoadFailed()));
+    dispatch(
+      await repository
+        .listProductions()
+        .then(libraryLoaded, (error) => libraryLoadFailed(describeFailure(error))),
+    );
   };
 }
 
-/** Rebuilds each missing or stale index entry and flags the documents that cannot be loaded. */
+/**
+ * Loads each production whose copies or index entry disagree, which repairs them or flags the production.
+ * Also loads the most recently edited one, so that it is already parsed when the user taps it.
+ */
 export function verifyLibrary(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository }) => {
-    for (const id of Object.keys(getState().library.entries)) {
-      if (!(await repository.isIndexEntryCurrent(id))) await dispatch(loadProduction(id));
+    for (const [index, { id }] of selectLibraryEntries(getState()).entries()) {
+      if (index > 0 && (await repository.isConsistent(id))) continue;
+      if (await dispatch(loadProduction(id))) await repository.loadWorkspace(id);
     }
     await repository.flush();
   };
 }
 
-/** Resolves to null, and flags the library entry, if the production cannot be opened. */
-export function openProduction(id: string): AppThunk<Promise<Production | null>> {
-  return async (dispatch, getState, { repository }) => {
+function switchProduction(production: Production, loaded: LoadedWorkspace): AppThunk {
+  return (dispatch, getState) => {
+    // The entry of the open production is not updated on each edit. See `selectLibraryEntries`.
     const { present } = getState().openProduction;
-    if (present?.id === id) return present;
-    const production = await dispatch(loadProduction(id));
-    if (!production) return null;
-    // Opening with an empty workspace after a failed read would overwrite a stored run-through.
-    const workspace = await repository.loadWorkspace(id).catch(() => null);
-    dispatch(
-      workspace
-        ? productionOpened({ production, workspace })
-        : productionLoadFailed({ id, failure: 'unreadable' }),
-    );
-    return workspace && production;
+    if (present) dispatch(summaryUpdated(summarizeProduction(present)));
+    dispatch(productionOpened({ production, ...loaded }));
   };
 }
 
-/** Stores and opens the new production that `build` returns. */
-export function addProduction(build: (context: EditContext) => Production): AppThunk<Result<Production>> {
+/** Resolves to null, and flags the library entry, if the production cannot be opened. */
+export function openProduction(id: string): AppThunk<Promise<Production | null>> {
+  return async (dispatch, _getState, { repository }) => {
+    const loaded = await repository.loadWorkspace(id);
+    const production = await dispatch(loadProduction(id));
+    if (production) dispatch(switchProduction(production, loaded));
+    return production;
+  };
+}
+
+/** Stores and opens the new production that `build` returns. `fields` are the start of its workspace. */
+export function addProduction(
+  build: (context: EditContext) => Production,
+  fields: Partial<Workspace> = {},
+): AppThunk<Result<Production>> {
   return (dispatch, _getState, { services, repository }) =>
     catchValidationError(() => {
       const production = build(createEditContext(services));
       assertStorable(production);
       repository.saveProduction(production);
+      repository.saveWorkspaceFields(production.id, fields);
       void repository.flush();
       dispatch(summaryUpdated(summarizeProduction(production)));
-      dispatch(productionOpened({ production, workspace: EMPTY_WORKSPACE }));
+      dispatch(switchProduction(production, { workspace: { ...EMPTY_WORKSPACE, ...fields }, failures: [] }));
       return production;
     });
 }
 
 export function deleteProduction(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, repository }) => {
-    dispatch(productionDeleted(id));
+  return async (dispatch, getState, { services, repository }) => {
+    dispatch(productionDeleted({ id, title: selectTitle(getState(), id) }));
     repository.deleteProduction(id);
     services.files.clearCache();
     // The removal may have freed the space that an earlier write lacked.
@@ -86,37 +101,42 @@ export function deleteProduction(id: string): AppThunk<Promise<void>> {
   };
 }
 
-function shareJson(services: Services, title: string, label: string, text: string): Promise<void> {
-  const fileName = buildFileName(
-    buildDefaultName(title, label, new Date(services.getNowMs())),
-    title,
-    'json',
-  );
-  return services.files.shareTextFile({ fileName, mimeType: 'application/json', text });
+/** Resets the damaged workspace fields, so that they are reported once. An unreadable one may yet be read. */
+export function acknowledgeFieldFailures(): AppThunk {
+  return (dispatch, getState) => {
+    const {
+      storageStatus,
+      openProduction: { workspace },
+    } = getState();
+    const damagedFields = storageStatus.fieldFailures
+      .filter(({ reason }) => reason === 'damaged')
+      .map(({ field }) => field);
+    dispatch(workspaceUpdated(pick(workspace, damagedFields)));
+    dispatch(fieldFailuresAcknowledged());
+  };
 }
 
-/** Shares the open production as a backup file. Rejects if the file cannot be created. */
-export function shareBackup(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, repository }) => {
-    const production = selectProduction(getState());
+/**
+ * Shares the open production as a backup file, and resolves to the payload of `backupSaved`.
+ * It is built from memory, so it includes work that could not be stored. Rejects if it cannot be created.
+ */
+export function shareBackup(): AppThunk<Promise<{ id: string; createdAt: string }>> {
+  return async (_dispatch, getState, { services, repository }) => {
     const createdAt = createEditContext(services).now;
-    await repository.flush();
-    await shareJson(
-      services,
-      production.title,
-      'Backup',
-      serializeDocument({ ...production, lastBackupAt: createdAt }),
-    );
-    dispatch(backupCreated({ id: production.id, createdAt }));
-    await repository.flush();
+    const production = { ...selectProduction(getState()), lastBackupAt: createdAt };
+    const text = serializeBackup(production, getState().openProduction.workspace);
+    void repository.flush();
+    await services.files.shareTextFile(createJsonFile(production.title, 'Backup', new Date(createdAt), text));
+    return { id: production.id, createdAt };
   };
 }
 
 /** Shares a stored document as it is, without parsing it. Rejects if it cannot be read or shared. */
-export function shareRawData(id: string, title: string): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { services, repository }) => {
+export function shareRawData(id: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services, repository }) => {
     const text = await repository.readDocumentText(id);
-    if (text === null) throw new Error(`Storage has no document for production id ${id}`);
-    await shareJson(services, title, 'Raw Data', text);
+    if (text === null) throw new ValidationError('The production’s data could not be read.');
+    const date = new Date(services.getNowMs());
+    await services.files.shareTextFile(createJsonFile(selectTitle(getState(), id), 'Raw Data', date, text));
   };
 }

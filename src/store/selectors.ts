@@ -1,6 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { formatList } from '../format/text';
 import type { Production } from '../production/schema';
+import { summarizeProduction } from './productionSummary';
 import type { RootState } from './store';
 
 export function selectProduction(state: RootState): Production {
@@ -10,9 +13,18 @@ export function selectProduction(state: RootState): Production {
   return present;
 }
 
-/** Most recently edited first. */
-export const selectLibraryEntries = createSelector([(state: RootState) => state.library.entries], (entries) =>
-  orderBy(Object.values(entries), [(entry) => entry.summary?.updatedAt ?? '', 'id'], ['desc', 'asc']),
+/** Most recently edited first. The open production is summarized here, on demand, to keep that out of Save. */
+export const selectLibraryEntries = createSelector(
+  [(state: RootState) => state.library.entries, (state: RootState) => state.openProduction.present],
+  (entries, present) =>
+    orderBy(
+      Object.values(entries).map((entry) =>
+        entry.id === present?.id ? { ...entry, summary: summarizeProduction(present) } : entry,
+      ),
+      [(entry) => entry.summary?.updatedAt ?? '', 'id'],
+      ['desc', 'asc'],
+    ),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 export function selectUndoDescription(state: RootState): string | undefined {
@@ -24,9 +36,23 @@ export function selectRedoDescription(state: RootState): string | undefined {
 }
 
 export function selectHasFailedWrite(state: RootState): boolean {
-  return state.library.hasFailedWrite;
+  return state.storageStatus.failedWrites.length > 0;
 }
 
-export const selectTitles = createSelector([selectLibraryEntries], (entries) =>
-  entries.flatMap((entry) => entry.summary?.title ?? []),
+/** Names a production that cannot be read and is not in the index. */
+export const UNKNOWN_TITLE = 'Unnamed production';
+
+export function selectTitle({ openProduction, library, storageStatus }: RootState, id: string): string {
+  if (openProduction.present?.id === id) return openProduction.present.title;
+  return library.entries[id]?.summary?.title ?? storageStatus.deletedTitles[id] ?? UNKNOWN_TITLE;
+}
+
+export const selectTitles = lruMemoize(
+  (state: RootState) => Object.keys(state.library.entries).map((id) => selectTitle(state, id)),
+  { resultEqualityCheck: isEqual },
 );
+
+/** Formats the titles of the productions `ids` as “A” and “B”. */
+export function selectQuotedTitles(state: RootState, ids: readonly string[]): string {
+  return formatList(ids, (id) => `“${selectTitle(state, id)}”`);
+}

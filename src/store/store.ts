@@ -8,20 +8,23 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { uniqBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { describeFailure } from '../format/failureText';
 import type { Services } from '../services';
-import { librarySlice, summaryUpdated, writesFlushed } from './librarySlice';
+import { librarySlice } from './librarySlice';
 import {
-  backupCreated,
+  backupSaved,
   editRedone,
   editUndone,
   openProductionSlice,
   productionEdited,
   workspaceUpdated,
 } from './openProductionSlice';
-import { summarizeProduction } from './persistence/productionIndex';
 import { Repository } from './persistence/repository';
+import { failedWritesChanged, productionRecovered, storageStatusSlice } from './storageStatusSlice';
 
-const rootReducer = combineSlices(librarySlice, openProductionSlice);
+const rootReducer = combineSlices(librarySlice, openProductionSlice, storageStatusSlice);
 
 type ThunkExtra = { services: Services; repository: Repository };
 export type RootState = ReturnType<typeof rootReducer>;
@@ -30,26 +33,32 @@ export type AppThunk<Value = void> = ThunkAction<Value, RootState, ThunkExtra, U
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): AppStore {
-  const repository = new Repository(services.storage, (isSaved) =>
-    store.dispatch(writesFlushed({ isSaved })),
-  );
+  const repository = new Repository(services, {
+    onFlushed(failures) {
+      const failedWrites = uniqBy(failures, ({ id }) => id).map(({ id, error }) => ({
+        id,
+        cause: describeFailure(error),
+      }));
+      if (!isEqual(failedWrites, store.getState().storageStatus.failedWrites))
+        store.dispatch(failedWritesChanged(failedWrites));
+    },
+    onRecovered: (id) => store.dispatch(productionRecovered(id)),
+  });
 
   const autosave = createListenerMiddleware<RootState>();
   autosave.startListening({
-    matcher: isAnyOf(productionEdited, editUndone, editRedone, backupCreated),
-    effect: (_, { getState, dispatch }) => {
+    matcher: isAnyOf(productionEdited, editUndone, editRedone, backupSaved),
+    effect: (_, { getState }) => {
       const { present } = getState().openProduction;
-      if (!present) return;
-      repository.saveProduction(present);
-      dispatch(summaryUpdated(summarizeProduction(present)));
+      if (present) repository.saveProduction(present);
     },
   });
   autosave.startListening({
     actionCreator: workspaceUpdated,
-    effect: (_, { getState }) => {
-      const { present, workspace } = getState().openProduction;
+    effect: ({ payload: fields }, { getState }) => {
+      const { present } = getState().openProduction;
       if (!present) return;
-      repository.saveWorkspace(present.id, workspace);
+      repository.saveWorkspaceFields(present.id, fields);
       // Not debounced: a run-through tap must survive the app being killed.
       void repository.flush();
     },

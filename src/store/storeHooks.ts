@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Production } from '../production/schema';
 import { selectProduction } from './selectors';
@@ -9,20 +9,21 @@ export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppStore = useStore.withTypes<AppStore>();
 
-/** Returns the open production. A screen that is not focused re-renders only when it regains focus. */
-export function useProduction(): Production {
+/** Like `useAppSelector`, but a screen that is not focused re-renders only when it regains focus. */
+export function useFocusedSelector<Value>(select: (state: RootState) => Value): Value {
   const store = useAppStore();
   const navigation = useNavigation();
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const unsubscribeFromFocus = navigation.addListener('focus', notify);
-      const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && notify());
-      return () => {
-        unsubscribeFromFocus();
-        unsubscribeFromStore();
-      };
-    },
-    [navigation, store],
-  );
-  return useSyncExternalStore(subscribe, () => selectProduction(store.getState()));
+  function subscribeWhileFocused(notify: () => void): () => void {
+    const unsubscribeFromFocus = navigation.addListener('focus', notify);
+    const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && notify());
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromStore();
+    };
+  }
+  return useSyncExternalStore(subscribeWhileFocused, () => select(store.getState()));
+}
+
+export function useProduction(): Production {
+  return useFocusedSelector(selectProduction);
 }

@@ -1,30 +1,55 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import * as v from 'valibot';
-import { EVERYONE_KEY, paperworkStateEntries } from '../paperwork/paperworkState';
-import { parseJson } from '../production/document';
+import { paperworkStateEntries } from '../paperwork/paperworkState';
 import { runThroughSchema } from '../rehearsal/runThrough';
 
 const workspaceSchema = v.object({
-  ...paperworkStateEntries,
   runThrough: v.nullish(runThroughSchema, null),
+  ...paperworkStateEntries,
 });
 
-/** Per-production state that survives a restart but is outside the document, undo and backups. */
+/** Per-production state that survives a restart but is outside the document and its undo history. */
 export type Workspace = v.InferOutput<typeof workspaceSchema>;
+export type WorkspaceField = keyof Workspace;
 
 export const EMPTY_WORKSPACE: Workspace = v.parse(workspaceSchema, {});
+export const WORKSPACE_FIELD_NAMES = Object.keys(workspaceSchema.entries) as WorkspaceField[];
 
-/** Format 1 had one Wings position, which belonged to the track of the stored filter. */
-const workspaceV1Schema = v.pipe(
-  v.object({ ...workspaceSchema.entries, wingsChangeId: v.string() }),
-  v.transform(({ wingsChangeId, ...workspace }) => ({
-    ...workspace,
-    wingsPositions: { [workspace.sheetFilter?.id ?? EVERYONE_KEY]: wingsChangeId },
-  })),
-);
+/** `label` is what the user reads. A field that is not in backups belongs to one device. */
+const WORKSPACE_FIELDS: Record<string, { label: string; isInBackup: boolean } | undefined> = {
+  runThrough: { label: 'run-through', isInBackup: true },
+  revisionLog: { label: 'record of printed revisions', isInBackup: true },
+  sheetFilter: { label: 'Run Sheet filter', isInBackup: false },
+  wingsPositions: { label: 'place in the Wings view', isInBackup: false },
+};
 
-export function parseWorkspace(text: string | null): Workspace {
-  return v.parse(
-    v.fallback(v.union([workspaceV1Schema, workspaceSchema]), EMPTY_WORKSPACE),
-    parseJson(text ?? ''),
+export function getWorkspaceLabel(field: WorkspaceField): string {
+  return WORKSPACE_FIELDS[field]?.label ?? 'setting';
+}
+
+export function listDifferingFields(first: Workspace, second: Workspace): WorkspaceField[] {
+  return WORKSPACE_FIELD_NAMES.filter((field) => !isEqual(first[field], second[field]));
+}
+
+/** Returns the fields that a backup carries, except the empty ones. */
+export function pickBackupFields(workspace: Partial<Workspace>): Partial<Workspace> {
+  return pickBy(
+    workspace,
+    (value, field) => WORKSPACE_FIELDS[field]?.isInBackup === true && !isEqual(value, EMPTY_WORKSPACE[field]),
   );
+}
+
+export type ParsedWorkspace = { workspace: Partial<Workspace>; damagedFields: WorkspaceField[] };
+
+/** Validates each field of `json` separately. A field that is present but undefined counts as damaged. */
+export function parseWorkspaceFields(json: Record<string, unknown>): ParsedWorkspace {
+  const parsed: ParsedWorkspace = { workspace: {}, damagedFields: [] };
+  for (const field of WORKSPACE_FIELD_NAMES.filter((name) => name in json)) {
+    const result = v.safeParse(workspaceSchema.entries[field], json[field], { abortEarly: true });
+    if (result.success && json[field] !== undefined)
+      Object.assign(parsed.workspace, { [field]: result.output });
+    else parsed.damagedFields.push(field);
+  }
+  return parsed;
 }

@@ -1,33 +1,49 @@
 import * as fc from 'fast-check';
+import { startRunThrough } from '../../src/rehearsal/runThrough';
 import { applyEdit, flushWrites } from '../../src/store/editThunks';
 import { addProduction, deleteProduction, openProduction } from '../../src/store/libraryThunks';
 import { editUndone, workspaceUpdated } from '../../src/store/openProductionSlice';
-import { summarizeProduction } from '../../src/store/persistence/productionIndex';
+import { summarizeProduction } from '../../src/store/productionSummary';
 import { selectHasFailedWrite } from '../../src/store/selectors';
 import { commandArbitrary, createEdit, defineProduction } from '../support/arbitraries';
 import { buildProduction } from '../support/builders';
 import { launchStore } from '../support/launchStore';
 import { createMemoryStorage } from '../support/memoryServices';
 
-/** Restarts on a copy of `entries` and returns the production with `id`, checking the index on the way. */
-async function readAfterRestart(entries, id) {
-  const app = await launchStore(createMemoryStorage(entries));
+const EMPTY_STATE = { production: null, runThrough: null };
+
+function copyStorages({ storage, replicaStorage }) {
+  return { primary: [...storage.values], replica: [...replicaStorage.values] };
+}
+
+function getOpenState(app) {
+  return { production: app.getPresent(), runThrough: app.getWorkspace().runThrough };
+}
+
+/** Restarts on the given entries and returns what is stored under `id`, checking the index on the way. */
+async function readAfterRestart({ primary, replica }, id) {
+  const app = await launchStore(createMemoryStorage(primary), createMemoryStorage(replica));
   const entry = app.getState().library.entries[id];
   if (!entry) {
-    expect([...app.storage.values].join()).not.toContain(`"${id}"`);
-    expect(app.storage.values.has(`workspace:${id}`)).toBe(false);
-    return null;
+    expect(JSON.stringify(copyStorages(app))).not.toMatch(new RegExp(`\\b${id}\\b`));
+    return EMPTY_STATE;
   }
   const production = await app.dispatch(openProduction(id));
   expect(entry).toEqual({ id, summary: summarizeProduction(production) });
-  return production;
+  return getOpenState(app);
+}
+
+/** Restarts from `storages` as they are, and again with the key-value store wiped. */
+async function expectStateAfterRestart(storages, id, allowedStates) {
+  expect(allowedStates).toContainEqual(await readAfterRestart(storages, id));
+  expect(allowedStates).toContainEqual(await readAfterRestart({ ...storages, primary: [] }, id));
 }
 
 /**
- * Creates, edits and deletes a production while write number `failingIndex` rejects. With no failing
- * write, it restarts from the storage as it was before every write instead. Returns the write count.
+ * Creates, edits and deletes a production. `fault` is "reject" or "wipe", and strikes at write number
+ * `faultIndex`. Without one, it restarts from the state before every write instead. Returns the write count.
  */
-async function runScenario(initial, commands, failingIndex) {
+async function runScenario(initial, commands, fault?, faultIndex?) {
   const app = await launchStore();
   const unrelated = buildProduction();
   app.dispatch(addProduction(() => unrelated));
@@ -35,46 +51,50 @@ async function runScenario(initial, commands, failingIndex) {
 
   let writeCount = 0;
   let snapshots = [];
-  app.storage.beforeWrite = async () => {
-    if (failingIndex === null) snapshots.push([...app.storage.values]);
+  app.storage.beforeWrite = app.replicaStorage.beforeWrite = async () => {
+    if (!fault) snapshots.push(copyStorages(app));
     writeCount += 1;
-    if (writeCount - 1 === failingIndex) throw new Error('Simulated write failure');
+    if (writeCount - 1 !== faultIndex) return;
+    if (fault === 'reject') throw new Error('Simulated write failure');
+    app.storage.values.clear();
   };
   const actions = [
     addProduction(() => initial),
-    workspaceUpdated({ wingsChangeId: initial.changes[0].id }),
+    workspaceUpdated({ runThrough: startRunThrough(initial.changes[0].id, 0, 0) }),
     ...commands.map((command) => applyEdit(command.name, createEdit(command))),
     editUndone(),
     deleteProduction(initial.id),
   ];
   for (const action of actions) {
-    const before = action === actions[0] ? null : app.getPresent();
+    const before = action === actions[0] ? EMPTY_STATE : getOpenState(app);
     snapshots = [];
     await app.dispatch(action);
-    if (action.type) await app.dispatch(flushWrites());
+    if (editUndone.match(action)) await app.dispatch(flushWrites());
     await new Promise(setImmediate);
-    const after = app.getPresent();
-    for (const snapshot of snapshots)
-      expect([before, after]).toContainEqual(await readAfterRestart(snapshot, initial.id));
+    const after = getOpenState(app);
+    for (const snapshot of snapshots) await expectStateAfterRestart(snapshot, initial.id, [before, after]);
     const allowedStates = selectHasFailedWrite(app.getState()) ? [before, after] : [after];
-    expect(allowedStates).toContainEqual(await readAfterRestart(app.storage.values, initial.id));
-    expect(await app.dispatch(flushWrites())).toBe(true);
+    await expectStateAfterRestart(copyStorages(app), initial.id, allowedStates);
+    await app.dispatch(flushWrites());
+    await expectStateAfterRestart(copyStorages(app), initial.id, [after]);
   }
-  expect(await readAfterRestart(app.storage.values, unrelated.id)).toEqual(unrelated);
+  await expectStateAfterRestart(copyStorages(app), unrelated.id, [{ ...EMPTY_STATE, production: unrelated }]);
   return writeCount;
 }
 
-test('a stop or a failure at any write leaves the state from before or after the edit', () =>
+test('a kill, a failure or a wiped key-value store at any write loses no saved edit', () =>
   fc.assert(
     fc.asyncProperty(
       defineProduction(4),
       fc.array(commandArbitrary, { minLength: 4, maxLength: 8 }),
       async (initial, commands) => {
-        const writeCount = await runScenario(initial, commands, null);
+        const writeCount = await runScenario(initial, commands);
         expect(writeCount).toBeGreaterThan(5);
-        for (let failingIndex = 0; failingIndex < writeCount; failingIndex += 1)
-          await runScenario(initial, commands, failingIndex);
+        for (let faultIndex = 0; faultIndex < writeCount; faultIndex += 1) {
+          await runScenario(initial, commands, 'reject', faultIndex);
+          await runScenario(initial, commands, 'wipe', faultIndex);
+        }
       },
     ),
-    { numRuns: 15 },
+    { numRuns: 6 },
   ));

@@ -1,10 +1,10 @@
 import { loadLibrary, verifyLibrary } from '../../src/store/libraryThunks';
 import { createStore } from '../../src/store/store';
-import { createMemoryServices } from './memoryServices';
+import { createMemoryServices, createMemoryStorage } from './memoryServices';
 
-/** Starts a store on `storage` as a launch of the app does. */
-export async function launchStore(storage?) {
-  const services = createMemoryServices(storage);
+/** Starts a store on `storage` and `replicaStorage` as a launch of the app does. */
+export async function launchStore(storage?, replicaStorage?) {
+  const services = createMemoryServices(storage, replicaStorage);
   const store = createStore(services);
   await store.dispatch(loadLibrary());
   await store.dispatch(verifyLibrary());
@@ -12,6 +12,13 @@ export async function launchStore(storage?) {
     ...store,
     services,
     storage: services.storage,
+    replicaStorage: services.replicaStorage,
     getPresent: () => store.getState().openProduction.present,
+    getWorkspace: () => store.getState().openProduction.workspace,
   };
+}
+
+/** Launches on a copy of what `app` has written so far, as after a kill. */
+export function relaunchStore({ storage, replicaStorage }) {
+  return launchStore(createMemoryStorage(storage.values), createMemoryStorage(replicaStorage.values));
 }

@@ -10,8 +10,10 @@ import { useSetToast } from '../../ui/Toast';
 import { useDialogs } from '../../ui/useDialogs';
 import { ChangesTab } from '../changes/ChangesTab';
 import { ConflictsTab } from '../conflicts/ConflictsTab';
+import { RecoveryBanner } from '../productions/RecoveryBanner';
 import { RunSheetTab } from '../run-sheet/RunSheetTab';
 import { SetupTab } from '../setup/SetupTab';
+import { FieldFailureBanner } from './FieldFailureBanner';
 import { HeaderActions } from './HeaderActions';
 import { RunThroughBanner } from './RunThroughBanner';
 import { TabBar } from './TabBar';
@@ -47,6 +49,8 @@ export function HomeScreen(): ReactElement | null {
   if (title === undefined) return null;
   return (
     <Screen title={title} actions={<HeaderActions />}>
+      <RecoveryBanner />
+      <FieldFailureBanner />
       <RunThroughBanner />
       <Tabs.Navigator
         key={productionId}

@@ -1,66 +1,63 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useAddProduction } from '../../commands/useAddProduction';
-import { createDistinctTitle, duplicateProduction } from '../../edits/productions';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { describeLastBackup, formatDateTime } from '../../format/dateText';
 import { formatCount, joinParts } from '../../format/text';
-import type { Production } from '../../production/schema';
+import { listReadinessMarks } from '../../schedule/readiness';
 import type { LibraryEntry } from '../../store/librarySlice';
-import { selectTitles } from '../../store/selectors';
-import { useAppSelector } from '../../store/storeHooks';
+import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { SPACE } from '../../ui/theme';
+import { createStyleHook, MIN_TARGET_SIZE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useDialogs } from '../../ui/useDialogs';
 import { useEntryCommands } from './useEntryCommands';
-import { useProductionCommands } from './useProductionCommands';
 
-export const ProductionCard = memo(function ProductionCard({ entry }: { entry: LibraryEntry }): ReactElement {
-  const dialogs = useDialogs();
-  const titles = useAppSelector(selectTitles);
-  const addProduction = useAddProduction();
-  const { editDetails, shareBackupFile } = useProductionCommands();
-  const { title, runWhenOpen, showProduction, confirmDeletion } = useEntryCommands(entry);
-  const { summary } = entry;
-  if (!summary)
+export function ProductionCard({ entry }: { entry: LibraryEntry }): ReactElement {
+  const styles = useStyles();
+  const { title, showProduction, showMenu } = useEntryCommands(entry);
+  if (!entry.summary) {
     return (
       <Card>
         <Spinner label="Loading production" />
       </Card>
     );
-
-  function addDuplicate(production: Production): Promise<unknown> {
-    return dialogs.runWithProgress('Duplicating…', () =>
-      addProduction((context) =>
-        duplicateProduction(production, createDistinctTitle(production.title, 'copy', titles), context),
-      ),
-    );
   }
 
-  function showMenu(): void {
-    void dialogs.showMenu(title, [
-      { label: 'Rename', icon: 'pencil-outline', onSelect: () => runWhenOpen(editDetails) },
-      { label: 'Duplicate', icon: 'copy-outline', onSelect: () => runWhenOpen(addDuplicate) },
-      { label: 'Share a backup file', icon: 'share-outline', onSelect: () => runWhenOpen(shareBackupFile) },
-      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onSelect: confirmDeletion },
-    ]);
-  }
-
-  const contentText = joinParts([summary.venue, formatCount(summary.changeCount, 'change')]);
-  const datesText = `Edited ${formatDateTime(summary.updatedAt)}\n${describeLastBackup(summary.lastBackupAt)}`;
+  const { venue, changeCount, readiness, updatedAt, lastBackupAt } = entry.summary;
+  const marks = readiness ? listReadinessMarks(readiness, changeCount) : [];
+  const contentText = joinParts([venue, formatCount(changeCount, 'change')]);
+  const approvalText =
+    readiness && changeCount > 0 && `${readiness.approvedCount} of ${changeCount} approved`;
+  const datesText = `Edited ${formatDateTime(updatedAt)}\n${describeLastBackup(lastBackupAt)}`;
+  const label = joinParts(
+    [title, contentText, approvalText, ...marks.map(({ text }) => text), datesText],
+    ', ',
+  );
   return (
     <Card style={styles.card}>
-      <Touchable
-        label={`${title}, ${contentText}, ${datesText}`}
-        onPress={showProduction}
-        style={styles.content}
-      >
-        <Text variant="title">{title}</Text>
-        <Text>{contentText}</Text>
-        <Text variant="caption" color="muted">
+      <Touchable label={label} onPress={showProduction} style={styles.content}>
+        <Column gap="xs" style={styles.heading}>
+          <Text variant="title">{title}</Text>
+          <Text>{contentText}</Text>
+        </Column>
+        {approvalText && (
+          <Row wraps>
+            <View style={styles.track}>
+              <View style={[styles.fill, { width: `${(100 * readiness.approvedCount) / changeCount}%` }]} />
+            </View>
+            <Text variant="label">{approvalText}</Text>
+          </Row>
+        )}
+        {marks.length > 0 && (
+          <Row wraps gap="xs">
+            {marks.map(({ text, severity }) => (
+              <Badge key={text} text={text} tone={severity} />
+            ))}
+          </Row>
+        )}
+        <Text variant="caption" color="muted" style={styles.dates}>
           {datesText}
         </Text>
       </Touchable>
@@ -72,10 +69,21 @@ export const ProductionCard = memo(function ProductionCard({ entry }: { entry: L
       />
     </Card>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0 },
-  content: { flex: 1, gap: SPACE.xs, padding: SPACE.lg, paddingRight: 0 },
-  menuButton: { margin: 6 },
-});
+const useStyles = createStyleHook((colors) => ({
+  card: { flexGrow: 1, gap: 0, padding: 0 },
+  content: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg },
+  heading: { paddingEnd: MIN_TARGET_SIZE - SPACE.sm },
+  track: {
+    flexGrow: 1,
+    minWidth: 80,
+    height: 6,
+    borderRadius: 3,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+  fill: { height: '100%', backgroundColor: colors.accent },
+  dates: { marginTop: 'auto' },
+  menuButton: { position: 'absolute', top: 6, end: 6 },
+}));

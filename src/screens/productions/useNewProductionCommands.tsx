@@ -2,44 +2,57 @@ import { useRootNavigation } from '../../commands/routes';
 import { useAddProduction } from '../../commands/useAddProduction';
 import { useReadFile } from '../../commands/useReadFile';
 import type { EditContext } from '../../edits/edit';
-import { createProduction, restoreProduction, type ProductionDetails } from '../../edits/productions';
+import { createProduction, disambiguateTitle, type ProductionDetails } from '../../edits/productions';
 import type { Production } from '../../production/schema';
 import { createSampleProduction } from '../../spreadsheet/import/sampleProduction';
-import { readBackupFile } from '../../store/backupFile';
-import { selectLibraryEntries } from '../../store/selectors';
+import { readBackup } from '../../store/backupFile';
+import { selectTitles } from '../../store/selectors';
 import { useAppStore } from '../../store/storeHooks';
+import type { IconName } from '../../ui/Icon';
 import { useShowOverlay } from '../../ui/OverlayProvider';
-import { useDialogs } from '../../ui/useDialogs';
 import { ProductionDialog } from './ProductionDialog';
+import { useOpenBackup } from './useOpenBackup';
 
-type Commands = Record<'createBlank' | 'addSample' | 'importSpreadsheet' | 'restoreBackup', () => void>;
+/** A way to bring in a show that already has changes. */
+export type ProductionSource = { label: string; icon: IconName; onSelect: () => void };
 
-export function useNewProductionCommands(): Commands {
+export function useNewProductionCommands(): { createBlank: () => void; sources: ProductionSource[] } {
   const store = useAppStore();
   const navigation = useRootNavigation();
-  const dialogs = useDialogs();
   const showOverlay = useShowOverlay();
   const addProduction = useAddProduction();
   const readFile = useReadFile();
+  const openBackup = useOpenBackup();
 
   function addAndOpen(build: (context: EditContext) => Production): void {
     if (addProduction(build)) navigation.navigate('Home');
   }
 
+  async function createBlank(): Promise<void> {
+    const details = await showOverlay<ProductionDetails>((close) => <ProductionDialog onClose={close} />);
+    if (details) addAndOpen((context) => createProduction(details, context));
+  }
+
+  function addSample(): void {
+    const titles = selectTitles(store.getState());
+    addAndOpen((context) => disambiguateTitle(createSampleProduction(context), 'copy', titles));
+  }
+
+  async function pickBackup(): Promise<void> {
+    const file = await readFile(readBackup);
+    if (file) await openBackup(file.content);
+  }
+
   return {
-    async createBlank() {
-      const details = await showOverlay<ProductionDetails>((close) => <ProductionDialog onClose={close} />);
-      if (details) addAndOpen((context) => createProduction(details, context));
-    },
-    addSample: () => addAndOpen(createSampleProduction),
-    importSpreadsheet: () => navigation.navigate('Import', { target: 'new' }),
-    async restoreBackup() {
-      const file = await readFile(readBackupFile);
-      if (!file) return;
-      const titles = selectLibraryEntries(store.getState()).map((entry) => entry.summary?.title ?? '');
-      await dialogs.runWithProgress('Opening the backup…', () =>
-        addAndOpen((context) => restoreProduction(file.content, titles, context)),
-      );
-    },
+    createBlank,
+    sources: [
+      {
+        label: 'Import a spreadsheet',
+        icon: 'grid-outline',
+        onSelect: () => navigation.navigate('Import', { target: 'new' }),
+      },
+      { label: 'Open a backup file', icon: 'folder-open-outline', onSelect: pickBackup },
+      { label: 'Try a sample show', icon: 'sparkles-outline', onSelect: addSample },
+    ],
   };
 }

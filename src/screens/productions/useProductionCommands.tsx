@@ -1,7 +1,6 @@
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { useShareFile } from '../../commands/useShareFile';
+import { useShareBackup } from '../../commands/useShareBackup';
 import { renameProduction, type ProductionDetails } from '../../edits/productions';
-import { shareBackup } from '../../store/libraryThunks';
 import { selectProduction } from '../../store/selectors';
 import { useAppStore } from '../../store/storeHooks';
 import { useShowOverlay } from '../../ui/OverlayProvider';
@@ -15,7 +14,7 @@ export function useProductionCommands(): {
   const store = useAppStore();
   const showOverlay = useShowOverlay();
   const commitEdit = useCommitEdit();
-  const shareFile = useShareFile();
+  const shareBackupFile = useShareBackup();
   return {
     async editDetails() {
       const { title, venue } = selectProduction(store.getState());
@@ -25,6 +24,6 @@ export function useProductionCommands(): {
       if (details)
         commitEdit('Renamed the production', (production) => renameProduction(production, details));
     },
-    shareBackupFile: () => shareFile(() => store.dispatch(shareBackup())),
+    shareBackupFile,
   };
 }

@@ -1,30 +1,66 @@
+import { isEqual } from 'es-toolkit/predicate';
 import * as v from 'valibot';
 import { parseJson } from '../../production/document';
-import { productionHeaderSchema, type Production } from '../../production/schema';
-
-const summarySchema = v.object({
-  ...v.pick(productionHeaderSchema, ['id', 'title', 'venue', 'updatedAt', 'lastBackupAt']).entries,
-  changeCount: v.number(),
-});
+import type { Production } from '../../production/schema';
+import { getDocumentFingerprint } from '../../production/serialization';
+import type { KeyValueStorage } from '../../services';
+import { summarizeProduction, summarySchema, type ProductionSummary } from '../productionSummary';
+import { INDEX_KEY } from './storageKeys';
+import type { WriteQueue } from './writeQueue';
 
 /** `fingerprint` identifies the revision of the document that `summary` describes. */
-const indexEntrySchema = v.object({ summary: summarySchema, fingerprint: v.string() });
+const entrySchema = v.object({ summary: summarySchema, fingerprint: v.string() });
+const indexSchema = v.fallback(v.array(entrySchema), []);
 
-export type ProductionSummary = v.InferOutput<typeof summarySchema>;
-export type IndexEntry = v.InferOutput<typeof indexEntrySchema>;
+/** A stored summary of each production. It can be rebuilt from the documents, so it has no replica. */
+export class ProductionIndex {
+  private readonly storage: KeyValueStorage;
+  private readonly queue: WriteQueue;
+  private readonly entries = new Map<string, v.InferOutput<typeof entrySchema>>();
 
-export function summarizeProduction({
-  id,
-  title,
-  venue,
-  updatedAt,
-  lastBackupAt,
-  changes,
-}: Production): ProductionSummary {
-  return { id, title, venue, updatedAt, lastBackupAt, changeCount: changes.length };
-}
+  constructor(storage: KeyValueStorage, queue: WriteQueue) {
+    this.storage = storage;
+    this.queue = queue;
+  }
 
-/** A missing or damaged index reads as empty, since it can be rebuilt from the documents. */
-export function parseIndex(text: string | null): IndexEntry[] {
-  return v.parse(v.fallback(v.array(indexEntrySchema), []), parseJson(text ?? ''));
+  /** A missing, unreadable or damaged index loads as empty. */
+  async loadEntries(): Promise<void> {
+    const text = await this.storage.getItem(INDEX_KEY).catch(() => null);
+    for (const entry of v.parse(indexSchema, parseJson(text ?? '')))
+      this.entries.set(entry.summary.id, entry);
+  }
+
+  listIds(): string[] {
+    return [...this.entries.keys()];
+  }
+
+  getSummary(id: string): ProductionSummary | null {
+    return this.entries.get(id)?.summary ?? null;
+  }
+
+  isEntryCurrent(id: string, documentText: string): boolean {
+    const entry = this.entries.get(id);
+    return entry?.fingerprint === getDocumentFingerprint(documentText) && entry.summary.readiness !== null;
+  }
+
+  updateEntry(production: Production, documentText: string): void {
+    const entry = {
+      summary: summarizeProduction(production),
+      fingerprint: getDocumentFingerprint(documentText),
+    };
+    if (isEqual(entry, this.entries.get(production.id))) return;
+    this.entries.set(production.id, entry);
+    this.enqueueWrite();
+  }
+
+  removeEntry(id: string): void {
+    if (this.entries.delete(id)) this.enqueueWrite();
+  }
+
+  private enqueueWrite(): void {
+    this.queue.enqueue(INDEX_KEY, {
+      run: () => this.storage.setItem(INDEX_KEY, JSON.stringify([...this.entries.values()])),
+      isOptional: true,
+    });
+  }
 }

@@ -1,131 +1,107 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array';
 import { parseDocument } from '../../production/document';
 import type { Production } from '../../production/schema';
-import { getDocumentFingerprint, serializeDocument } from '../../production/serialization';
-import type { KeyValueStorage } from '../../services';
-import { parseWorkspace, type Workspace } from '../workspace';
-import { parseIndex, summarizeProduction, type IndexEntry, type ProductionSummary } from './productionIndex';
-import { DOCUMENT_KEY_PREFIX, INDEX_KEY, listIds, WORKSPACE_KEY_PREFIX } from './storageKeys';
+import { serializeDocument } from '../../production/serialization';
+import type { Services } from '../../services';
+import type { ProductionSummary } from '../productionSummary';
+import type { Workspace } from '../workspace';
+import { ProductionIndex } from './productionIndex';
+import { ReplicatedStorage, type LoadResult } from './replicatedStorage';
+import { getDocumentKey, getProductionId, isDocumentKey, isWorkspaceKey } from './storageKeys';
+import { loadWorkspace, saveWorkspaceFields, type LoadedWorkspace } from './workspaceStorage';
 import { WriteQueue } from './writeQueue';
 
-export type LoadFailure = 'unreadable' | 'damaged' | 'newerVersion';
-type LoadResult = { ok: true; production: Production } | { ok: false; reason: LoadFailure };
+type Listeners = {
+  /** `failures` has an item for each write that is still pending, so an `id` may repeat. */
+  onFlushed: (failures: { id: string; error: unknown }[]) => void;
+  /** Called when any part of production `id` had to be read from the replica. */
+  onRecovered: (id: string) => void;
+};
 
 /** Reads and writes productions, their workspaces and the index. */
 export class Repository {
-  private readonly storage: KeyValueStorage;
   private readonly queue: WriteQueue;
-  private readonly indexEntries = new Map<string, IndexEntry>();
-  /** Values that are queued or failed to write. Reads prefer them, so that reopening loses nothing. */
-  private readonly unsavedProductions = new Map<string, Production>();
-  private readonly workspaces = new Map<string, Workspace>();
-  private readonly deletedIds = new Set<string>();
+  private readonly storage: ReplicatedStorage;
+  private readonly index: ProductionIndex;
 
-  constructor(storage: KeyValueStorage, onFlushed: (isSaved: boolean) => void) {
-    this.storage = storage;
-    this.queue = new WriteQueue(storage, onFlushed);
+  constructor(services: Services, { onFlushed, onRecovered }: Listeners) {
+    this.queue = new WriteQueue((failures) =>
+      onFlushed(failures.map(({ key, error }) => ({ id: getProductionId(key), error }))),
+    );
+    this.storage = new ReplicatedStorage({
+      primary: services.storage,
+      replica: services.replicaStorage,
+      queue: this.queue,
+      onRecovered: (key) => onRecovered(getProductionId(key)),
+    });
+    this.index = new ProductionIndex(services.storage, this.queue);
   }
 
   /** Lists the stored productions without reading them. `summary` is null where the index has none. */
   async listProductions(): Promise<{ id: string; summary: ProductionSummary | null }[]> {
-    const [keys, indexText] = await Promise.all([
-      this.storage.getAllKeys(),
-      this.storage.getItem(INDEX_KEY).catch(() => null),
-    ]);
-    const ids = listIds(keys, DOCUMENT_KEY_PREFIX);
-    const entries = parseIndex(indexText);
-    for (const entry of entries) {
-      if (ids.includes(entry.summary.id)) this.indexEntries.set(entry.summary.id, entry);
-    }
-    if (this.indexEntries.size !== entries.length) this.enqueueIndex();
-    for (const id of listIds(keys, WORKSPACE_KEY_PREFIX)) {
-      if (!ids.includes(id)) this.enqueueWorkspaceRemoval(id);
-    }
-    return ids.map((id) => ({ id, summary: this.indexEntries.get(id)?.summary ?? null }));
+    await Promise.all([this.storage.loadKeys(), this.index.loadEntries()]);
+    const keys = this.storage.listKeys();
+    const ids = keys.filter(isDocumentKey).map(getProductionId);
+    const referencedIds = [...this.index.listIds(), ...keys.filter(isWorkspaceKey).map(getProductionId)];
+    // An interrupted deletion leaves these behind.
+    for (const id of difference(referencedIds, ids)) this.removeDependentData(id);
+    return ids.map((id) => ({ id, summary: this.index.getSummary(id) }));
+  }
+
+  /** True if both copies of every key of the production agree, and so does its index entry. Parses nothing. */
+  async isConsistent(id: string): Promise<boolean> {
+    const keys = [getDocumentKey(id), ...this.listWorkspaceKeys(id)];
+    const [documentText, ...workspaceTexts] = await Promise.all(
+      keys.map((key) => this.storage.readReplicatedText(key)),
+    );
+    return (
+      documentText !== null && !workspaceTexts.includes(null) && this.index.isEntryCurrent(id, documentText)
+    );
   }
 
   readDocumentText(id: string): Promise<string | null> {
-    return this.storage.getItem(DOCUMENT_KEY_PREFIX + id);
+    return this.storage.readRawText(getDocumentKey(id));
   }
 
-  async isIndexEntryCurrent(id: string): Promise<boolean> {
-    const text = await this.readDocumentText(id).catch(() => null);
-    return text !== null && getDocumentFingerprint(text) === this.indexEntries.get(id)?.fingerprint;
+  loadProduction(id: string): Promise<LoadResult<Production>> {
+    return this.storage.readValue(getDocumentKey(id), (text) => {
+      const result = parseDocument(text);
+      if (!result.ok) return result;
+      // Saving a document whose id differs from its key would overwrite another production.
+      if (result.production.id !== id) return { ok: false, reason: 'damaged' };
+      this.index.updateEntry(result.production, text);
+      return { ok: true, value: result.production };
+    });
   }
 
-  async loadProduction(id: string): Promise<LoadResult> {
-    const unsaved = this.unsavedProductions.get(id);
-    if (unsaved) return { ok: true, production: unsaved };
-    const text = await this.readDocumentText(id).catch(() => null);
-    if (text === null || this.deletedIds.has(id)) return { ok: false, reason: 'unreadable' };
-    const result = parseDocument(text);
-    if (!result.ok) return result;
-    // Saving a document whose id differs from its key would overwrite another production.
-    if (result.production.id !== id) return { ok: false, reason: 'damaged' };
-    this.updateIndex(result.production, text);
-    return result;
-  }
-
-  async loadWorkspace(id: string): Promise<Workspace> {
-    return this.workspaces.get(id) ?? parseWorkspace(await this.storage.getItem(WORKSPACE_KEY_PREFIX + id));
+  loadWorkspace(id: string): Promise<LoadedWorkspace> {
+    return loadWorkspace(this.storage, id);
   }
 
   saveProduction(production: Production): void {
-    const { id } = production;
-    if (this.deletedIds.has(id)) return;
-    this.unsavedProductions.set(id, production);
-    this.queue.enqueue(DOCUMENT_KEY_PREFIX + id, {
-      serialize: () => serializeDocument(production),
-      onWritten: (text) => {
-        if (this.unsavedProductions.get(id) === production) this.unsavedProductions.delete(id);
-        this.updateIndex(production, text);
-      },
-    });
+    this.storage.writeValue(getDocumentKey(production.id), production, serializeDocument, (text) =>
+      this.index.updateEntry(production, text),
+    );
   }
 
-  saveWorkspace(id: string, workspace: Workspace): void {
-    if (this.deletedIds.has(id)) return;
-    this.workspaces.set(id, workspace);
-    this.queue.enqueue(WORKSPACE_KEY_PREFIX + id, { serialize: () => JSON.stringify(workspace) });
+  saveWorkspaceFields(id: string, fields: Partial<Workspace>): void {
+    saveWorkspaceFields(this.storage, id, fields);
   }
 
   deleteProduction(id: string): void {
-    this.deletedIds.add(id);
-    this.unsavedProductions.delete(id);
-    this.workspaces.delete(id);
-    this.queue.enqueue(DOCUMENT_KEY_PREFIX + id, {
-      serialize: null,
-      onWritten: () => {
-        this.indexEntries.delete(id);
-        this.enqueueWorkspaceRemoval(id);
-        this.enqueueIndex();
-      },
-    });
+    this.storage.removeValue(getDocumentKey(id), () => this.removeDependentData(id));
   }
 
   flush(): Promise<boolean> {
     return this.queue.flush();
   }
 
-  private updateIndex(production: Production, documentText: string): void {
-    const entry = {
-      summary: summarizeProduction(production),
-      fingerprint: getDocumentFingerprint(documentText),
-    };
-    if (isEqual(entry, this.indexEntries.get(production.id))) return;
-    this.indexEntries.set(production.id, entry);
-    this.enqueueIndex();
+  private listWorkspaceKeys(id: string): string[] {
+    return this.storage.listKeys().filter((key) => isWorkspaceKey(key) && getProductionId(key) === id);
   }
 
-  /** Optional, like `enqueueWorkspaceRemoval`: the next launch repairs a failure, so no work is at risk. */
-  private enqueueIndex(): void {
-    this.queue.enqueue(INDEX_KEY, {
-      serialize: () => JSON.stringify([...this.indexEntries.values()]),
-      isOptional: true,
-    });
-  }
-
-  private enqueueWorkspaceRemoval(id: string): void {
-    this.queue.enqueue(WORKSPACE_KEY_PREFIX + id, { serialize: null, isOptional: true });
+  private removeDependentData(id: string): void {
+    for (const key of this.listWorkspaceKeys(id)) this.storage.removeValue(key);
+    this.index.removeEntry(id);
   }
 }
