@@ -15,21 +15,22 @@ export function StorageBanner({ tone, title, message, children }: Props): ReactE
   const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(`${title}. ${message}`);
   return (
-    <Row
+    <Column
       role="alert"
+      gap="xs"
       style={[styles.banner, { paddingHorizontal: gutter, backgroundColor: colors[background] }]}
     >
-      <Column grows gap="none">
-        <Text variant="strong" color={foreground} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Row>
+        <Text grows variant="heading" color={foreground} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color={foreground} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {message}
-        </Text>
-      </Column>
-      {children}
-    </Row>
+        {children}
+      </Row>
+      <Text variant="caption" color={foreground} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {message}
+      </Text>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({ banner: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm } });

@@ -6,7 +6,7 @@ import { isTitleTaken } from '../edits/productions';
 import type { Production } from '../production/schema';
 import type { RunThrough } from '../rehearsal/runThrough';
 import type { Backup } from './backupFile';
-import { EMPTY_WORKSPACE, getWorkspaceLabel, listDifferingFields, type Workspace } from './workspace';
+import { getWorkspaceLabel, listDifferingFields, type Workspace } from './workspace';
 
 type Version = { production: Production; workspace: Workspace };
 
@@ -33,11 +33,11 @@ function compareRuns(local: RunThrough | null, next: RunThrough | null): Replace
 }
 
 function diffWorkspaces(previous: Workspace, next: Workspace): Difference[] {
-  return listDifferingFields(previous, next).map((field) => ({
-    type: isEqual(previous[field], EMPTY_WORKSPACE[field]) ? 'added' : 'changed',
-    name: upperFirst(getWorkspaceLabel(field)),
-    lines: [],
-  }));
+  return listDifferingFields(previous, next).map((field) => {
+    const name = upperFirst(getWorkspaceLabel(field));
+    if (next[field] === null) return { type: 'removed', name, lines: [] };
+    return { type: previous[field] === null ? 'added' : 'changed', name, lines: [] };
+  });
 }
 
 /**
@@ -53,8 +53,11 @@ export function planReplacement(
     ? local.production
     : backup.production;
   const production = { ...backup.production, id: local.production.id, title };
-  const localWorkspace = replaceIds(local.workspace, matchIds(local.production, production));
-  const workspace = { ...localWorkspace, ...backup.workspace };
+  const idMap = matchIds(local.production, production);
+  const localWorkspace = replaceIds(local.workspace, idMap);
+  // The revision log holds hashes of ids, which cannot be replaced, so it is void if every id differs.
+  const revisionLog = [...idMap].some(([id, newId]) => id === newId) ? localWorkspace.revisionLog : null;
+  const workspace = { ...localWorkspace, revisionLog, ...backup.workspace };
   const documentDifferences = diffProductions(local.production, production);
   return {
     production,

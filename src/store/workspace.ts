@@ -17,7 +17,7 @@ export const EMPTY_WORKSPACE: Workspace = v.parse(workspaceSchema, {});
 export const WORKSPACE_FIELD_NAMES = Object.keys(workspaceSchema.entries) as WorkspaceField[];
 
 /** `label` is what the user reads. A field that is not in backups belongs to one device. */
-const WORKSPACE_FIELDS: Record<string, { label: string; isInBackup: boolean } | undefined> = {
+const WORKSPACE_FIELDS: Record<WorkspaceField, { label: string; isInBackup: boolean }> = {
   runThrough: { label: 'run-through', isInBackup: true },
   revisionLog: { label: 'record of printed revisions', isInBackup: true },
   sheetFilter: { label: 'Run Sheet filter', isInBackup: false },
@@ -25,7 +25,7 @@ const WORKSPACE_FIELDS: Record<string, { label: string; isInBackup: boolean } | 
 };
 
 export function getWorkspaceLabel(field: WorkspaceField): string {
-  return WORKSPACE_FIELDS[field]?.label ?? 'setting';
+  return WORKSPACE_FIELDS[field].label;
 }
 
 export function listDifferingFields(first: Workspace, second: Workspace): WorkspaceField[] {
@@ -36,7 +36,7 @@ export function listDifferingFields(first: Workspace, second: Workspace): Worksp
 export function pickBackupFields(workspace: Partial<Workspace>): Partial<Workspace> {
   return pickBy(
     workspace,
-    (value, field) => WORKSPACE_FIELDS[field]?.isInBackup === true && !isEqual(value, EMPTY_WORKSPACE[field]),
+    (value, field) => WORKSPACE_FIELDS[field].isInBackup && !isEqual(value, EMPTY_WORKSPACE[field]),
   );
 }
 

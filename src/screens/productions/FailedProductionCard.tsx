@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useShareFile } from '../../commands/useShareFile';
 import type { LibraryEntry } from '../../store/librarySlice';
 import { shareRawData } from '../../store/libraryThunks';
@@ -38,7 +39,7 @@ export function FailedProductionCard({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row wraps spreads>
         <Text variant="title">{title}</Text>
         <Badge tone="danger" text="Could not open" />
@@ -56,3 +57,5 @@ export function FailedProductionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });
