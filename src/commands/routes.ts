@@ -17,8 +17,8 @@ export type RootParams = {
   Productions: undefined;
   About: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
-  /** A `changeId` that is not in the production starts a new change, prefilled from `sourceId` if given. */
-  ChangeEditor: { changeId: string; sourceId?: string; criteria?: ChangeCriteria };
+  /** A `changeId` that is not in the production starts a new change. "Save and next" keeps to `criteria`. */
+  ChangeEditor: { changeId: string; criteria?: ChangeCriteria };
   Reorder: undefined;
   /** Without `changeIds` the user picks the cue from which to shift. */
   Shift: { changeIds?: string[] };

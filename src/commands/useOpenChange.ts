@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
 import type { QuickChange } from '../production/schema';
 import { useRootNavigation } from './routes';
 
 export function useOpenChange(): (change: Pick<QuickChange, 'id'>) => void {
   const navigation = useRootNavigation();
-  return useCallback((change) => navigation.navigate('ChangeEditor', { changeId: change.id }), [navigation]);
+  return (change) => navigation.navigate('ChangeEditor', { changeId: change.id });
 }

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { createRecord } from '../edits/recordEdits';
 import { joinParts } from '../format/text';
 import { RECORD_NOUNS } from '../production/records';
 import type { NamedRecord, RecordType } from '../production/schema';
-import { useServices } from '../store/useServices';
 import { Chip } from '../ui/Chip';
 import { ChipField } from '../ui/Field';
-import { useShowOverlay } from '../ui/OverlayProvider';
 import { toggleItem } from '../ui/selection';
-import type { PickerOption } from './PickerDialog';
-import { RecordDialog } from './RecordDialog';
-import { usePicker } from './usePicker';
+import { useRecordDialogs } from './useRecordDialogs';
 
 const MAX_CHIP_COUNT = 12;
 
@@ -43,21 +38,12 @@ export function RecordPicker({
   isClearable,
   error,
 }: Props): ReactElement {
-  const picker = usePicker();
-  const showOverlay = useShowOverlay();
-  const { createId } = useServices();
+  const { createOption, pickRecords } = useRecordDialogs(type, performerId);
   const isLongList = records.length > MAX_CHIP_COUNT;
 
   function selectRecord(id: string): void {
     if (isMultiple) onChange(toggleItem(selectedIds, id));
     else if (!selectedIds.includes(id)) onChange([id]);
-  }
-
-  async function createOption(name: string): Promise<PickerOption | undefined> {
-    const record = await showOverlay<NamedRecord>((close) => (
-      <RecordDialog type={type} record={createRecord(type, createId(), name, performerId)} onClose={close} />
-    ));
-    return record && { id: record.id, label: record.name };
   }
 
   async function addRecord(): Promise<void> {
@@ -71,11 +57,10 @@ export function RecordPicker({
       label: record.name,
       detail: joinParts([warningsById?.get(record.id), 'role' in record && record.role]),
     }));
-    const ids = await picker.pickOptions({
+    const ids = await pickRecords({
       title: label,
       options,
       selectedIds,
-      createOption,
       multipleLabel: isMultiple ? 'Done' : undefined,
     });
     if (ids) onChange(ids);

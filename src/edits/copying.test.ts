@@ -71,6 +71,22 @@ test('ensemble copies follow their source, each with the look of its own perform
   ]);
 });
 
+test('a look that is created for a copy keeps its garment notes', () => {
+  const noted = {
+    ...production,
+    looks: production.looks.map((look) => ({ ...look, garmentNotes: 'Top hat' })),
+  };
+  const { looks } = copyToPerformers(noted, noted.changes[0], [noted.performers[2].id], context);
+  expect(looks.at(-1)).toMatchObject({ performerId: noted.performers[2].id, garmentNotes: 'Top hat' });
+});
+
+test('a performer who already has the cue gets no second copy', () => {
+  const copyToCy = (current) =>
+    copyToPerformers(current, current.changes[0], [current.performers[2].id], context);
+  const copied = copyToCy(production);
+  expect(copyToCy(copied)).toBe(copied);
+});
+
 test('a second duplicate is numbered', () => {
   expect(createDistinctTitle('Tour', 'copy', ['Tour', 'Tour (copy)'])).toBe('Tour (copy 2)');
 });

@@ -1,11 +1,12 @@
+import { difference } from 'es-toolkit/array';
 import { pickChangeFields } from '../production/changeFields';
-import { getRecordName } from '../production/records';
-import type { ChangeFields, Production, QuickChange, Step } from '../production/schema';
+import { listPerformerLooks } from '../production/looks';
+import { findRecord, findRecordByName } from '../production/records';
+import type { ChangeFields, Look, Production, QuickChange, Step } from '../production/schema';
 import { createStep } from '../production/steps';
 import { saveChange } from './changes';
 import { getNextCueOrder } from './cueOrder';
 import type { EditContext } from './edit';
-import { createRecordResolver } from './recordResolver';
 
 export function copySteps(steps: readonly Step[], createId: EditContext['createId']): Step[] {
   return steps.map((step) => createStep(step, createId));
@@ -25,24 +26,43 @@ export function copyChangeFields(
   };
 }
 
-/** Inserts a copy of `source` after it for each performer. Looks are matched or created by name. */
+/** Lists the performers who have a change with the cue label and start of `source`, its own included. */
+export function listPerformersAtCue(production: Production, source: QuickChange): string[] {
+  return production.changes.flatMap(({ cueLabel, windowStartSec, performerId }) =>
+    cueLabel === source.cueLabel && windowStartSec === source.windowStartSec ? (performerId ?? []) : [],
+  );
+}
+
+/**
+ * Inserts a copy of `source` after it for each performer who has no change at that cue yet. A look that
+ * the performer lacks is copied with its garment notes.
+ */
 export function copyToPerformers(
   production: Production,
   source: QuickChange,
   performerIds: readonly string[],
   context: EditContext,
 ): Production {
-  const resolver = createRecordResolver(production, context);
-  const resolveLookId = (lookId: string | null, performerId: string): string | null =>
-    lookId === null
-      ? null
-      : resolver.resolveId('look', getRecordName(production, 'look', lookId), performerId);
-  const copies = performerIds.map((performerId, index) => ({
-    ...copyChangeFields(production, source, context.createId),
-    cueOrder: source.cueOrder + index + 1,
-    performerId,
-    fromLookId: resolveLookId(source.fromLookId, performerId),
-    toLookId: resolveLookId(source.toLookId, performerId),
-  }));
-  return copies.reduce((next, fields) => saveChange(next, fields, context), resolver.getProduction());
+  const newLooks: Look[] = [];
+  function resolveLookId(sourceLookId: string | null, performerId: string): string | null {
+    const sourceLook = findRecord(production, 'look', sourceLookId);
+    if (!sourceLook) return null;
+    const ownLook = findRecordByName(listPerformerLooks(production, performerId), sourceLook.name);
+    if (ownLook) return ownLook.id;
+    const newLook = { ...sourceLook, id: context.createId(), performerId };
+    newLooks.push(newLook);
+    return newLook.id;
+  }
+  const copies = difference(performerIds, listPerformersAtCue(production, source)).map(
+    (performerId, index) => ({
+      ...copyChangeFields(production, source, context.createId),
+      cueOrder: source.cueOrder + index + 1,
+      performerId,
+      fromLookId: resolveLookId(source.fromLookId, performerId),
+      toLookId: resolveLookId(source.toLookId, performerId),
+    }),
+  );
+  const withLooks =
+    newLooks.length > 0 ? { ...production, looks: [...production.looks, ...newLooks] } : production;
+  return copies.reduce((next, fields) => saveChange(next, fields, context), withLooks);
 }

@@ -4,6 +4,30 @@ export function getNextCueOrder(production: Production): number {
   return (production.changes.at(-1)?.cueOrder ?? 0) + 1;
 }
 
+/**
+ * Returns the cue order that `startSec` implies for a new change: the last position that leaves the fewest
+ * changes on the wrong side of it. The number is a free one where there is a gap.
+ */
+export function findImpliedCueOrder(production: Production, startSec: number | null): number {
+  if (startSec === null) return getNextCueOrder(production);
+  let score = 0;
+  let best = { score, cueOrder: 1 };
+  for (const { windowStartSec, cueOrder } of production.changes) {
+    score += Math.sign(startSec - (windowStartSec ?? startSec));
+    if (score >= best.score) best = { score, cueOrder: cueOrder + 1 };
+  }
+  return best.cueOrder;
+}
+
+/** Returns the changes between which a new change with `cueOrder` is inserted. */
+export function findAdjacentChanges(
+  { changes }: Production,
+  cueOrder: number,
+): { previous?: QuickChange; next?: QuickChange } {
+  const index = changes.filter((change) => change.cueOrder < cueOrder).length;
+  return { previous: changes[index - 1], next: changes[index] };
+}
+
 /** Returns the other change that already has `fields.cueOrder`. */
 export function findCueOrderDuplicate(
   changes: readonly QuickChange[],

@@ -30,25 +30,15 @@ export function listPerformerLooks(production: Production, performerId: string |
   return production.looks.filter((look) => look.performerId === performerId);
 }
 
-/** Returns the to-look of the performer's last change before `cueOrder`. */
-function findPreviousToLookId(production: Production, performerId: string, cueOrder: number): string | null {
+/** Returns what the performer wears at the cue order of `change`: the to-look of their previous change. */
+export function findWornLookId(
+  production: Production,
+  { id, performerId, cueOrder }: Pick<ChangeFields, 'id' | 'performerId' | 'cueOrder'>,
+): string | null {
   const earlierChanges = production.changes.filter(
-    (change) => change.performerId === performerId && change.cueOrder < cueOrder,
+    (change) => change.performerId === performerId && change.cueOrder < cueOrder && change.id !== id,
   );
   return earlierChanges.at(-1)?.toLookId ?? null;
-}
-
-/** Changing the performer clears both looks. Given `cueOrder`, the from-look is what they wear at that cue. */
-export function selectPerformer(
-  production: Production,
-  performerId: string | null,
-  cueOrder: number | null,
-): LookSelection {
-  const fromLookId =
-    performerId === null || cueOrder === null
-      ? null
-      : findPreviousToLookId(production, performerId, cueOrder);
-  return { performerId, fromLookId, toLookId: null };
 }
 
 /** Returns an empty string when both look names are empty. */

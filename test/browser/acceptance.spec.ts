@@ -24,9 +24,9 @@ async function fillChange(
   await app.fillField('Cue label', label);
   await app.fillField('Window start', start);
   await app.fillField('Window length', length);
-  await app.getOption('Performer', new RegExp(`^${performer}`)).click();
-  await app.getOption('Station', new RegExp(`^${station}`)).click();
-  if (dresser) await app.getOption('Dressers', new RegExp(`^${dresser}`), 'checkbox').click();
+  await app.tapLocator(app.getOption('Performer', new RegExp(`^${performer}`)));
+  await app.tapLocator(app.getOption('Station', new RegExp(`^${station}`)));
+  if (dresser) await app.tapLocator(app.getOption('Dressers', new RegExp(`^${dresser}`), 'checkbox'));
   for (const [index, seconds] of steps.entries())
     await app.addStep(index + 1, `Action ${index + 1}`, seconds);
 }
@@ -71,7 +71,7 @@ test('2. records appear in Setup and are selectable in the editor', async ({ app
     ['Station', 'SR'],
     ['Dressers', 'Kim', 'checkbox'],
   ]) {
-    await app.getOption(group, name, role).click();
+    await app.tapLocator(app.getOption(group, name, role));
     await expect(app.getOption(group, name, role)).toBeChecked();
   }
 });

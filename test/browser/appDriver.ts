@@ -7,6 +7,15 @@ import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../../src/ui/tapGuard
 
 const DOUBLE_TAP_GAP_MS = 150;
 
+/** The summary row that opens each field of a saved change. */
+const GROUPS_BY_FIELD = {
+  'Cue label': 'Cue',
+  'Cue order': 'Cue',
+  Section: 'Cue',
+  'Window start': 'Window',
+  'Window length': 'Window',
+};
+
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -104,7 +113,32 @@ export class AppDriver {
     return this.tapLocator(this.getChangeRow(cueLabel));
   }
 
+  /** On a tablet the editor is a pane, and "Back" would leave the production. */
+  async closeEditor() {
+    const closeButton = this.getControl('Close editor');
+    await this.getControl('Rehearse').waitFor();
+    await ((await closeButton.isVisible()) ? this.tapLocator(closeButton) : this.tap('Back'));
+  }
+
+  getSummaryRow(group: string) {
+    return this.getControl(new RegExp(`^${group}: `));
+  }
+
+  openGroup(group: string) {
+    return this.tapLocator(this.getSummaryRow(group));
+  }
+
+  /** Taps the summary row or step that holds the field `name`, unless the field is mounted already. */
+  async openField(name: string) {
+    const group = GROUPS_BY_FIELD[name];
+    if (!group && !name.startsWith('Step ')) return;
+    const opener = group ? this.getSummaryRow(group) : this.getControl(new RegExp(`^${name}`));
+    await this.getField(name).or(opener).first().waitFor();
+    if (!(await this.getField(name).isVisible())) await this.tapLocator(opener);
+  }
+
   async fillField(name: string, text: string) {
+    await this.openField(name);
     const field = this.getField(name);
     if (!(await field.evaluate((element) => element === document.activeElement))) this.tapCount += 1;
     this.keystrokeCount += text.length;

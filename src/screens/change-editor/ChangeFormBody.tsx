@@ -1,107 +1,80 @@
-import { memo, useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
-import { StyleSheet, View, type FlatList } from 'react-native';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import ReorderableList from 'react-native-reorderable-list';
-import { REJECTED_EDIT_TITLE } from '../../commands/useCommitEdit';
-import { toStepFormValues, type ChangeFormValues } from '../../edits/forms';
-import { LIMIT_MESSAGES, MAX_STEP_COUNT } from '../../production/limits';
-import type { Production, Step } from '../../production/schema';
-import { useReorderGesture } from '../../ui/DragHandle';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { ChangeFormValues } from '../../edits/change-form/formValues';
+import { moveStep } from '../../edits/change-form/stepEdits';
+import { CHANGE_FIELDS } from '../../production/changeFields';
+import { groupSteps } from '../../schedule/stepTimes';
+import { AfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { FormTextField } from '../../ui/FormTextField';
-import { Column, useGutter } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { ReorderList } from '../../ui/ReorderList';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { SPACE } from '../../ui/theme';
-import { useDialogs } from '../../ui/useDialogs';
-import { useRevealFocusedInput } from '../../ui/useRevealFocusedInput';
-import { AddStepControls } from './AddStepControls';
-import { AssignmentFields } from './AssignmentFields';
-import { CueFields } from './CueFields';
-import { StepRow } from './StepRow';
+import { ChangeSummary } from './fields/ChangeSummary';
+import { ClearableMarks } from './fields/ClearableMarks';
+import { NewChangeFields } from './fields/NewChangeFields';
+import { useChangeForm } from './formContext';
+import { AddStepControls } from './steps/AddStepControls';
+import { StepRow, type StepPosition } from './steps/StepRow';
+import type { EditorFocus } from './useEditorFocus';
+
+/** As many steps as fit under the summary on a phone. The list mounts the rest after the first paint. */
+const INITIAL_STEP_COUNT = 6;
+
+function listStepPositions({ steps }: ChangeFormValues): StepPosition[] {
+  return groupSteps(steps).flatMap((group) =>
+    group.map((step, index) => ({
+      stepId: step.id,
+      startsGroup: index === 0,
+      endsGroup: index === group.length - 1,
+    })),
+  );
+}
 
 /** The steps are the rows of one reorderable list. The other fields are its header and footer. */
-export const ChangeFormBody = memo(function ChangeFormBody({
-  production,
-  isNew,
-}: {
-  production: Production;
-  isNew: boolean;
-}): ReactElement {
-  const dialogs = useDialogs();
-  const { fields, append, move, remove } = useFieldArray<ChangeFormValues, 'steps', 'key'>({
-    name: 'steps',
-    keyName: 'key',
-  });
-  /** The step added last. While it is blank its row takes focus, and while it is untimed it shows suggestions. */
-  const [newStepId, setNewStepId] = useState<string>();
-
-  // The steps and notes start below the fold, so they mount after the rest has been painted.
-  const isFirstPaintDone = useDeferredValue(true, false);
-
-  const listRef = useRef<FlatList<(typeof fields)[number]>>(null);
-  const scrollOffset = useSharedValue(0);
-  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const viewportProps = useRevealFocusedInput((distance) =>
-    listRef.current?.scrollToOffset({ offset: scrollOffset.get() + distance }),
-  );
-
-  function addSteps(steps: Step[]): void {
-    if (fields.length + steps.length > MAX_STEP_COUNT) {
-      void dialogs.alert(REJECTED_EDIT_TITLE, LIMIT_MESSAGES.stepCount);
-      return;
-    }
-    append(steps.map(toStepFormValues), { shouldFocus: false });
-    setNewStepId(steps[0].id);
-  }
-
+export function ChangeFormBody({ focus }: { focus: EditorFocus }): ReactElement {
+  const { openGroup, toggleGroup, activeStepInput, setActiveStepInput } = focus;
+  const { stored, editForm } = useChangeForm();
+  const positions = useWatch({ compute: listStepPositions });
+  const hasGroups = positions.some((position) => !position.startsGroup);
   return (
-    <View {...viewportProps} style={styles.viewport}>
-      <ReorderableList
-        ref={listRef}
-        data={isFirstPaintDone ? fields : []}
-        keyExtractor={(field) => field.key}
-        panGesture={useReorderGesture()}
-        initialNumToRender={MAX_STEP_COUNT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: useGutter() }}
-        onScroll={trackScroll}
-        onReorder={({ from, to }) => move(from, to)}
-        renderItem={({ item, index }) => (
-          <StepRow
-            production={production}
-            index={index}
-            isLast={index === fields.length - 1}
-            isNew={item.id === newStepId}
-            onMove={move}
-            onRemove={remove}
-          />
-        )}
-        ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            <CueFields isNew={isNew} />
-            <AssignmentFields production={production} isNew={isNew} />
-            <Text variant="label" color="muted">
-              Steps
-            </Text>
+    <ReorderList
+      data={positions}
+      keyExtractor={(position) => position.stepId}
+      initialNumToRender={INITIAL_STEP_COUNT}
+      onReorder={({ from, to }) => editForm(moveStep(from, to))}
+      renderItem={({ item, index }) => (
+        <StepRow
+          {...item}
+          index={index}
+          isLast={index === positions.length - 1}
+          activeInput={activeStepInput?.stepId === item.stepId ? activeStepInput : null}
+          onActivate={setActiveStepInput}
+        />
+      )}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          <ClearableMarks />
+          {stored ? <ChangeSummary openGroup={openGroup} onToggle={toggleGroup} /> : <NewChangeFields />}
+          <SectionHeading>{hasGroups ? 'Steps · those in one box happen together' : 'Steps'}</SectionHeading>
+        </Column>
+      }
+      ListEmptyComponent={<Notice tone="warning" text="No steps" />}
+      ListFooterComponent={
+        <AfterFirstPaint>
+          <Column style={styles.footer}>
+            <AddStepControls onActivate={setActiveStepInput} />
+            <FormTextField name="notes" label={CHANGE_FIELDS.notes.label} multiline />
           </Column>
-        }
-        ListFooterComponent={
-          !isFirstPaintDone ? undefined : (
-            <Column gap="md" style={styles.footer}>
-              {fields.length === 0 && <Notice tone="warning" text="No steps" />}
-              <AddStepControls production={production} onAdd={addSteps} />
-              <FormTextField name="notes" label="Notes" multiline />
-            </Column>
-          )
-        }
-      />
-    </View>
+        </AfterFirstPaint>
+      }
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  header: { paddingTop: SPACE.xs },
-  footer: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  header: { paddingVertical: SPACE.xs },
+  footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 });

@@ -1,64 +1,70 @@
+import { Row } from '../../ui/layout';
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BufferBadge } from '../../components/changeParts';
 import { StepBar } from '../../components/StepBar';
-import { parseTimeField, type ChangeFormValues } from '../../edits/forms';
+import { StepLanes } from '../../components/StepLanes';
+import { computePreviewTiming } from '../../edits/change-form/formValues';
 import { formatClock, formatOptionalClock } from '../../format/showClock';
-import { computeTiming, type TimingInput } from '../../schedule/timing';
-import { describeBuffer } from '../../schedule/timingText';
-import { Column, Row } from '../../ui/layout';
+import { listStepLanes } from '../../schedule/stepLanes';
+import { describeBuffer, formatTotal } from '../../schedule/timingText';
 import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
+import { useChangeForm, usePreviewChange } from './formContext';
 
-function Figure({
-  label,
-  value,
-  children,
-}: {
-  label: string;
-  value: string;
-  children?: ReactNode;
-}): ReactElement {
+/** More lanes than this would crowd out the form, so they merge into one bar. */
+const MAX_LANE_COUNT = 5;
+
+type FigureProps = { label: string; value: string; children?: ReactNode };
+
+function Figure({ label, value, children }: FigureProps): ReactElement {
   return (
-    <Column accessible role="group" aria-label={`${label} ${value}`} gap="none" style={styles.figure}>
-      <Text variant="label" color="muted">
+    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+      <Text variant="small" color="muted">
         {label}
       </Text>
       {children ?? (
-        <Text variant="title" style={styles.value}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.value}>
           {value}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
-function parseTimingInput({ windowLengthSec, steps }: ChangeFormValues): TimingInput {
-  return {
-    windowLengthSec: parseTimeField('windowLengthSec', windowLengthSec),
-    steps: steps.map((step) => ({ durationSec: parseTimeField('durationSec', step.durationSec) })),
-  };
-}
-
-export function LiveTotals(): ReactElement {
-  const change = useWatch({ compute: parseTimingInput });
-  const timing = computeTiming(change);
+export function LiveTotals({ hasRoomForLanes }: { hasRoomForLanes: boolean }): ReactElement {
+  const { production } = useChangeForm();
+  const change = usePreviewChange();
+  const timing = computePreviewTiming(production, change);
+  const walkSec = (timing.walkInSec ?? 0) + (timing.walkOutSec ?? 0);
+  const hasLanes = hasRoomForLanes && listStepLanes(change.steps).length <= MAX_LANE_COUNT;
   return (
-    <Column>
-      <StepBar timing={timing} />
-      <Row wraps gap="none" style={styles.figures}>
-        <Figure label="Total" value={formatClock(timing.totalSec)} />
-        <Figure label="Window" value={formatOptionalClock(change.windowLengthSec, '–')} />
+    <>
+      {hasLanes ? (
+        <StepLanes
+          production={production}
+          performerId={change.performerId}
+          steps={change.steps}
+          timing={timing}
+        />
+      ) : (
+        <StepBar timing={timing} />
+      )}
+      <Row wraps spreads style={styles.figures}>
+        <Figure label="Total" value={formatTotal(timing, change.steps.length === 0 ? formatClock(0) : '–')} />
+        {walkSec > 0 && <Figure label="Walk" value={formatClock(walkSec)} />}
+        {change.waitSec ? <Figure label="Wait" value={formatClock(change.waitSec)} /> : null}
+        <Figure label="Window" value={formatOptionalClock(timing.windowLengthSec, '–')} />
         <Figure label="Buffer" value={describeBuffer(timing)}>
           <BufferBadge isLarge timing={timing} />
         </Figure>
       </Row>
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start' },
-  value: { paddingVertical: 2, paddingRight: 20 },
+  figures: { alignItems: 'flex-start', rowGap: 0 },
+  figure: { maxWidth: '100%', alignItems: 'flex-start' },
+  value: { paddingVertical: SPACE.xs },
 });

@@ -1,11 +1,18 @@
-import { useFormState } from 'react-hook-form';
+import { useContext, useImperativeHandle, type Ref } from 'react';
 import { useLeaveGuard } from '../../commands/useLeaveGuard';
 import { confirmDiscard } from '../../ui/FormDialog';
 import { useDialogs } from '../../ui/useDialogs';
+import { FormStatusContext } from './formContext';
 
-/** A component of its own, so that a change of the dirty state does not re-render the form. */
-export function UnsavedChangesGuard({ isClosing }: { isClosing: () => boolean }): null {
+export type EditorGuard = { changeId: string; hasUnsavedEdits: boolean };
+
+type Props = { changeId: string; isClosing: () => boolean; ref?: Ref<EditorGuard> };
+
+/** Asks before navigation removes unsaved edits. A host that removes the editor by other means must check `ref`. */
+export function UnsavedChangesGuard({ changeId, isClosing, ref }: Props): null {
   const dialogs = useDialogs();
-  useLeaveGuard(useFormState().isDirty, () => isClosing() || confirmDiscard(dialogs));
+  const { hasUnsavedEdits } = useContext(FormStatusContext);
+  useLeaveGuard(hasUnsavedEdits, () => isClosing() || confirmDiscard(dialogs));
+  useImperativeHandle(ref, () => ({ changeId, hasUnsavedEdits }));
   return null;
 }

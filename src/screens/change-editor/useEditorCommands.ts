@@ -1,23 +1,35 @@
 import { noop } from 'es-toolkit/function';
 import { useRef } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRootNavigation } from '../../commands/routes';
 import { useCommitEdit } from '../../commands/useCommitEdit';
-import { listRecordOptions } from '../../components/pickerOptions';
-import { usePicker } from '../../components/usePicker';
+import { setStatus } from '../../edits/approval';
+import { getChangeFormSchema } from '../../edits/change-form/formSchema';
+import { toFormValues } from '../../edits/change-form/formValues';
 import { deleteChanges } from '../../edits/changes';
-import { copyToPerformers } from '../../edits/copying';
-import { getChangeFormSchema, type ChangeFormValues } from '../../edits/forms';
-import { formatCount } from '../../format/text';
-import type { ChangeFields, Production, QuickChange } from '../../production/schema';
+import { getChangeName } from '../../production/changeNames';
+import type { QuickChange } from '../../production/schema';
+import { findNextChange, isNarrowed, type ChangeCriteria } from '../../schedule/changeFilters';
 import { useServices } from '../../store/useServices';
-import { useSetToast } from '../../ui/Toast';
 import { useDialogs } from '../../ui/useDialogs';
-import { useSaveChange, type OnSaved } from './useSaveChange';
+import type { EditorTarget } from './editorTarget';
+import { useChangeForm } from './formContext';
+import { useCopyToPerformers } from './useCopyToPerformers';
+import type { EditorFocus } from './useEditorFocus';
+import { useSaveChange, type OnSaved, type SaveOptions } from './useSaveChange';
+
+/** What the screen or tab around the editor supplies. */
+export type EditorHost = {
+  /** A pane stays open after Save. */
+  isPane: boolean;
+  /** "Save and next" keeps to the changes that meet these. */
+  criteria: ChangeCriteria;
+  onOpen: (target: EditorTarget) => void;
+  onClose: () => void;
+};
 
 type CommandName =
-  | 'saveAndClose'
+  | 'saveAndFinish'
   | 'saveAndApprove'
   | 'saveAndOpenNext'
   | 'returnToDraft'
@@ -29,75 +41,78 @@ type CommandName =
 export type EditorCommands = Record<CommandName, () => void> & { isClosing: () => boolean };
 
 export function useEditorCommands(
-  form: UseFormReturn<ChangeFormValues, unknown, ChangeFields>,
-  production: Production,
-  stored: QuickChange | undefined,
+  { isPane, criteria, onOpen, onClose }: EditorHost,
+  { openGroup, revealError }: EditorFocus,
 ): EditorCommands {
+  const { production, stored, form, editForm } = useChangeForm();
   const navigation = useRootNavigation();
   const dialogs = useDialogs();
-  const picker = usePicker();
-  const setToast = useSetToast();
   const commitEdit = useCommitEdit();
   const saveChange = useSaveChange(production);
+  const copyToPerformers = useCopyToPerformers();
   const { createId } = useServices();
   const isClosingRef = useRef(false);
 
   function closeEditor(): void {
-    if (isClosingRef.current) return;
     isClosingRef.current = true;
-    navigation.goBack();
+    onClose();
   }
 
-  function submitForm(onSaved: OnSaved | null, status?: QuickChange['status']): Promise<void> {
+  function submitForm(onSaved: OnSaved, options?: SaveOptions): Promise<void> {
     // `handleSubmit` re-renders every field, so it is called only to show errors.
     const values = form.getValues();
     const result = v.safeParse(getChangeFormSchema(values), values);
-    if (result.success) return saveChange(result.output, onSaved, status);
-    return form.handleSubmit(
-      noop,
-      // Text fields scroll into view by taking focus. A look picker cannot, so its error is repeated here.
-      (errors) => setToast(errors.toLookId?.message ? { text: errors.toLookId.message } : null),
-    )();
+    return result.success
+      ? saveChange(result.output, onSaved, options)
+      : form.handleSubmit(noop, revealError)();
   }
 
+  const showSaved = (change: QuickChange): void => editForm(() => toFormValues(change));
+  const finishEditing = (change: QuickChange): void => (isPane ? showSaved(change) : closeEditor());
+
   const openNext: OnSaved = (change, saved) => {
-    const next = stored && saved.changes.find((other) => other.cueOrder > change.cueOrder);
-    navigation.setParams({ changeId: next?.id ?? createId(), sourceId: undefined });
+    const next = stored && findNextChange(production, saved, change.id, criteria);
+    if (stored && !next && isNarrowed(criteria)) closeEditor();
+    else onOpen({ changeId: next?.id ?? createId(), isUntimed: form.getValues('isUntimed'), openGroup });
   };
 
   const openDuplicate: OnSaved = (change) =>
-    navigation.setParams({ changeId: createId(), sourceId: change.id });
+    onOpen({ changeId: createId(), sourceId: change.id, isUntimed: form.getValues('isUntimed') });
 
-  const openStopwatch: OnSaved = (change) =>
-    change.steps.length > 0
-      ? navigation.navigate('Rehearse', { changeId: change.id })
-      : dialogs.alert('No steps', 'Add the steps first. The stopwatch times each one.');
+  const openStopwatch: OnSaved = (change) => {
+    showSaved(change);
+    navigation.navigate('Rehearse', { changeId: change.id });
+  };
 
   const copyToEnsemble: OnSaved = async (change, saved) => {
-    const options = listRecordOptions(saved.performers, change.performerId);
-    const performerIds = await picker.pickOptions({
-      title: `Copy ${change.cueLabel} to`,
-      options,
-      multipleLabel: 'Copy',
-    });
-    if (!performerIds?.length) return;
-    const description = `Copied ${change.cueLabel} to ${formatCount(performerIds.length, 'performer')}`;
-    if (
-      commitEdit(
-        description,
-        (current, context) => copyToPerformers(current, change, performerIds, context),
-        { hasToast: true },
-      )
-    )
-      closeEditor();
+    showSaved(change);
+    if (await copyToPerformers(saved, change)) finishEditing(change);
   };
+
+  function returnToDraft(): void {
+    if (!stored) return;
+    // Unsaved edits stay in the form, so undoing this cannot remove them.
+    commitEdit(
+      `Returned ${getChangeName(production, stored)} to draft`,
+      (current, context) => setStatus(current, [stored.id], 'draft', context),
+      { hasToast: true },
+    );
+  }
+
+  async function deleteChange(): Promise<void> {
+    if (!stored) return;
+    const name = getChangeName(production, stored);
+    if (!(await dialogs.confirm({ title: `Delete ${name}?`, confirmLabel: 'Delete', variant: 'danger' })))
+      return;
+    commitEdit(`Deleted ${name}`, (current) => deleteChanges(current, [stored.id]), { hasToast: true });
+    closeEditor();
+  }
 
   return {
     isClosing: () => isClosingRef.current,
-    saveAndClose: () => submitForm(closeEditor),
-    saveAndApprove: () => submitForm(closeEditor, 'approved'),
+    saveAndFinish: () => submitForm(finishEditing),
+    saveAndApprove: () => submitForm(finishEditing, { approves: true }),
     saveAndOpenNext: () => submitForm(openNext),
-    returnToDraft: () => submitForm(null, 'draft'),
     rehearseChange: () => submitForm(openStopwatch),
     showCopyMenu: () =>
       dialogs.showMenu('Save and copy', [
@@ -108,20 +123,7 @@ export function useEditorCommands(
           onSelect: () => submitForm(copyToEnsemble),
         },
       ]),
-    async deleteChange() {
-      if (
-        !stored ||
-        !(await dialogs.confirm({
-          title: `Delete ${stored.cueLabel}?`,
-          confirmLabel: 'Delete',
-          variant: 'danger',
-        }))
-      )
-        return;
-      commitEdit(`Deleted ${stored.cueLabel}`, (current) => deleteChanges(current, [stored.id]), {
-        hasToast: true,
-      });
-      closeEditor();
-    },
+    returnToDraft,
+    deleteChange,
   };
 }

@@ -5,6 +5,7 @@ import { saveChange } from '../../edits/changes';
 import { findCueOrderDuplicate } from '../../edits/cueOrder';
 import { previewEdit, type Edit } from '../../edits/edit';
 import { diffChange, isApprovalReverted } from '../../production/changeFields';
+import { getChangeName } from '../../production/changeNames';
 import { describeApprovalBlock, isApprovable } from '../../production/completeness';
 import { findChange } from '../../production/records';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
@@ -12,24 +13,22 @@ import { useDialogs } from '../../ui/useDialogs';
 
 export type OnSaved = (change: QuickChange, saved: Production) => unknown;
 
-/**
- * Saves `fields`, and sets `status` if given, as one edit. `onSaved` runs in the same tick as the edit,
- * so an editor that it closes is not rendered again first.
- */
-type SaveChange = (
-  fields: ChangeFields,
-  onSaved: OnSaved | null,
-  status?: QuickChange['status'],
-) => Promise<void>;
+export type SaveOptions = { approves: boolean };
 
-function describeSave(production: Production, fields: ChangeFields, status?: QuickChange['status']): string {
-  if (status)
-    return status === 'approved' ? `Approved ${fields.cueLabel}` : `Returned ${fields.cueLabel} to draft`;
+/**
+ * Saves `fields`, and with `approves` also approves them, as one edit. `onSaved` runs in the same tick as
+ * the edit, so an editor that it closes is not rendered again first.
+ */
+type SaveChange = (fields: ChangeFields, onSaved: OnSaved, options?: SaveOptions) => Promise<void>;
+
+function describeSave(production: Production, fields: ChangeFields, approves: boolean): string {
+  const name = getChangeName(production, fields);
   const stored = findChange(production, fields.id);
-  if (!stored) return `Added ${fields.cueLabel}`;
+  if (approves) return `Approved ${name}`;
+  if (!stored) return `Added ${name}`;
   return stored.status === 'approved' && isApprovalReverted(diffChange(stored, fields))
-    ? `Edited ${fields.cueLabel}, now a draft`
-    : `Edited ${fields.cueLabel}`;
+    ? `Edited ${name}, now a draft`
+    : `Edited ${name}`;
 }
 
 export function useSaveChange(production: Production): SaveChange {
@@ -41,7 +40,7 @@ export function useSaveChange(production: Production): SaveChange {
     if (!duplicate) return true;
     return dialogs.confirm({
       title: `Cue order ${fields.cueOrder} is taken`,
-      message: `${duplicate.cueLabel} already has that number.`,
+      message: `${getChangeName(production, duplicate)} already has that number.`,
       confirmLabel: 'Insert and shift later cues by 1',
     });
   }
@@ -60,19 +59,20 @@ export function useSaveChange(production: Production): SaveChange {
     );
   }
 
-  return async (fields, onSaved, status) => {
+  return async (fields, onSaved, options) => {
+    const approves = options?.approves ?? false;
     const edit: Edit = (current, context) => {
       const saved = saveChange(current, fields, context);
-      return status ? setStatus(saved, [fields.id], status, context) : saved;
+      return approves ? setStatus(saved, [fields.id], 'approved', context) : saved;
     };
-    if (status === 'approved' && !isApprovable(fields)) {
+    if (approves && !isApprovable(fields)) {
       await dialogs.alert('Can’t approve yet', describeApprovalBlock(production, fields));
       return;
     }
     if (!(await confirmCueOrder(fields))) return;
-    if (status === 'approved' && !(await confirmIssues(fields, edit))) return;
-    const saved = commitEdit(describeSave(production, fields, status), edit, { hasToast: true });
+    if (approves && !(await confirmIssues(fields, edit))) return;
+    const saved = commitEdit(describeSave(production, fields, approves), edit, { hasToast: true });
     const change = saved && findChange(saved, fields.id);
-    if (saved && change) await onSaved?.(change, saved);
+    if (saved && change) await onSaved(change, saved);
   };
 }

@@ -1,114 +1,70 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useRootNavigation } from '../../commands/routes';
-import { useOpenChange } from '../../commands/useOpenChange';
-import { ChangeCard } from '../../components/ChangeCard';
-import type { QuickChange } from '../../production/schema';
-import { listFilterOptions, listMatchingChanges, type ChangeFilter } from '../../schedule/changeFilters';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { useRootNavigation, type TabParams } from '../../commands/routes';
+import { findRecord } from '../../production/records';
+import { ALL_CHANGES, type ChangeCriteria } from '../../schedule/changeFilters';
 import { useProduction } from '../../store/storeHooks';
-import { useServices } from '../../store/useServices';
-import { Button } from '../../ui/Button';
-import { Chip, ChipBar } from '../../ui/Chip';
-import { EmptyState } from '../../ui/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/FloatingButton';
-import { Column } from '../../ui/layout';
-import { List } from '../../ui/List';
-import { ScrollArea } from '../../ui/ScrollArea';
-import { toggleItem } from '../../ui/selection';
-import { ChangesToolbar } from './ChangesToolbar';
-import { SelectionBar } from './SelectionBar';
+import { SplitView, useIsWide } from '../../ui/SplitView';
+import { ChangeEditor } from '../change-editor/ChangeEditor';
+import { ChangesPane } from './ChangesPane';
+import { useEditorPane } from './useEditorPane';
 
-export function ChangesTab(): ReactElement {
+type Props = BottomTabScreenProps<TabParams, 'Changes'>;
+
+/** The list of changes. On a tablet the editor opens beside it, and on a phone as a screen. */
+export function ChangesTab({ route, navigation }: Props): ReactElement {
   const production = useProduction();
-  const navigation = useRootNavigation();
-  const openChange = useOpenChange();
-  const { createId } = useServices();
-  const [filter, setFilter] = useState<ChangeFilter>('All');
-  const [query, setQuery] = useState('');
-  /** Null outside selection mode. */
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const changes = useMemo(
-    () => listMatchingChanges(production, { filter, query }),
-    [production, filter, query],
-  );
-  const toggleChange = useCallback(
-    (change: QuickChange) => setSelectedIds((ids) => toggleItem(ids ?? [], change.id)),
-    [],
-  );
-  const addButton = <FloatingButton label="Add change" onPress={() => openChange({ id: createId() })} />;
+  const rootNavigation = useRootNavigation();
+  const isWide = useIsWide();
+  const { target, guardRef, setTarget, requestTarget } = useEditorPane(navigation);
+  const [{ filter, query }, setOwnCriteria] = useState(ALL_CHANGES);
+  const requestedRecord = route.params?.usedRecord;
+  const usedRecord =
+    requestedRecord && findRecord(production, requestedRecord.type, requestedRecord.id)
+      ? requestedRecord
+      : undefined;
+  const criteria: ChangeCriteria = { filter, query, usedRecord };
 
-  if (production.changes.length === 0) {
-    return (
-      <Column grows>
-        <ScrollArea>
-          <EmptyState
-            icon="shirt-outline"
-            title="Add your first quick change"
-            message="Tap + to enter one. You can add performers, looks, stations and dressers as you go."
-          >
-            <Button
-              icon="grid-outline"
-              label="Import a spreadsheet"
-              onPress={() => navigation.navigate('Import', { target: 'open' })}
-              style={{ marginBottom: FLOATING_BUTTON_CLEARANCE }}
-            />
-          </EmptyState>
-        </ScrollArea>
-        {addButton}
-      </Column>
-    );
+  // Setup promises every change that uses the record, so an earlier filter or search ends.
+  const [previousRecord, setPreviousRecord] = useState(requestedRecord);
+  if (requestedRecord !== previousRecord) {
+    setPreviousRecord(requestedRecord);
+    if (requestedRecord) setOwnCriteria(ALL_CHANGES);
+  }
+
+  function changeCriteria(next: ChangeCriteria): void {
+    setOwnCriteria(next);
+    if (next.usedRecord !== requestedRecord) navigation.setParams({ usedRecord: next.usedRecord });
+  }
+
+  function openChange(changeId: string): void {
+    if (isWide) void requestTarget({ changeId });
+    else rootNavigation.navigate('ChangeEditor', { changeId, criteria });
   }
 
   return (
-    <Column grows gap="none">
-      <ChipBar label="Filter">
-        {listFilterOptions(production, { filter, query }).map(({ filter: option, count }) => (
-          <Chip
-            key={option}
-            label={`${option} ${count}`}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </ChipBar>
-      <ChangesToolbar
-        changeCount={changes.length}
-        canReorder={filter === 'All' && query === ''}
-        isSelecting={selectedIds !== null}
-        query={query}
-        onQueryChange={setQuery}
-        onToggleSelecting={() => setSelectedIds(selectedIds ? null : [])}
-      />
-      <List
-        data={changes}
-        keyExtractor={(change) => change.id}
-        scrollResetKey={`${filter}:${query}`}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
-        renderItem={({ item }) => (
-          <ChangeCard
-            production={production}
-            change={item}
-            isSelected={selectedIds?.includes(item.id)}
-            onPress={selectedIds ? toggleChange : openChange}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No changes match"
-            message="Try another filter or search."
-          />
-        }
-      />
-      {selectedIds ? (
-        <SelectionBar
+    <SplitView
+      main={
+        <ChangesPane
           production={production}
-          visibleChanges={changes}
-          selectedIds={selectedIds}
-          onChange={setSelectedIds}
+          criteria={criteria}
+          openChangeId={target?.changeId}
+          onCriteriaChange={changeCriteria}
+          onOpen={openChange}
         />
-      ) : (
-        addButton
-      )}
-    </Column>
+      }
+      side={
+        target && (
+          <ChangeEditor
+            isPane
+            target={target}
+            criteria={criteria}
+            guardRef={guardRef}
+            onOpen={setTarget}
+            onClose={() => setTarget(null)}
+          />
+        )
+      }
+    />
   );
 }

@@ -1,43 +1,64 @@
+import { Row } from '../../ui/layout';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../commands/routes';
 import { formatCount } from '../../format/text';
+import type { Production } from '../../production/schema';
+import { isNarrowed, type ChangeCriteria } from '../../schedule/changeFilters';
+import { prepareSearch } from '../../schedule/changeSearch';
 import { Button, IconButton } from '../../ui/Button';
-import { Column, Row, useGutter } from '../../ui/layout';
+import { useSafeWidth } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
+import { SPACE } from '../../ui/theme';
+import { waitForPaint } from '../../ui/waitForPaint';
+import { FilterChips } from './FilterChips';
+
+/** From this width the filters and the tools share a line. */
+const MIN_SINGLE_LINE_WIDTH = 560;
+/** On a shared line that is narrower than this, the count in the chosen filter stands alone. */
+const MIN_COUNTED_LINE_WIDTH = 800;
 
 type Props = {
+  production: Production;
+  criteria: ChangeCriteria;
   changeCount: number;
-  canReorder: boolean;
   isSelecting: boolean;
-  query: string;
-  onQueryChange: (query: string) => void;
+  onCriteriaChange: (criteria: ChangeCriteria) => void;
   onToggleSelecting: () => void;
 };
 
 export function ChangesToolbar({
+  production,
+  criteria,
   changeCount,
-  canReorder,
   isSelecting,
-  query,
-  onQueryChange,
+  onCriteriaChange,
   onToggleSelecting,
 }: Props): ReactElement {
   const navigation = useRootNavigation();
-  const [isSearching, setIsSearching] = useState(query !== '');
+  const width = useSafeWidth();
+  const [isSearching, setIsSearching] = useState(criteria.query !== '');
+  const isSingleLine = width >= MIN_SINGLE_LINE_WIDTH;
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
-    onQueryChange('');
+    if (isSearching) onCriteriaChange({ ...criteria, query: '' });
+    else void waitForPaint().then(() => prepareSearch(production));
   }
 
   return (
-    <Column gap="none" style={{ paddingHorizontal: useGutter() }}>
-      <Row wraps spreads gap="none">
-        <Text variant="label" color="muted">
-          {formatCount(changeCount, 'change')}
-        </Text>
-        <Row wraps gap="none">
+    <>
+      <View style={isSingleLine && styles.singleLine}>
+        <View style={isSingleLine && styles.filters}>
+          <FilterChips production={production} criteria={criteria} onChange={onCriteriaChange} />
+        </View>
+        <Row wraps gap="none" style={styles.tools}>
+          {(!isSingleLine || width >= MIN_COUNTED_LINE_WIDTH) && (
+            <Text variant="label" color="muted" style={styles.count}>
+              {formatCount(changeCount, 'change')}
+            </Text>
+          )}
           <Button
             variant="plain"
             label="Shift"
@@ -48,7 +69,7 @@ export function ChangesToolbar({
           <Button
             variant="plain"
             label="Reorder"
-            disabled={!canReorder || isSelecting}
+            disabled={isNarrowed(criteria) || isSelecting}
             onPress={() => navigation.navigate('Reorder')}
           />
           <Button variant="plain" label={isSelecting ? 'Done' : 'Select'} onPress={onToggleSelecting} />
@@ -58,16 +79,26 @@ export function ChangesToolbar({
             onPress={toggleSearch}
           />
         </Row>
-      </Row>
+      </View>
       {isSearching && (
-        <SearchField
-          label="Search changes"
-          placeholder="Cue, name, look, step or note"
-          autoFocus
-          value={query}
-          onChangeText={onQueryChange}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label="Search changes"
+            placeholder="Cue, time, name, role, look or step"
+            autoFocus
+            value={criteria.query}
+            onChangeText={(query) => onCriteriaChange({ ...criteria, query })}
+          />
+        </View>
       )}
-    </Column>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  singleLine: { flexDirection: 'row', alignItems: 'center' },
+  filters: { flex: 1 },
+  tools: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs },
+  count: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

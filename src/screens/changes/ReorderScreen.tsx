@@ -1,79 +1,84 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { Screen } from '../../components/Screen';
 import { moveChange } from '../../edits/cueOrder';
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
-import { getRecordName } from '../../production/records';
-import type { QuickChange } from '../../production/schema';
+import { getChangeName } from '../../production/changeNames';
 import { useProduction } from '../../store/storeHooks';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DragHandle, useReorderGesture } from '../../ui/DragHandle';
+import { DragHandle } from '../../ui/DragHandle';
 import { Footer } from '../../ui/Footer';
-import { Column, useGutter } from '../../ui/layout';
+import { Column } from '../../ui/layout';
+import { ReorderList } from '../../ui/ReorderList';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
-type MoveCue = (change: QuickChange, fromIndex: number, toIndex: number) => void;
-type RowProps = { change: QuickChange; performer: string; index: number; isLast: boolean; onMove: MoveCue };
+type RowProps = {
+  cueOrder: number;
+  name: string;
+  detail: string;
+  index: number;
+  isLast: boolean;
+  onMove: (fromIndex: number, toIndex: number) => void;
+};
 
-const CueRow = memo(function CueRow({ change, performer, index, isLast, onMove }: RowProps): ReactElement {
+function CueRow({ cueOrder, name, detail, index, isLast, onMove }: RowProps): ReactElement {
   return (
     <Card style={styles.row}>
-      <DragHandle label={`Drag ${change.cueLabel}`} />
+      <DragHandle label={`Drag ${name}`} />
       <Column grows gap="none">
-        <Text variant="strong">
-          {change.cueOrder}. {change.cueLabel}
-        </Text>
+        <Text variant="strong">{`${cueOrder}. ${name}`}</Text>
         <Text variant="caption" color="muted">
-          {joinParts([formatOptionalClock(change.windowStartSec), performer])}
+          {detail}
         </Text>
       </Column>
       <IconButton
-        label={`Move ${change.cueLabel} up`}
+        isRepeatable
+        label={`Move ${name} up`}
         icon="arrow-up"
         disabled={index === 0}
-        onPress={() => onMove(change, index, index - 1)}
+        onPress={() => onMove(index, index - 1)}
       />
       <IconButton
-        label={`Move ${change.cueLabel} down`}
+        isRepeatable
+        label={`Move ${name} down`}
         icon="arrow-down"
         disabled={isLast}
-        onPress={() => onMove(change, index, index + 1)}
+        onPress={() => onMove(index, index + 1)}
       />
     </Card>
   );
-});
+}
 
 export function ReorderScreen(): ReactElement {
   const production = useProduction();
   const commitEdit = useCommitEdit();
   const { changes } = production;
-  const moveCue = useCallback<MoveCue>(
-    (change, fromIndex, toIndex) =>
-      commitEdit(`Moved ${change.cueLabel}`, (current) => moveChange(current, fromIndex, toIndex), {
-        isDebounced: true,
-        hasToast: true,
-      }),
-    [commitEdit],
-  );
+
+  function moveCue(fromIndex: number, toIndex: number): void {
+    commitEdit(
+      `Moved ${getChangeName(production, changes[fromIndex])}`,
+      (current) => moveChange(current, fromIndex, toIndex),
+      { isDebounced: true, hasToast: true },
+    );
+  }
+
   return (
     <Screen title="Reorder cues" subtitle="Times stay as they are">
-      <ReorderableList
+      <ReorderList
         data={changes}
         keyExtractor={(change) => change.id}
-        panGesture={useReorderGesture()}
         initialNumToRender={14}
         windowSize={5}
-        contentContainerStyle={{ paddingHorizontal: useGutter() }}
-        onReorder={({ from, to }) => moveCue(changes[from], from, to)}
+        onReorder={({ from, to }) => moveCue(from, to)}
         renderItem={({ item, index }) => (
           <CueRow
-            change={item}
-            performer={getRecordName(production, 'performer', item.performerId)}
+            cueOrder={item.cueOrder}
+            name={getChangeName(production, item)}
+            detail={joinParts([formatOptionalClock(item.windowStartSec), item.section])}
             index={index}
             isLast={index === changes.length - 1}
             onMove={moveCue}

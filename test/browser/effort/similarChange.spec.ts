@@ -1,8 +1,9 @@
 import { importSample } from '../../support/samples';
 import { expect, test } from '../fixtures';
 
-test('a five-step change like an earlier one takes at most 12 taps and 20 keystrokes', async ({ app }) => {
+test('a five-step change like an earlier one takes 10 taps and 17 keystrokes', async ({ app }) => {
   await app.seedProduction(await importSample('farce.csv'));
+  app.resetCounts();
   await app.tap('Add change');
   await app.fillField('Cue label', 'QC 121');
   await app.fillField('Window start', '1:55:00');
@@ -12,7 +13,7 @@ test('a five-step change like an earlier one takes at most 12 taps and 20 keystr
   await app.tap('SR wing', 'radio');
   await app.tap('Kim', 'checkbox');
   await app.tap('Copy steps');
-  await app.tap(/^QC 1 · /, 'radio');
+  await app.tap(/^QC 1 \(/, 'radio');
   await app.tap('Save');
   await expect(app.getText('121 changes')).toBeVisible();
   const [{ changes }] = await app.readStoredProductions();

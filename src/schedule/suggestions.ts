@@ -1,3 +1,4 @@
+import { formatStepDuration } from '../format/showClock';
 import { normalizeName } from '../format/text';
 import { memoizeByLists } from '../production/memoize';
 import type { Production } from '../production/schema';
@@ -42,4 +43,12 @@ export function suggestSteps(
     if (matches.length === MAX_SUGGESTION_COUNT) break;
   }
   return matches;
+}
+
+export function formatSuggestion({ description, durationSec }: StepSuggestion): string {
+  return `${description} · ${formatStepDuration(durationSec)}`;
+}
+
+export function listSections({ changes }: Production): string[] {
+  return [...new Set(changes.map((change) => change.section))].filter(Boolean);
 }

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Production, QuickChange } from '../../production/schema';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingButton';
+import { useSafeWidth } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { useIsWide } from '../../ui/SplitView';
+import { SPACE } from '../../ui/theme';
+import { ChangeRow } from './ChangeRow';
+import { TableHeading } from './ChangeTable';
+import { buildListItems, type ChangeListItem } from './listItems';
+import { selectColumns } from './tableColumns';
+import { useRevealChange } from './useRevealChange';
+
+type Props = {
+  production: Production;
+  changes: QuickChange[];
+  scrollResetKey: string;
+  /** Null outside selection mode. */
+  selectedIds: string[] | null;
+  openChangeId: string | undefined;
+  onPress: (changeId: string) => void;
+  onShowAll: () => void;
+};
+
+/** Changes under their section headings: a table where there is room, and otherwise rows of three lines. */
+export function ChangeList({
+  production,
+  changes,
+  scrollResetKey,
+  selectedIds,
+  openChangeId,
+  onPress,
+  onShowAll,
+}: Props): ReactElement {
+  const isWide = useIsWide();
+  const width = useSafeWidth();
+  const { fontScale } = useWindowDimensions();
+  const columns = isWide ? selectColumns(width / fontScale) : undefined;
+  const items = buildListItems(changes, columns !== undefined);
+  const listRef = useRevealChange(production, items, openChangeId, onShowAll);
+
+  function renderItem({ item }: { item: ChangeListItem }): ReactElement {
+    if (item.type === 'change') {
+      return (
+        <ChangeRow
+          production={production}
+          change={item.change}
+          columns={columns}
+          isOpen={item.key === openChangeId}
+          isSelected={selectedIds?.includes(item.key)}
+          onPress={onPress}
+        />
+      );
+    }
+    if (columns)
+      return <TableHeading section={item.section} columns={columns} isIndented={selectedIds !== null} />;
+    return <SectionHeading style={styles.heading}>{item.section}</SectionHeading>;
+  }
+
+  return (
+    <List
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      scrollResetKey={scrollResetKey}
+      ItemSeparatorComponent={null}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <EmptyState icon="search-outline" title="No changes match">
+          <Button label="Show all changes" onPress={onShowAll} style={styles.showAll} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  showAll: { alignSelf: 'center' },
+});
