@@ -59,7 +59,7 @@ function ChangeRowCard({ sheet, part, row }: Omit<Props, 'line'> & { row: Change
   const footer = (
     <>
       {sheet.type === 'stations' && entry.pieces.length > 0 && (
-        <IconLine icon="square-outline" text={entry.pieces.join(', ')} />
+        <IconLine icon="shirt-outline" text={entry.pieces.join(', ')} />
       )}
       {row.nextText !== '' && (
         <Text variant="label" color="muted">
@@ -93,9 +93,7 @@ export function SheetLineCard({ sheet, part, line: { row, heading, mark } }: Pro
       {row.kind === 'change' ? (
         <ChangeRowCard sheet={sheet} part={part} row={row} />
       ) : (
-        <Card>
-          <IconLine icon="square-outline" text={getRowText(row)} />
-        </Card>
+        <IconLine icon="shirt-outline" text={getRowText(row)} />
       )}
     </Column>
   );

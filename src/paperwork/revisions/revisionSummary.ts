@@ -40,14 +40,10 @@ export function listDifferences({ production, parts }: Sheet): string[] {
 export type AffectedSheet = { type: SheetType; headings: string[] };
 
 /** Lists whose tracks and station sheets have marks that have not gone out yet. */
-export function listAffectedSheets(
-  production: Production,
-  log: RevisionLog,
-  printedAt: Date,
-): AffectedSheet[] {
+export function listAffectedSheets(production: Production, log: RevisionLog): AffectedSheet[] {
   const scope = getSheetScope(production, null);
   return TRACK_SHEET_TYPES.flatMap((type) => {
-    const parts = buildSheet(production, scope, type, printedAt, { log }).parts.filter(
+    const parts = buildSheet(production, scope, type, new Date(production.updatedAt), { log }).parts.filter(
       (part) => hasRevisionMarks(part) && !isIssued(log, part.copyKey),
     );
     return parts.length === 0 ? [] : { type, headings: parts.map((part) => part.heading) };

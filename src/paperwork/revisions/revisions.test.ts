@@ -53,8 +53,7 @@ function createPrinter(firstType = 'tracks') {
   return {
     exportSheet,
     listMarks: (production, options?) => listDifferences(exportSheet(production, options)),
-    listAffected: (production) =>
-      listAffectedSheets(production, advanceLog(storedLog, production), new Date()),
+    listAffected: (production) => listAffectedSheets(production, advanceLog(storedLog, production)),
   };
 }
 

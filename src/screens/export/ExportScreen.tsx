@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { ListNotice } from '../../components/ListNotice';
 import { Screen } from '../../components/Screen';
 import { SheetPreview } from '../../components/SheetPreview';
-import { joinParts } from '../../format/text';
+import { formatCount, joinParts } from '../../format/text';
 import { buildDefaultName, buildFileName } from '../../paperwork/fileName';
 import { getDefaultPaper } from '../../paperwork/paper';
 import { advanceLog } from '../../paperwork/revisions/advanceLog';
-import { FIRST_REVISION } from '../../paperwork/revisions/revisionLog';
-import { listAffectedSheets } from '../../paperwork/revisions/revisionSummary';
+import { listDifferences } from '../../paperwork/revisions/revisionSummary';
 import { buildSheet, SHEET_TITLES } from '../../paperwork/sheet';
 import { findExportError } from '../../paperwork/sheetLimits';
 import { getSheetScope } from '../../paperwork/sheetScope';
@@ -21,9 +21,9 @@ import { ScrollArea } from '../../ui/ScrollArea';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { SplitView, useIsWide } from '../../ui/SplitView';
 import { TextField } from '../../ui/TextField';
+import { AffectedSheetsCard } from './AffectedSheetsCard';
 import { ExportOptions } from './ExportOptions';
 import { FORMAT_LABELS, getDefaultSheetType, type ExportSettings } from './exportSettings';
-import { RevisionCard } from './RevisionCard';
 import { useShareSheet } from './useShareSheet';
 
 export function ExportScreen(): ReactElement {
@@ -47,13 +47,14 @@ export function ExportScreen(): ReactElement {
 
   const { format, filter, hasFullSteps, isChangedOnly } = settings;
   const type = format === 'pdf' ? settings.pdfType : 'run';
-  const log = format === 'pdf' && storedLog ? advanceLog(storedLog, production) : null;
+  const log = storedLog && advanceLog(storedLog, production);
   const sheet = buildSheet(production, getSheetScope(production, filter), type, openedAt, {
-    log,
+    log: format === 'pdf' ? log : null,
     hasFullSteps,
     isChangedOnly,
   });
   const exportError = findExportError(sheet);
+  const differences = listDifferences(sheet);
   const name = typedName ?? buildDefaultName(production.title, SHEET_TITLES[type], openedAt);
 
   function updateSettings(patch: Partial<ExportSettings>): void {
@@ -67,6 +68,15 @@ export function ExportScreen(): ReactElement {
 
   const options = (
     <>
+      {log && (
+        <AffectedSheetsCard
+          production={production}
+          log={log}
+          onSelect={(pdfType) =>
+            updateSettings({ format: 'pdf', pdfType, filter: null, isChangedOnly: true })
+          }
+        />
+      )}
       <TextField
         label="File name"
         value={name}
@@ -76,13 +86,12 @@ export function ExportScreen(): ReactElement {
       />
       <ExportOptions sheet={sheet} settings={settings} tabScope={tabScope} onChange={updateSettings} />
       {exportError !== null && <Notice tone="warning" text={exportError} />}
-      {log && log.revision > FIRST_REVISION && (
-        <RevisionCard
-          sheet={sheet}
-          affectedSheets={listAffectedSheets(production, log, openedAt)}
-          onSelect={(pdfType) => updateSettings({ pdfType, filter: null, isChangedOnly: true })}
-        />
-      )}
+      <ListNotice
+        tone="accent"
+        title={`${formatCount(differences.length, 'difference')} since this sheet’s last issue`}
+        items={differences}
+        describeItem={String}
+      />
     </>
   );
   const previewHeading = (

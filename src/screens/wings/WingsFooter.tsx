@@ -6,6 +6,7 @@ import { summarizeCarry } from '../../paperwork/parts/taskRows';
 import { getSheetEntry } from '../../paperwork/sheetEntry';
 import type { TrackStop } from '../../paperwork/tracks/track';
 import { describeGap, describeMove, type Transition } from '../../paperwork/tracks/transition';
+import { getChangeName } from '../../production/changeNames';
 import type { Production } from '../../production/schema';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
@@ -23,19 +24,15 @@ function NextChange({
   production: Production;
   transition: Transition;
 }): ReactElement {
-  const { change, performer, station, marks } = getSheetEntry(production, transition.next);
+  const { change, station, marks } = getSheetEntry(production, transition.next);
   const moveText = describeMove(production, transition);
   return (
     <>
       <Text {...LINE_PROPS} variant="heading">
-        Next: {joinParts([change.cueLabel, station], ' at ')}
+        Next: {joinParts([getChangeName(production, change), station], ' at ')}
       </Text>
       <Text {...LINE_PROPS} color="muted">
-        {joinParts([
-          upperFirst(describeGap(production, transition)),
-          performer,
-          ...marks.map((mark) => mark.text),
-        ])}
+        {joinParts([upperFirst(describeGap(production, transition)), ...marks.map((mark) => mark.text)])}
       </Text>
       {moveText !== '' && <Text {...LINE_PROPS}>{moveText}</Text>}
     </>

@@ -91,7 +91,13 @@ function Wings(): ReactElement {
       <WingsFooter production={production} stop={stop} index={index} onGoToIndex={showStop} />
     </>
   );
-  const positionText = stop && joinParts([`${index + 1} of ${track.stops.length}`, stop.change.section]);
+  const positionText =
+    stop &&
+    joinParts([
+      `${index + 1} of ${track.stops.length}`,
+      stop.change.section,
+      stop.change.notes && 'Read the note',
+    ]);
 
   return (
     <Screen

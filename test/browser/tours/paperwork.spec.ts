@@ -33,8 +33,9 @@ async function tourRevision(app, inspectScreen) {
   await app.openTab('Run Sheet');
   await inspectScreen('run-sheet-drafts');
   await app.tap('Print tracks with drafts');
-  await app.getText('Sheets to hand out again').scrollIntoViewIfNeeded();
   await inspectScreen('export-revision');
+  await app.getText(/^Preview/).scrollIntoViewIfNeeded();
+  await inspectScreen('export-differences');
   await app.tap('Share PDF');
   await app.getControl('Not yet').waitFor();
   await inspectScreen('export-question');
@@ -44,7 +45,7 @@ describeTour(async (app, inspectScreen) => {
   await app.openTab('Run Sheet');
   await inspectScreen('run-sheet');
   await app.tap('By dresser', 'radio');
-  await app.tapLocator(app.page.getByRole('dialog').getByRole('radio').last());
+  await app.tapLocator(app.page.getByRole('dialog').getByRole('radio').first());
   await inspectScreen('run-sheet-dresser');
   await tourWings(app, inspectScreen);
   await tourExport(app, inspectScreen);
