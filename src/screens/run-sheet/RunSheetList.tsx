@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useRootNavigation } from '../../commands/routes';
 import { useApproveChanges } from '../../commands/useApproveChanges';
 import { CueListNotice } from '../../components/CueListNotice';
@@ -16,10 +17,12 @@ import { listApprovableDrafts } from '../../production/completeness';
 import type { Production } from '../../production/schema';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Column } from '../../ui/layout';
-import { List } from '../../ui/List';
+import { Column, useGutter } from '../../ui/layout';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+
+const TYPICAL_CARD_HEIGHT = 300;
 
 type Props = { production: Production; scope: SheetScope };
 
@@ -46,20 +49,27 @@ function NothingApproved({ production, scope }: Props): ReactElement {
   );
 }
 
+/** A FlatList, which paints its first cards without the measuring passes that FlashList needs. */
 export function RunSheetList({
   production,
   scope,
   footer,
 }: Props & { footer: ReactElement | null }): ReactElement {
+  const gutter = useGutter();
+  const { height } = useWindowDimensions();
   const items = groupChangesBySection(production, scope.approved, (change) => change).flatMap(
     ({ section, items: changes }) =>
       changes.map((change, index) => ({ change, heading: index === 0 ? section : '' })),
   );
   return (
-    <List
+    <FlatList
       data={items}
       keyExtractor={({ change }) => change.id}
-      scrollResetKey={scope.label}
+      key={scope.label}
+      tabIndex={0}
+      initialNumToRender={Math.ceil(height / TYPICAL_CARD_HEIGHT)}
+      windowSize={5}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       renderItem={({ item: { change, heading } }) => (
         <Column>
           {heading !== '' && <SectionHeading>{heading}</SectionHeading>}
@@ -84,3 +94,5 @@ export function RunSheetList({
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACE.sm, paddingVertical: SPACE.sm } });
