@@ -6,6 +6,7 @@ import { createDeviceServices } from '../src/device/deviceServices';
 import type { Services } from '../src/services';
 import { browserFileService } from './browserFileService';
 import { indexedDbStorage } from './indexedDbStorage';
+import { remeasureDraggedList } from './remeasureDraggedList';
 
 const WARNING_VIBRATION_MS = 40;
 
@@ -15,5 +16,7 @@ const services: Services = {
   triggerWarningHaptic: () => Vibration.vibrate(WARNING_VIBRATION_MS),
   ...(Platform.OS === 'web' && { files: browserFileService, replicaStorage: indexedDbStorage }),
 };
+
+if (Platform.OS === 'web') document.addEventListener('pointerdown', remeasureDraggedList, { capture: true });
 
 registerRootComponent(() => <App services={services} />);

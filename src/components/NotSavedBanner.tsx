@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShareBackup } from '../commands/useShareBackup';
 import { flushWrites } from '../store/editThunks';
-import { selectQuotedTitles } from '../store/selectors';
+import { selectUnsavedTitles } from '../store/selectors';
 import type { FailedWrite } from '../store/storageStatusSlice';
 import { useAppSelector, useAppStore } from '../store/storeHooks';
 import { Button } from '../ui/Button';
@@ -12,8 +12,7 @@ function FailedWritesBanner({ failedWrites }: { failedWrites: FailedWrite[] }): 
   const store = useAppStore();
   const dialogs = useDialogs();
   const shareBackupFile = useShareBackup();
-  const ids = failedWrites.map(({ id }) => id);
-  const titles = useAppSelector((state) => selectQuotedTitles(state, ids));
+  const titles = useAppSelector(selectUnsavedTitles);
 
   async function retryWrites(): Promise<void> {
     await store.dispatch(flushWrites());

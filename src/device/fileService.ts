@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 import { PAGE_MARGIN_PT, PAPER_SIZES } from '../paperwork/paper';
 import type { BinaryFile, FileService, PdfFile, PickedFile } from '../services';
-import { getReceivedFile, RECEIVED_DIRECTORY, subscribeToReceivedFiles } from './receivedFiles';
+import { createReceivedFileSubscriber, getReceivedFile, RECEIVED_DIRECTORY } from './receivedFiles';
 
 const EXPORT_DIRECTORY = 'exports';
 /** expo-print and expo-document-picker write into the last two. */
@@ -103,7 +103,7 @@ export function createFileService(): FileService {
     shareBinaryFile,
     sharePdf: (pdfFile) => runShare(async () => openShareSheet(await printPdf(pdfFile), 'application/pdf')),
     pickFile: async () => (await runPicker(pickDocument)) ?? null,
-    subscribeToReceivedFiles,
+    subscribeToReceivedFiles: createReceivedFileSubscriber(),
     getReceivedFile,
     clearCache() {
       for (const name of CACHE_DIRECTORIES) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
-import type { PickedFile } from '../services';
+import type { FileService, PickedFile } from '../services';
 
 export const RECEIVED_DIRECTORY = 'received';
 const FILE_URI_PATTERN = /^(file|content):/;
@@ -19,17 +19,28 @@ function moveToCache(file: File): string {
   return file.uri;
 }
 
-export function subscribeToReceivedFiles(listener: (fileUri: string) => void): () => void {
-  function handleUrl(url: string | null | undefined): void {
-    if (!url || !FILE_URI_PATTERN.test(url)) return;
-    if (!IOS_INBOX_URI_PATTERN.test(url)) return listener(url);
-    // The URL that launched the app is also sent as an event, by which time the file may have been moved.
-    const file = new File(url);
-    if (file.exists) listener(moveToCache(file));
-  }
-  void Linking.getInitialURL().then(handleUrl);
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  return () => subscription.remove();
+/** Returns the URI of the file that `url` delivers, or null if it delivers none. */
+function claimFile(url: string | null | undefined): string | null {
+  if (!url || !FILE_URI_PATTERN.test(url)) return null;
+  if (!IOS_INBOX_URI_PATTERN.test(url)) return url;
+  // The URL that launched the app is also sent as an event, by which time the file may have been moved.
+  const file = new File(url);
+  return file.exists ? moveToCache(file) : null;
+}
+
+export function createReceivedFileSubscriber(): FileService['subscribeToReceivedFiles'] {
+  // `getInitialURL` keeps returning the same URL, and the app subscribes again after a render error.
+  let isInitialUrlRead = false;
+  return (listener) => {
+    function handleUrl(url: string | null | undefined): void {
+      const fileUri = claimFile(url);
+      if (fileUri) listener(fileUri);
+    }
+    if (!isInitialUrlRead) void Linking.getInitialURL().then(handleUrl);
+    isInitialUrlRead = true;
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  };
 }
 
 export async function getReceivedFile(fileUri: string): Promise<PickedFile> {

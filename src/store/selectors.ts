@@ -53,6 +53,17 @@ export const selectTitles = lruMemoize(
 );
 
 /** Formats the titles of the productions `ids` as “A” and “B”. */
-export function selectQuotedTitles(state: RootState, ids: readonly string[]): string {
+function selectQuotedTitles(state: RootState, ids: readonly string[]): string {
   return formatList(ids, (id) => `“${selectTitle(state, id)}”`);
+}
+
+export function selectUnsavedTitles(state: RootState): string {
+  return selectQuotedTitles(
+    state,
+    state.storageStatus.failedWrites.map(({ id }) => id),
+  );
+}
+
+export function selectRecoveredTitles(state: RootState): string {
+  return selectQuotedTitles(state, state.storageStatus.recoveredIds);
 }

@@ -15,12 +15,13 @@ const INBOX_URI = 'file:///private/var/mobile/Application/1/Documents/Inbox/Back
 const CONTENT_URI = 'content://mail.attachments/item/42';
 const receivedUri = Platform.select({ ios: INBOX_URI, android: CONTENT_URI });
 const backupText = serializeDocument(buildProduction([{}], 'Hamlet'));
-const files = createFileService();
+let files;
 
 const renderWithFileService = () => render(<App services={{ ...createMemoryServices(), files }} />);
-const emitUrl = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
+const emitUrl = (url) => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url }));
 
 beforeEach(() => {
+  files = createFileService();
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
   jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove: jest.fn() });
 });
@@ -42,6 +43,15 @@ test('a file that can no longer be read is reported', async () => {
   Linking.getInitialURL.mockResolvedValue('content://mail.attachments/item/expired');
   renderWithFileService();
   expect(await screen.findByText('Could not read the file')).toBeOnTheScreen();
+});
+
+test('the file that launched the app goes only to the first subscriber', async () => {
+  Linking.getInitialURL.mockResolvedValue(CONTENT_URI);
+  const listener = jest.fn();
+  files.subscribeToReceivedFiles(listener);
+  files.subscribeToReceivedFiles(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listener.mock.calls).toEqual([[CONTENT_URI]]);
 });
 
 describe('a subscriber', () => {

@@ -1,4 +1,4 @@
-import { loadLibrary, verifyLibrary } from '../../src/store/libraryThunks';
+import { loadLibrary, openProduction, verifyLibrary } from '../../src/store/libraryThunks';
 import { createStore } from '../../src/store/store';
 import { createMemoryServices, createMemoryStorage } from './memoryServices';
 
@@ -21,4 +21,12 @@ export async function launchStore(storage?, replicaStorage?) {
 /** Launches on a copy of what `app` has written so far, as after a kill. */
 export function relaunchStore({ storage, replicaStorage }) {
   return launchStore(createMemoryStorage(storage.values), createMemoryStorage(replicaStorage.values));
+}
+
+/** Awaits `launch`, opens the only production in its library, and returns the store. */
+export async function openAfterLaunch(launch) {
+  const app = await launch;
+  const [id] = Object.keys(app.getState().library.entries);
+  await app.dispatch(openProduction(id));
+  return app;
 }

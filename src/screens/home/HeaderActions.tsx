@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
+import { useExportSpreadsheet } from '../../commands/useExportSpreadsheet';
 import { useHistory } from '../../commands/useHistory';
 import { describeLastBackup } from '../../format/dateText';
 import { selectProduction, selectRedoDescription, selectUndoDescription } from '../../store/selectors';
@@ -14,6 +15,7 @@ export function HeaderActions(): ReactElement {
   const navigation = useRootNavigation();
   const { undoEdit, redoEdit } = useHistory();
   const { editDetails, shareBackupFile } = useProductionCommands();
+  const { exportSpreadsheet } = useExportSpreadsheet();
   const undoDescription = useAppSelector(selectUndoDescription);
   const redoDescription = useAppSelector(selectRedoDescription);
 
@@ -28,9 +30,10 @@ export function HeaderActions(): ReactElement {
       },
       {
         label: 'Import a spreadsheet',
-        icon: 'grid-outline',
+        icon: 'download-outline',
         onSelect: () => navigation.navigate('Import', { target: 'open' }),
       },
+      { label: 'Export as a spreadsheet', icon: 'grid-outline', onSelect: exportSpreadsheet },
       {
         label: 'Share a backup file',
         detail: describeLastBackup(lastBackupAt),

@@ -4,7 +4,7 @@ import type { TabParams } from '../../commands/routes';
 import { useLeaveGuard } from '../../commands/useLeaveGuard';
 import { Screen } from '../../components/Screen';
 import { flushWrites } from '../../store/editThunks';
-import { selectHasFailedWrite } from '../../store/selectors';
+import { selectHasFailedWrite, selectUnsavedTitles } from '../../store/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 import { useSetToast } from '../../ui/Toast';
 import { useDialogs } from '../../ui/useDialogs';
@@ -26,12 +26,13 @@ export function HomeScreen(): ReactElement | null {
   const setToast = useSetToast();
   const productionId = useAppSelector((state) => state.openProduction.present?.id);
   const title = useAppSelector((state) => state.openProduction.present?.title);
+  const unsavedTitles = useAppSelector(selectUnsavedTitles);
 
   useLeaveGuard(useAppSelector(selectHasFailedWrite), async () => {
     if (await dispatch(flushWrites())) return true;
     return dialogs.confirm({
       title: 'Leave without saving?',
-      message: 'Your latest work is not saved. It will be lost if the app closes before a retry succeeds.',
+      message: `Your latest work on ${unsavedTitles} is not saved. It will be lost if the app closes before a retry succeeds.`,
       confirmLabel: 'Leave',
       variant: 'danger',
       dismissLabel: 'Stay',

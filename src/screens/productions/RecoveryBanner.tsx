@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StorageBanner } from '../../components/StorageBanner';
-import { selectQuotedTitles } from '../../store/selectors';
+import { selectRecoveredTitles } from '../../store/selectors';
 import { recoveryAcknowledged } from '../../store/storageStatusSlice';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 import { Button } from '../../ui/Button';
 
 export function RecoveryBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const titles = useAppSelector((state) => selectQuotedTitles(state, state.storageStatus.recoveredIds));
+  const titles = useAppSelector(selectRecoveredTitles);
   if (titles === '') return null;
   return (
     <StorageBanner

@@ -44,7 +44,7 @@ export function useEntryCommands({ id, summary }: LibraryEntry): Commands {
       confirmLabel: 'Delete',
       variant: 'danger',
     });
-    if (isConfirmed) await store.dispatch(deleteProduction(id));
+    if (isConfirmed) await dialogs.runWithProgress('Deleting…', () => store.dispatch(deleteProduction(id)));
   }
 
   return {

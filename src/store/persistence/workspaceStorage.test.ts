@@ -1,5 +1,5 @@
 import { buildProduction } from '../../../test/support/builders';
-import { launchStore, relaunchStore } from '../../../test/support/launchStore';
+import { launchStore, openAfterLaunch, relaunchStore } from '../../../test/support/launchStore';
 import { startRunThrough } from '../../rehearsal/runThrough';
 import { flushWrites } from '../editThunks';
 import { acknowledgeFieldFailures, addProduction, openProduction } from '../libraryThunks';
@@ -12,12 +12,6 @@ const sheetFilter = { type: 'dresser', id: production.dressers[0].id };
 const runKey = getWorkspaceKey(production.id, 'runThrough');
 const listFailures = (store) => store.getState().storageStatus.fieldFailures;
 let app;
-
-async function openAfter(launch) {
-  const store = await launch;
-  await store.dispatch(openProduction(production.id));
-  return store;
-}
 
 function truncateRun({ values }) {
   values.set(runKey, values.get(runKey).slice(0, -1));
@@ -41,7 +35,7 @@ test('an update writes only its own field, at once', async () => {
 
 test('a damaged field is recovered from the replica', async () => {
   truncateRun(app.storage);
-  const restarted = await openAfter(relaunchStore(app));
+  const restarted = await openAfterLaunch(relaunchStore(app));
   expect(restarted.getWorkspace().runThrough).toEqual(runThrough);
   expect(restarted.getState().storageStatus.recoveredIds).toEqual([production.id]);
 });
@@ -50,7 +44,7 @@ describe('a field that is damaged in both copies', () => {
   beforeEach(async () => {
     truncateRun(app.storage);
     truncateRun(app.replicaStorage);
-    app = await openAfter(relaunchStore(app));
+    app = await openAfterLaunch(relaunchStore(app));
   });
 
   test('loses only itself', () => {
@@ -59,7 +53,7 @@ describe('a field that is damaged in both copies', () => {
   });
 
   test('is reported again after a restart', async () => {
-    expect(listFailures(await openAfter(relaunchStore(app)))).toEqual([
+    expect(listFailures(await openAfterLaunch(relaunchStore(app)))).toEqual([
       { field: 'runThrough', reason: 'damaged' },
     ]);
   });
@@ -67,7 +61,7 @@ describe('a field that is damaged in both copies', () => {
   test('is not reported once acknowledged', async () => {
     app.dispatch(acknowledgeFieldFailures());
     await app.dispatch(flushWrites());
-    expect(listFailures(await openAfter(relaunchStore(app)))).toEqual([]);
+    expect(listFailures(await openAfterLaunch(relaunchStore(app)))).toEqual([]);
   });
 });
 
@@ -80,7 +74,7 @@ describe('a field that cannot be read', () => {
       if (key === runKey) throw new Error('Simulated read failure');
       return storage.values.get(key);
     });
-    app = await openAfter(launchStore(storage));
+    app = await openAfterLaunch(launchStore(storage));
   });
 
   test('is reported, and the production opens', () => {
