@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { runEdit } from '../../src/edits/edit';
 import {
   DEFAULT_CHART_ANSWERS,
@@ -74,6 +74,15 @@ test('whatever is recognized in a damaged chart can be stored, under any answers
       expect(result.message).toBeUndefined();
     }),
     { numRuns: 1000 },
+  );
+});
+
+test('any ragged grid is either a chart with scenes or no chart', () => {
+  fc.assert(
+    fc.property(fc.array(fc.array(cellText, { maxLength: 7 }), { maxLength: 7 }), (rows) => {
+      expect(recognizeChart(rows)?.scenes).not.toEqual([]);
+    }),
+    { numRuns: 2000 },
   );
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resolveNames } from '../../src/production/changeNames';
 import { planUpdate } from '../../src/spreadsheet/update/updatePlan';
 import { buildProduction } from '../support/builders';

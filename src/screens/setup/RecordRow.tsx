@@ -23,7 +23,7 @@ function UsageLink({
   if (!isOut && changeCount === 0) {
     return (
       <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.usage}>
-        No changes
+        {item.recordType === 'area' ? 'No exits' : 'No changes'}
       </Text>
     );
   }

@@ -20,6 +20,9 @@ const EMPTY_STATES: Record<ListedType, { icon: IconName; message: string }> = {
   dresser: { icon: 'people-outline', message: 'Add the crew who run the changes.' },
 };
 
+/** About one row. A swipeable row is costly to mount, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 60;
+
 type Props = {
   type: ListedType;
   items: SetupItem[];
@@ -75,6 +78,7 @@ export function SetupList({ type, items, commands, selectedId, onPressRecord }: 
       getItemType={(item) => item.type}
       scrollResetKey={type}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
       ListEmptyComponent={<EmptyState title={`No ${type}s yet`} {...EMPTY_STATES[type]} />}

@@ -1,5 +1,5 @@
 import { listNearTwinPairs } from '../../edits/mergeRecords';
-import { joinParts } from '../../format/text';
+import { formatList, joinParts } from '../../format/text';
 import { getRecordName, getRecords } from '../../production/records';
 import type { Look, NamedRecord, Production, RecordType } from '../../production/schema';
 import { appendToGroup } from '../../schedule/grouping';
@@ -34,7 +34,8 @@ function describeDetails(production: Production, record: NamedRecord): string {
       record.capacity > 1 && `Holds ${record.capacity}`,
       record.locationNote,
     ]);
-  return '';
+  const stations = production.stations.filter((station) => station.areaId === record.id);
+  return stations.length === 0 ? '' : `Has ${formatList(stations, (station) => station.name)}`;
 }
 
 export function describeAreaPair(production: Production, { areaIds }: AreaPair): string {

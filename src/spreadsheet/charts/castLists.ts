@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { normalizeName } from '../../format/text';
 import { splitNames } from './chartCells';
+import { createAppearanceCounter } from './chartLimits';
 
 /** Captures the exceptions, if any. */
 const WHOLE_CAST_PATTERN =
@@ -15,8 +16,10 @@ export function isCastList(cell: string): boolean {
 export function readCasts(cells: readonly string[]): string[][] {
   const casts = cells.map((cell) => (WHOLE_CAST_PATTERN.test(cell) ? [] : splitNames(cell)));
   const company = uniqBy(casts.flat(), normalizeName).filter((name) => !WHOLE_CAST_PATTERN.test(name));
+  const countAppearances = createAppearanceCounter();
   return casts.map((names, index) => {
     const match = [cells[index], ...names].map((text) => WHOLE_CAST_PATTERN.exec(text)).find(Boolean);
+    countAppearances((match ? company : names).length);
     if (!match) return names;
     const absentKeys = new Set(splitNames(match[1] ?? '').map(normalizeName));
     return absentKeys.size === 0 ? company : company.filter((name) => !absentKeys.has(normalizeName(name)));

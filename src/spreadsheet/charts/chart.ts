@@ -28,10 +28,9 @@ export type Chart = {
   transposed?: Chart;
   /** What was skipped or assumed, in the user's words. */
   problems: string[];
+  /** Set instead of scenes and appearances when the chart passes a limit. */
+  limitMessage?: string;
 };
-
-/** Bounds the cost of a sheet that only resembles a chart. */
-export const MAX_SCENE_COUNT = 2000;
 
 /** Concatenates consecutive parts of one show, such as a sheet for each act. `charts` must not be empty. */
 export function joinCharts(charts: readonly Chart[]): Chart {
@@ -46,6 +45,7 @@ export function joinCharts(charts: readonly Chart[]): Chart {
   });
   return {
     type: charts[0].type,
+    limitMessage: charts.find((chart) => chart.limitMessage)?.limitMessage,
     scenes: charts.flatMap((chart) => chart.scenes),
     appearances,
     hasAmbiguousNames: charts.some((chart) => chart.hasAmbiguousNames),

@@ -1,4 +1,5 @@
-import { splitParts } from '../../format/text';
+import { splitParts, truncateText } from '../../format/text';
+import { MAX_LENGTH } from '../../production/limits';
 import { isPlaceholder } from '../import/cellText';
 
 /** Returns the fraction of the non-empty `cells` that satisfy `predicate`, or 0 if all are empty. */
@@ -70,7 +71,9 @@ export function splitNames(cell: string): string[] {
 
 /** Splits a cell into one piece a line. Commas separate pieces only in a cell of one line. */
 export function splitPieces(cell: string): string[] {
-  const pieces = cell.includes('\n') ? splitParts(cell, '\n') : splitOutsideBrackets(cell, /[,;]/g);
+  // Long enough that the overflow of the garment notes is still reported.
+  const text = truncateText(cell, 2 * MAX_LENGTH.garmentNotes);
+  const pieces = text.includes('\n') ? splitParts(text, '\n') : splitOutsideBrackets(text, /[,;]/g);
   return pieces
     .map((piece) => piece.replace(/^[-•*] /, ''))
     .filter((piece) => !isPlaceholder(piece) && !isDitto(piece));

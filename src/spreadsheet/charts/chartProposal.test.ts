@@ -73,3 +73,12 @@ test('more than 1,000 changes are blocked', () => {
   const rows = Array.from({ length: 1001 }, (_, index) => `Dancer no${index}|Rags|Gown`);
   expect(proposeFromSheet(['Actor|1.1|1.2', ...rows].join('\n')).blocker).toContain('at most 1,000 changes');
 });
+
+test('a running order that expands to more than 50,000 appearances is blocked', () => {
+  const cast = Array.from({ length: 500 }, (_, index) => `Name${index}`).join(', ');
+  expect(
+    proposeFromSheet(
+      `Song|Cast\nOpening|${cast}${Array.from({ length: 100 }, (_, index) => `\nTune ${index}|All`).join('')}`,
+    ).blocker,
+  ).toContain('50,000');
+});

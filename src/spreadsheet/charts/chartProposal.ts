@@ -145,6 +145,7 @@ export function proposeChartChanges(
         .map(describeLongAbsence),
       ...problems,
     ],
-    blocker: findBlocker(changes.length, allChanges.length - changes.length, uncast.length),
+    blocker:
+      chart.limitMessage ?? findBlocker(changes.length, allChanges.length - changes.length, uncast.length),
   };
 }

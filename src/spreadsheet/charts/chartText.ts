@@ -1,5 +1,6 @@
 import { formatClock } from '../../format/showClock';
 import { formatCount, joinParts } from '../../format/text';
+import { MAX_LENGTH } from '../../production/limits';
 import type { Chart, ChartType, Scene } from './chart';
 import type { ChartChange } from './chartChanges';
 
@@ -24,7 +25,7 @@ function describeScene({ name, page }: Scene): string {
 export function describeNextEntrance(change: ChartChange): string {
   const scene = describeScene(change.entranceScene);
   if (change.isDouble) return `Plays both in ${scene}: check which comes first.`;
-  if (change.exitScene === change.entranceScene) return `Next on later in ${scene}.`;
+  if (change.exitScene === change.entranceScene) return `Next on in ${scene}, in the same scene.`;
   if (change.isBackToBack) return `Next on in ${scene}, straight after.`;
   const gap = joinParts(
     [
@@ -34,6 +35,16 @@ export function describeNextEntrance(change: ChartChange): string {
     ' and ',
   );
   return `Next on in ${scene}, after ${gap}.`;
+}
+
+const NEXT_ENTRANCE_PATTERN =
+  /(Next on|Plays both) in .+?(straight after|in the same scene|scenes? off|the interval|comes first)\./;
+
+/** Replaces the sentence of `describeNextEntrance` in `storedNotes` if `incomingNotes` is such a sentence too. */
+export function refreshNextEntrance(storedNotes: string, incomingNotes: string): string {
+  if (!NEXT_ENTRANCE_PATTERN.test(incomingNotes) || storedNotes.includes(incomingNotes)) return storedNotes;
+  const notes = storedNotes.replace(NEXT_ENTRANCE_PATTERN, () => incomingNotes);
+  return notes.length > MAX_LENGTH.notes ? storedNotes : notes;
 }
 
 export function describeDouble({ performer, fromLook, toLook, exitScene }: ChartChange): string {

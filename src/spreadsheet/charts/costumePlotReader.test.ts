@@ -13,6 +13,10 @@ test.each([
     'rows in scene order',
     'Scene|Actor|Look\nThe hut|Kit|Rags\n|Tom|Suit\nThe ball|Kit|Gown\n|Tom|same\nThe road|Kit|Cloak',
   ],
+  [
+    'costume descriptions',
+    'Actor|Role|Scene|Costume description\nKit|Ella|1|Rags\nKit|Ella|2|Gown\nKit|Ella|3|Cloak',
+  ],
   ['an actor written once', 'Actor|Scene|Costume\nKit|1|Rags\n|2|Gown\n"|3|Cloak\nTom|1|Suit'],
   ['an actor above their rows', 'Actor|Scene|Costume\nTom\n|3|Suit\nKit\n|1|Rags\n|2|Gown\n|3|Cloak'],
   [

@@ -1,8 +1,9 @@
 import { windowed } from 'es-toolkit/array';
 import { normalizeName, splitParts } from '../../format/text';
 import { appendToGroup } from '../../schedule/grouping';
-import { MAX_SCENE_COUNT, type Chart } from './chart';
+import type { Chart } from './chart';
 import { countDistinct, hasLookPairs, isMark, isMostly, splitCellLooks } from './chartCells';
+import { createAppearanceCounter, MAX_SCENE_COUNT } from './chartLimits';
 import {
   findCostumePlotColumns,
   readCostumePlotRows,
@@ -133,6 +134,7 @@ export function readCostumePlot(table: ListTable): Chart | null {
     '',
   );
   const sceneIndexes = new Map(sceneKeys.map((key, index) => [key, index]));
+  const countAppearances = createAppearanceCounter();
   return {
     type: 'costumePlot',
     scenes,
@@ -140,6 +142,7 @@ export function readCostumePlot(table: ListTable): Chart | null {
       const { performer, character, pieces } = row;
       const sceneIndex = sceneIndexes.get(getSceneKey(row)) ?? 0;
       const looks = row.look === '' ? [''] : splitCellLooks(row.look);
+      countAppearances(looks.length);
       return looks.map((look) => ({ performer, character, sceneIndex, look, pieces }));
     }),
     hasAmbiguousNames: false,

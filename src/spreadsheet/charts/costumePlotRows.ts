@@ -36,7 +36,9 @@ export function findCostumePlotColumns(table: ListTable): CostumePlotColumns | n
   );
   const look = findColumn(table, 'look');
   if (!performer || !scene || !(look || character || scene.term === 'title')) return null;
-  const pieces = table.columns.filter((column) => column.term === 'pieces');
+  const pieces = table.columns.filter(
+    (column) => column.term === 'pieces' || (column.term === 'look' && column !== look),
+  );
   return {
     performer,
     scene,

@@ -5,12 +5,14 @@ import { isActName } from './sceneNames';
 /** Rows of equal length, with no empty row or column. */
 export type Grid = string[][];
 
-type Rows = readonly (readonly string[])[];
+export type SheetRows = readonly (readonly string[])[];
 
 /** One table of a sheet. `section` is the act named above it, if any. */
 export type Block = { grid: Grid; headerRowIndex: number; section: string };
 
 const MAX_TITLE_ROW_COUNT = 30;
+/** Includes blank rows. */
+const MAX_HEADER_ROW_NUMBER = 200;
 /** A header row fills at least this fraction of the columns that the fullest row does. */
 const MIN_HEADER_FILL_FRACTION = 0.6;
 
@@ -26,7 +28,7 @@ export function transposeGrid(grid: Grid): Grid {
   return grid[0].map((_, columnIndex) => getColumn(grid, columnIndex));
 }
 
-function createGrid(rows: Rows): Grid {
+function createGrid(rows: SheetRows): Grid {
   const usedIndexes = new Set<number>();
   for (const row of rows) row.forEach((cell, index) => cell && usedIndexes.add(index));
   const indexes = [...usedIndexes].sort((first, second) => first - second);
@@ -40,7 +42,7 @@ export function getActHeading(row: readonly string[]): string {
 }
 
 /** Returns -1 if none of the first rows can be a header. */
-function findHeaderRowIndex(rows: Rows): number {
+function findHeaderRowIndex(rows: SheetRows): number {
   const topRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
   const minFilledCount = Math.max(...topRows.map(countFilled)) * MIN_HEADER_FILL_FRACTION;
   return topRows.findIndex(
@@ -57,20 +59,20 @@ function isUpperHeaderRow(row: readonly string[], headerRow: readonly string[]):
   return countDistinct(row) >= 2 && (findChartTerm(cornerCell) !== undefined || isMostly(row, isActName));
 }
 
-function findBlockStart(rows: Rows, headerRowIndex: number): number {
+function findBlockStart(rows: SheetRows, headerRowIndex: number): number {
   let startIndex = headerRowIndex;
   while (startIndex > 0 && isUpperHeaderRow(rows[startIndex - 1], rows[headerRowIndex])) startIndex -= 1;
   return startIndex;
 }
 
 /** Returns the header row of the first table of a sheet, without reading the rest. */
-export function findHeaderRow(sheetRows: Rows): readonly string[] | undefined {
-  const rows = sheetRows.filter((row) => row.some(Boolean));
+export function findHeaderRow(sheetRows: SheetRows): readonly string[] | undefined {
+  const rows = sheetRows.slice(0, MAX_HEADER_ROW_NUMBER).filter((row) => row.some(Boolean));
   return rows[findHeaderRowIndex(rows)];
 }
 
 /** Drops titles and blank lines, and starts a new block wherever the first heading is repeated. */
-export function splitBlocks(sheetRows: Rows): Block[] {
+export function splitBlocks(sheetRows: SheetRows): Block[] {
   const rows = sheetRows.filter((row) => row.some(Boolean));
   const firstHeaderIndex = findHeaderRowIndex(rows);
   if (firstHeaderIndex < 0) return [];

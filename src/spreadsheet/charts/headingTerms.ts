@@ -15,9 +15,9 @@ const HEADINGS_BY_TERM = {
   length:
     'length, duration, dur, time, timing, running time, run time, runtime, run, last, how long, minute, min, second, sec',
   start: 'start, start time, start at, begin, clock, elapsed, cumulative, running total',
-  look: 'costume, look, outfit, wear, wearing, dress, costume no, look no, attire',
+  look: 'costume, look, outfit, wear, wearing, dress, costume no, look no, costume description, attire',
   pieces:
-    'piece, garment, costume piece, costume item, description, costume description, detail, accessories, element, component, clothing, clothes, consist of',
+    'piece, garment, costume piece, costume item, description, detail, accessories, element, component, clothing, clothes, consist of',
   total: 'total, subtotal, grand total, sum, headcount',
   other:
     'note, comment, remark, location, setting, set, place, time of day, music, track no, lighting, sound, prop, synopsis, summary, count, appearance, understudy, cover, gender, age, size, line, choreographer, choreography, teacher, class, style, genre',

@@ -1,6 +1,7 @@
 import { isPlaceholder } from '../import/cellText';
 import type { Appearance, Chart } from './chart';
 import { countDistinct, isDitto, isMostly, splitCellLooks, splitPieces } from './chartCells';
+import { createAppearanceCounter } from './chartLimits';
 import { findChartTerm, type ChartTerm } from './headingTerms';
 import { listPartCells, type MatrixColumn, type MatrixLayout } from './matrixLayout';
 import { readMatrixParts } from './matrixParts';
@@ -57,12 +58,14 @@ export function readMatrixAppearances(
   const hasCharacters = parts.some((part) => part.character !== '');
   const hasMarks = layout.hasMarks && (hasCharacters || !hasCodes);
 
+  const countAppearances = createAppearanceCounter();
   const appearances = listPartPerformers(parts).flatMap((performers, partIndex): Appearance[] => {
     const { character } = parts[partIndex];
     const pieces = splitPieces(columns.pieces?.cells[partIndex] ?? '');
     const rowLook = columns.look?.cells[partIndex] ?? '';
     const cells = partCells[partIndex];
     const cellLooks = hasMarks ? cells.map((cell) => (cell ? [rowLook] : [])) : readCellLooks(cells);
+    countAppearances(cellLooks.flat().length * performers.length);
     return cellLooks.flatMap((looks, columnIndex) =>
       looks.flatMap((look) =>
         performers.map((performer) => ({

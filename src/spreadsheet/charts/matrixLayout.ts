@@ -23,6 +23,8 @@ export type MatrixLayout = {
 /** The rows that can name the scenes, best first. */
 const NAME_ROW_TYPES: RowType[] = ['scene', 'person', 'title', 'unheaded', 'number', 'page', 'act'];
 
+export const MAX_NAME_COLUMN_COUNT = 2;
+
 /** A row of totals is nearly full. */
 const MIN_TOTAL_FILL_FRACTION = 0.7;
 
@@ -38,6 +40,8 @@ function clearAbsences(columns: readonly MatrixColumn[]): MatrixColumn[] {
 
 function canBeScene({ index, heading, cells }: MatrixColumn): boolean {
   if (index === 0 || heading === '') return false;
+  // Lettered scenes include P and Q, which also abbreviate page and cue.
+  if (/^[a-z]$/i.test(heading) && index >= MAX_NAME_COLUMN_COUNT) return true;
   // A song may be called "Time" or "Changes".
   return (findChartTerm(heading) === undefined && !isPlotHeading(heading)) || isMostly(cells, isSymbolMark);
 }
@@ -85,6 +89,7 @@ function listColumns(rows: readonly MatrixRow[], nameRows: readonly MatrixRow[])
 export function findMatrixLayout(grid: Grid): MatrixLayout | null {
   const headedRows = classifyRows(grid);
   const nameRows = NAME_ROW_TYPES.flatMap((type) => headedRows.find((row) => row.type === type) ?? []);
+  if (nameRows.length === 0) return null;
   const candidates = clearAbsences(listColumns(headedRows, nameRows)).filter(canBeScene);
   const cellType = getChartCellType(candidates);
   const sceneIndexes = new Set(

@@ -1,6 +1,6 @@
 import { fillForward, isMark, isMostly } from './chartCells';
 import { findChartTerm, isPlotHeading, type ChartTerm } from './headingTerms';
-import type { MatrixColumn, MatrixLayout } from './matrixLayout';
+import { MAX_NAME_COLUMN_COUNT, type MatrixColumn, type MatrixLayout } from './matrixLayout';
 import { guessIsPerformerFirst, readPairedLabels, type PartList } from './parts';
 
 /** Headings that can stand above the names: they say nothing of them, or they head the row of scenes. */
@@ -28,7 +28,9 @@ export function findNameColumns({ otherColumns, sceneColumns }: MatrixLayout): M
       UNSPECIFIC_TERMS.includes(findChartTerm(heading)) &&
       !isMostly(cells, isMark),
   );
-  return [...headed, ...unheaded].slice(0, 2).sort((first, second) => first.index - second.index);
+  return [...headed, ...unheaded]
+    .slice(0, MAX_NAME_COLUMN_COUNT)
+    .sort((first, second) => first.index - second.index);
 }
 
 function readTwoColumns(first: MatrixColumn, second: MatrixColumn): PartList {

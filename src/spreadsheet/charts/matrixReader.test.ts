@@ -120,6 +120,11 @@ describe.each([
       'totals',
       'Character|Actor|1|2|3|4|Total\nPuck|Kit|1|||1|2\nSnug|Kit||1|||1\nFlute|Tom|1|1|||2\nMote|Tom|||1|1|2\nTOTAL||2|2|1|2|7',
     ],
+    ['lettered scenes', `Character|Actor|N|O|P|Q\n${MARKS}`],
+    [
+      'a count of scenes',
+      'Actor|Hut|Wood|Ball|Road|Scenes\nKit|Puck|Snug||Puck|3\nTom|Flute|Flute|Mote|Mote|4',
+    ],
     ['unheaded totals', `Actor|1.1|1.2|2.1|2.2\n${LOOKS}\n|2|2|1|2`],
     [
       'counts under other headings',

@@ -1,4 +1,5 @@
-import { MAX_SCENE_COUNT, type Chart } from './chart';
+import type { Chart } from './chart';
+import { MAX_SCENE_COUNT } from './chartLimits';
 import { describeUnusedHeadings } from './chartProblems';
 import { transposeGrid, type Block } from './grid';
 import { findChartTerm, isPersonTerm, type ChartTerm } from './headingTerms';

@@ -58,6 +58,8 @@ function classifyRow(cells: string[], previousTypes: ReadonlySet<RowType>): Matr
   const createRow = (type: RowType): MatrixRow => ({ type, heading: heading || cells[0], cells });
 
   const isGrouping = countDistinct(values) < values.length;
+  // After the parts, "Scenes" counts how many each is in.
+  if (term === 'scene' && previousTypes.has('part')) return createRow('total');
   if (term === 'act') return createRow(isGrouping ? 'act' : 'title');
   if (isFirstRow && isGrouping && isMostly(values, isActName)) return createRow('act');
   if (term && (isFirstRow || !isPartRow(heading, term, values)))

@@ -19,7 +19,11 @@ const FEATURE_WEIGHTS = {
   hasPersonHeading: 2,
   hasTitleWords: 1,
   hasRepeatedLooks: 1,
+  /** Pages or lengths in a column describe the rows. */
+  hasDetailColumn: -3,
 };
+
+const SCENE_DETAILS: (string | undefined)[] = ['act', 'page', 'length'];
 
 type Features = Record<keyof typeof FEATURE_WEIGHTS, boolean>;
 
@@ -37,7 +41,8 @@ function findFeatures(layout: MatrixLayout, partCells: readonly string[][]): Fea
   const repeatingParts = partCells.filter((cells) => countDistinct(cells) < cells.filter(Boolean).length);
   return {
     hasNumberedScenes: isMostly(sceneNames, isNumberedScene),
-    hasSceneDetails: rows.some((row) => row !== nameRow && ['act', 'page', 'length'].includes(row.type)),
+    hasSceneDetails: rows.some((row) => row !== nameRow && SCENE_DETAILS.includes(row.type)),
+    hasDetailColumn: otherColumns.some((column) => SCENE_DETAILS.includes(findChartTerm(column.heading))),
     hasTypicalTitle: sceneNames.some(isTypicalTitle),
     hasPersonHeading:
       !isHeadedAsScenes(layout) && otherColumns.some((column) => isPersonTerm(findChartTerm(column.heading))),

@@ -71,6 +71,10 @@ test.each([
 
 test.each([
   ['an empty sheet', ''],
+  [
+    'a sheet whose only scene name is an interval',
+    'Time|Step|Order\n====|Act 2|=|====|INTERVAL|Act 2\nAct 2|====|INTERVAL||and',
+  ],
   ['a cast list', 'Character|Actor\nPuck|Kit\nSnug|Kit'],
   ['a contact sheet', 'Name|Phone|Agent\nKit|555 0101|Lee\nTom||Lee'],
   ['a measurement sheet', 'Actor|Chest|Waist|Shoe\nKit|38|32|9\nTom|40||10\nAda|34|28|5'],

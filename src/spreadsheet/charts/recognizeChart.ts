@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit/predicate';
+import { catchValidationError } from '../../production/validationError';
 import { joinCharts, type Chart } from './chart';
 import { getFilledFraction } from './chartCells';
 import { readCostumePlot } from './costumePlotReader';
-import { findHeaderRow, splitBlocks, type Block } from './grid';
+import { findHeaderRow, splitBlocks, type Block, type SheetRows } from './grid';
 import { isPlotHeading } from './headingTerms';
 import { createListTable } from './listTable';
 import { readMatrix } from './matrixReader';
@@ -31,8 +32,7 @@ function readList(block: Block): Chart | null {
   return readRunningOrder(table) ?? readCostumePlot(table);
 }
 
-/** Reads `rows`, the trimmed cells of one sheet, as a chart. Returns null for any other sheet, such as a list of changes. */
-export function recognizeChart(rows: readonly (readonly string[])[]): Chart | null {
+function readChart(rows: SheetRows): Chart | null {
   const headerRow = findHeaderRow(rows);
   if (!headerRow) return null;
   const isPlot = isPlotHeader(headerRow);
@@ -49,4 +49,18 @@ export function recognizeChart(rows: readonly (readonly string[])[]): Chart | nu
   const chart = charts.length === 1 ? charts[0] : joinCharts(charts);
   const usedSceneCount = new Set(chart.appearances.map((appearance) => appearance.sceneIndex)).size;
   return usedSceneCount > 1 ? chart : null;
+}
+
+/** Reads `rows`, the trimmed cells of one sheet, as a chart. Returns null for any other sheet, such as a list of changes. */
+export function recognizeChart(rows: SheetRows): Chart | null {
+  const result = catchValidationError(() => readChart(rows));
+  if (result.ok) return result.value;
+  return {
+    type: 'marks',
+    scenes: [],
+    appearances: [],
+    hasAmbiguousNames: false,
+    problems: [],
+    limitMessage: result.message,
+  };
 }

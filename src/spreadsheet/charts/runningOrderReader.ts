@@ -1,5 +1,5 @@
 import { isCastList, readCasts } from './castLists';
-import { MAX_SCENE_COUNT, type Chart, type Part } from './chart';
+import type { Chart, Part } from './chart';
 import {
   countDistinct,
   getFilledFraction,
@@ -9,6 +9,7 @@ import {
   isNumberMark,
   splitPieces,
 } from './chartCells';
+import { MAX_SCENE_COUNT } from './chartLimits';
 import { isPersonTerm, isPlotHeading } from './headingTerms';
 import {
   describeUnusedColumns,
@@ -19,7 +20,7 @@ import {
 } from './listTable';
 import { readPairedLabels } from './parts';
 import { buildSceneList } from './sceneList';
-import { isActName, isIntervalName } from './sceneNames';
+import { isActName, isIntervalName, isNumberedScene } from './sceneNames';
 
 /** Under a heading as general as "Scene", this fraction of the rows must list several names. */
 const MIN_LIST_FRACTION = 0.4;
@@ -41,7 +42,7 @@ function findCastColumns(table: ListTable): ListColumn[] {
   );
   return following
     .slice(0, endIndex < 0 ? undefined : endIndex)
-    .filter((column) => !isMostly(column.cells, isMark));
+    .filter((column) => !isMostly(column.cells, (cell) => isMark(cell) || isNumberedScene(cell)));
 }
 
 /** Prefers a column of words to one of running numbers. */

@@ -9,6 +9,7 @@ import { isSameTeam, type ChangeField } from '../../production/changeFields';
 import { resolveNames, type ChangeNames } from '../../production/changeNames';
 import { findChange, findRecord } from '../../production/records';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
+import { refreshNextEntrance } from '../charts/chartText';
 import type { ImportContent } from '../importContent';
 import { mergeSteps } from './mergeSteps';
 
@@ -39,6 +40,25 @@ function completeNames(
   return { ...named, [keptKeys.includes('fromLook') ? 'fromLook' : 'toLook']: '' };
 }
 
+/** A chart gives no length for a back-to-back change, which must not erase a measured one. */
+function listWrittenFields(
+  stored: QuickChange,
+  resolved: ChangeFields,
+  providedFields: readonly ChangeField[],
+): ChangeField[] {
+  const isKeptTime = (field: ChangeField): boolean =>
+    (field === 'windowStartSec' || field === 'windowLengthSec') &&
+    resolved[field] === null &&
+    stored.isBackToBack &&
+    resolved.isBackToBack;
+  // The looks are always written, because their ids change with the performer.
+  return [
+    ...providedFields.filter((field) => field !== 'cueOrder' && !isKeptTime(field)),
+    'fromLookId',
+    'toLookId',
+  ];
+}
+
 function createPatch(stored: QuickChange, resolved: ChangeFields, content: ImportContent): ChangePatch {
   const { providedFields, providedStepFields } = content;
   const inheritedSteps = replaceTeam(stored, resolved.dresserIds).steps;
@@ -47,11 +67,8 @@ function createPatch(stored: QuickChange, resolved: ChangeFields, content: Impor
     teamSize: isSameTeam(stored.dresserIds, resolved.dresserIds)
       ? stored.teamSize
       : resolved.dresserIds.length,
-    ...(pick(resolved, [
-      ...providedFields.filter((field) => field !== 'cueOrder'),
-      'fromLookId',
-      'toLookId',
-    ]) as Partial<ChangeFields>),
+    notes: refreshNextEntrance(stored.notes, resolved.notes),
+    ...(pick(resolved, listWrittenFields(stored, resolved, providedFields)) as Partial<ChangeFields>),
     id: stored.id,
     steps: providedFields.includes('steps')
       ? mergeSteps(inheritedSteps, resolved.steps, providedStepFields)

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {
   approveAll,
   buildProduction,
@@ -6,7 +7,9 @@ import {
   listLabels,
   setVenue,
 } from '../../../test/support/builders';
+import { proposeFromSheet } from '../../../test/support/charts';
 import { buildContent, PLOT_FIELDS, updateProduction } from '../../../test/support/updates';
+import { attemptSchema } from '../../production/attemptSchema';
 import { getOwnerName, resolveNames } from '../../production/changeNames';
 import { countUpdates, isAcceptedByDefault } from './updateItem';
 import { planUpdate } from './updatePlan';
@@ -127,6 +130,16 @@ describe('a changed row', () => {
     expect(updateProduction(production, editFirstRow({ windowStartSec: 130 })).changes[0]).toMatchObject(
       kept,
     );
+  });
+
+  test('keeps its tries', () => {
+    const production = buildProduction(ROWS);
+    const [first, ...others] = production.changes;
+    const steps = first.steps.map(({ id, description }) => ({ stepId: id, description, measuredMs: 7000 }));
+    const attempts = [v.parse(attemptSchema, { recordedAt: production.createdAt, steps })];
+    const withAttempt = { ...production, changes: [{ ...first, attempts }, ...others] };
+    const content = editFirstRow({ steps: [{ description: 'Mic', durationSec: 2 }, ...ROWS[0].steps] });
+    expect(updateProduction(withAttempt, content).changes[0].attempts).toEqual(attempts);
   });
 
   test('keeps the id, owner and grouping of each step', () => {
@@ -275,5 +288,31 @@ describe('records', () => {
       item.title.startsWith('Station'),
     );
     expect(updated).toEqual({ ...production, stations: [{ ...production.stations[0], capacity: 2 }] });
+  });
+});
+
+describe('a revised running order', () => {
+  const readOrder = (rows) => proposeFromSheet(`Number|Length|Cast\nSailors|2:00|Kit, Tom\n${rows}`).content;
+  const backToBack = readOrder('Snow|3:00|Kit');
+  const withGap = readOrder('Robots|1:00|Bo\nSnow|3:00|Kit');
+
+  test('keeps the measured length of a change that is still back to back', () => {
+    const production = editChange(buildProduction(backToBack.changes), 0, { windowLengthSec: 20 });
+    expect(updateProduction(production, backToBack).changes[0].windowLengthSec).toBe(20);
+  });
+
+  test('clears the length of a change that becomes back to back', () => {
+    expect(
+      updateProduction(buildProduction(withGap.changes), backToBack).changes[0].windowLengthSec,
+    ).toBeNull();
+  });
+
+  test('refreshes the next entrance and keeps the rest of the notes', () => {
+    const production = editChange(buildProduction(withGap.changes), 0, {
+      notes: `${withGap.changes[0].notes} Mind the hem.`,
+    });
+    expect(updateProduction(production, backToBack).changes[0].notes).toBe(
+      'Next on in Snow, straight after. Mind the hem.',
+    );
   });
 });

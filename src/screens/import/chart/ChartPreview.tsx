@@ -94,7 +94,7 @@ export function ChartPreview({ chart, answers, proposal, onAnswersChange, header
       ListHeaderComponent={
         <Column>
           {header}
-          <Text color="muted">{describeChart(orientChart(chart, answers))}</Text>
+          {!chart.limitMessage && <Text color="muted">{describeChart(orientChart(chart, answers))}</Text>}
           <ChartQuestions chart={chart} answers={answers} onAnswersChange={onAnswersChange} />
           <SegmentedControl
             label="Preview"
