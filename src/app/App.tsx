@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,16 +13,8 @@ import { ServicesContext } from '../store/useServices';
 import { OverlayProvider } from '../ui/OverlayProvider';
 import { ColorSchemeContext } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
-import { ErrorScreen } from './ErrorScreen';
+import { NavigatorFallback, OverlayFallback } from './errorFallbacks';
 import { RootNavigator } from './RootNavigator';
-
-function renderOverlayError(error: unknown, close: () => void): ReactElement {
-  return <ErrorScreen error={error} onLeave={close} />;
-}
-
-function NavigatorFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  return <ErrorScreen error={error} leaveLabel="Back to Productions" onLeave={resetErrorBoundary} />;
-}
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createStore(services));
@@ -45,7 +37,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ToastProvider>
-                  <OverlayProvider renderError={renderOverlayError}>
+                  <OverlayProvider FallbackComponent={OverlayFallback}>
                     <ErrorBoundary FallbackComponent={NavigatorFallback}>
                       <RootNavigator />
                     </ErrorBoundary>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useShareFile } from '../commands/useShareFile';
+import { useShareBackup } from '../commands/useShareBackup';
 import { NotSavedBanner } from '../components/NotSavedBanner';
-import { openProduction, shareBackup } from '../store/libraryThunks';
-import { selectLibraryEntries } from '../store/selectors';
+import { openProduction } from '../store/libraryThunks';
+import { selectTitle } from '../store/selectors';
 import { useAppSelector, useAppStore } from '../store/storeHooks';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -25,19 +25,18 @@ export function ErrorScreen({ error, leaveLabel = 'Go back', onLeave }: Props): 
   const gutter = useGutter();
   const store = useAppStore();
   const dialogs = useDialogs();
-  const shareFile = useShareFile();
-  const shareOpenBackup = (): Promise<unknown> => shareFile(() => store.dispatch(shareBackup()));
-  const hasProductions = useAppSelector((state) => selectLibraryEntries(state).length > 0);
+  const shareBackup = useShareBackup();
+  const productionIds = Object.keys(useAppSelector((state) => state.library.entries));
   useAnnouncement(TITLE);
 
-  function chooseBackup(): Promise<unknown> {
-    if (store.getState().openProduction.present) return shareOpenBackup();
+  function chooseBackup(): Promise<void> {
+    if (store.getState().openProduction.present) return shareBackup();
     return dialogs.showMenu(
       'Back up which production?',
-      selectLibraryEntries(store.getState()).map(({ id, summary }, index) => ({
-        label: summary?.title ?? `Production ${index + 1}`,
+      productionIds.map((id) => ({
+        label: selectTitle(store.getState(), id),
         icon: 'share-outline',
-        onSelect: async () => (await store.dispatch(openProduction(id))) && shareOpenBackup(),
+        onSelect: async () => (await store.dispatch(openProduction(id))) && shareBackup(),
       })),
     );
   }
@@ -58,7 +57,9 @@ export function ErrorScreen({ error, leaveLabel = 'Go back', onLeave }: Props): 
       </ScrollArea>
       <NotSavedBanner />
       <Column style={[styles.actions, { paddingHorizontal: gutter }]}>
-        {hasProductions && <Button icon="share-outline" label="Share a backup file" onPress={chooseBackup} />}
+        {productionIds.length > 0 && (
+          <Button icon="share-outline" label="Share a backup file" onPress={chooseBackup} />
+        )}
         <Button variant="primary" label={leaveLabel} onPress={() => onLeave()} />
       </Column>
     </SafeAreaView>

@@ -1,12 +1,13 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from './Button';
 import { KeyboardInsetView } from './KeyboardInsetView';
-import { acceptTap } from './tapGuard';
 import { Text } from './Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACE } from './theme';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useBackButton } from './useBackButton';
 
 /** `onDismiss` handles a tap outside the dialog, Android's Back and the screen reader's escape gesture. */
 type Props = { title: string; onDismiss?: () => void; buttons?: ReactNode; children?: ReactNode };
@@ -14,24 +15,16 @@ type Props = { title: string; onDismiss?: () => void; buttons?: ReactNode; child
 export function Dialog({ title, onDismiss, buttons, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss?.();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(onDismiss);
   useAnnouncement(title);
 
   return (
     <KeyboardInsetView style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
-      <Pressable
+      <Touchable
         aria-hidden
+        label="Close"
         tabIndex={-1}
-        onPress={(event) => acceptTap(event) && onDismiss?.()}
+        onPress={() => onDismiss?.()}
         style={StyleSheet.absoluteFill}
       />
       <View

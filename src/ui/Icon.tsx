@@ -14,5 +14,6 @@ export function Icon({
   color?: ColorName;
   size?: number;
 }): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  const colors = useColors();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

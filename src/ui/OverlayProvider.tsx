@@ -2,12 +2,13 @@ import {
   createContext,
   useContext,
   useState,
+  type ComponentType,
   type Dispatch,
   type ReactElement,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 /** Shows an overlay and resolves with the value passed to `close`. */
@@ -31,12 +32,12 @@ export function useHasOverlay(): boolean {
 
 type Overlay = { id: number; content: ReactNode; close: () => void };
 type Props = {
-  /** Replaces an overlay that fails to render. `close` resolves that overlay as cancelled. */
-  renderError?: (error: unknown, close: () => void) => ReactNode;
+  /** Replaces an overlay that fails to render. Resetting it cancels that overlay. */
+  FallbackComponent?: ComponentType<FallbackProps>;
   children: ReactNode;
 };
 
-function rethrowError(error: unknown): never {
+function RethrowingFallback({ error }: FallbackProps): never {
   throw error;
 }
 
@@ -57,7 +58,7 @@ function createShowOverlay(setOverlays: Dispatch<SetStateAction<Overlay[]>>): Sh
 }
 
 /** Draws dialogs as views above `children`. iOS drops a share sheet that opens while a Modal closes. */
-export function OverlayProvider({ renderError = rethrowError, children }: Props): ReactElement {
+export function OverlayProvider({ FallbackComponent = RethrowingFallback, children }: Props): ReactElement {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const [showOverlay] = useState(() => createShowOverlay(setOverlays));
 
@@ -73,7 +74,9 @@ export function OverlayProvider({ renderError = rethrowError, children }: Props)
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          <ErrorBoundary fallbackRender={({ error }) => renderError(error, close)}>{content}</ErrorBoundary>
+          <ErrorBoundary FallbackComponent={FallbackComponent} onReset={() => close()}>
+            {content}
+          </ErrorBoundary>
         </View>
       ))}
     </OverlayContext>

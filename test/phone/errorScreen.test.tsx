@@ -63,7 +63,7 @@ describe('a render error', () => {
     mockFailingText = 'Productions';
     const services = renderApp(buildSmallShow());
     await pressControl('Share a backup file');
-    await pressControl(/^(Test show|Production 1)$/);
+    await pressControl(/^(Test show|.* production)$/);
     await expectSharedBackup(services);
   });
 
