@@ -1,22 +1,11 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` loads a screen's modules on first use. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { RootParams } from '../commands/routes';
-import { AboutScreen } from '../screens/about/AboutScreen';
 import { ChangeEditorScreen } from '../screens/change-editor/ChangeEditorScreen';
-import { ReorderScreen } from '../screens/changes/ReorderScreen';
-import { ShiftScreen } from '../screens/changes/ShiftScreen';
-import { ConflictPairsScreen } from '../screens/conflicts/ConflictPairsScreen';
-import { DresserPlanScreen } from '../screens/dresser-plan/DresserPlanScreen';
-import { PerformerCoverScreen } from '../screens/dresser-plan/PerformerCoverScreen';
-import { ExportScreen } from '../screens/export/ExportScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { ImportScreen } from '../screens/import/ImportScreen';
 import { ProductionsScreen } from '../screens/productions/ProductionsScreen';
-import { RehearseScreen } from '../screens/rehearse/RehearseScreen';
-import { RunThroughScreen } from '../screens/run-through/RunThroughScreen';
-import { TimelineScreen } from '../screens/timeline/TimelineScreen';
-import { WingsScreen } from '../screens/wings/WingsScreen';
 import { useColors } from '../ui/theme';
 import { ScreenLayout } from './ScreenLayout';
 import { getScreenOptions } from './screenOptions';
@@ -35,20 +24,50 @@ export function RootNavigator(): ReactElement {
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         <Stack.Screen name="Productions" component={ProductionsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="About" getComponent={() => require('../screens/about/AboutScreen').AboutScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="ChangeEditor" component={ChangeEditorScreen} />
-        <Stack.Screen name="Reorder" component={ReorderScreen} />
-        <Stack.Screen name="Shift" component={ShiftScreen} />
-        <Stack.Screen name="ConflictPairs" component={ConflictPairsScreen} />
-        <Stack.Screen name="Timeline" component={TimelineScreen} />
-        <Stack.Screen name="DresserPlan" component={DresserPlanScreen} />
-        <Stack.Screen name="PerformerCover" component={PerformerCoverScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Rehearse" component={RehearseScreen} />
-        <Stack.Screen name="RunThrough" component={RunThroughScreen} />
-        <Stack.Screen name="Wings" component={WingsScreen} />
+        <Stack.Screen
+          name="Reorder"
+          getComponent={() => require('../screens/changes/ReorderScreen').ReorderScreen}
+        />
+        <Stack.Screen
+          name="Shift"
+          getComponent={() => require('../screens/changes/ShiftScreen').ShiftScreen}
+        />
+        <Stack.Screen
+          name="ConflictPairs"
+          getComponent={() => require('../screens/conflicts/ConflictPairsScreen').ConflictPairsScreen}
+        />
+        <Stack.Screen
+          name="Timeline"
+          getComponent={() => require('../screens/timeline/TimelineScreen').TimelineScreen}
+        />
+        <Stack.Screen
+          name="DresserPlan"
+          getComponent={() => require('../screens/dresser-plan/DresserPlanScreen').DresserPlanScreen}
+        />
+        <Stack.Screen
+          name="PerformerCover"
+          getComponent={() => require('../screens/dresser-plan/PerformerCoverScreen').PerformerCoverScreen}
+        />
+        <Stack.Screen
+          name="Import"
+          getComponent={() => require('../screens/import/ImportScreen').ImportScreen}
+        />
+        <Stack.Screen
+          name="Export"
+          getComponent={() => require('../screens/export/ExportScreen').ExportScreen}
+        />
+        <Stack.Screen
+          name="Rehearse"
+          getComponent={() => require('../screens/rehearse/RehearseScreen').RehearseScreen}
+        />
+        <Stack.Screen
+          name="RunThrough"
+          getComponent={() => require('../screens/run-through/RunThroughScreen').RunThroughScreen}
+        />
+        <Stack.Screen name="Wings" getComponent={() => require('../screens/wings/WingsScreen').WingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
 import { summarizeBoard } from '../../planning/boardSummary';
@@ -15,8 +16,9 @@ type Props = { production: Production; verdict: Verdict | undefined; offersPlan:
 
 export function VerdictCard({ production, verdict, offersPlan }: Props): ReactElement {
   const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
   const { title, detail, isAllClear } = summarizeBoard(production, verdict);
-  useAnnouncement(verdict && title);
+  useAnnouncement(isFocused && verdict ? title : undefined);
   if (isAllClear) return <EmptyState icon="checkmark-done" title={title} />;
   return (
     <Card>

@@ -6,20 +6,21 @@ import { STAFFING_LABELS } from '../../schedule/staffing';
 
 export type BoardRow =
   | BoardItem
-  | { type: 'verdict' | 'timeline' }
-  | { type: 'heading'; title: string }
+  | { type: 'timeline' }
+  | { type: 'heading'; section: BoardSection }
   | { type: 'bulkFix'; fix: Fix };
 
-/** With `isVerdictStale`, the conflict sections keep their rows but not the headings that the old verdict gave them. */
-export function listSectionRows(
-  production: Production,
-  section: BoardSection,
-  isVerdictStale: boolean,
-): BoardRow[] {
+export function listSectionRows(production: Production, section: BoardSection): BoardRow[] {
   const bulkFix =
     section.category === STAFFING_LABELS.noDresser ? findBulkSelfChangeFix(production) : undefined;
-  const heading: BoardRow = { type: 'heading', title: isVerdictStale ? section.category : section.title };
+  const heading: BoardRow = { type: 'heading', section };
   return bulkFix
     ? [heading, { type: 'bulkFix', fix: bulkFix }, ...section.items]
     : [heading, ...section.items];
+}
+
+/** A row with fixes keeps its key when the rows are reordered, so a press never ends on another row's fix. */
+export function getRowKey(row: BoardRow, index: number): string {
+  if (row.type === 'pair') return `${row.pair.resourceId} ${row.pair.changeA.id} ${row.pair.changeB.id}`;
+  return row.type === 'staffing' ? row.change.id : `${row.type} ${index}`;
 }

@@ -12,6 +12,7 @@ import { OptionRow } from '../../ui/OptionRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { LEFT_TO_RIGHT } from './plotScale';
 import type { Timeline } from './useTimeline';
 
@@ -55,10 +56,14 @@ export function ViewportControls({ timeline }: { timeline: Timeline }): ReactEle
   const { production, view, viewport, bounds, problems, currentProblem, setView, setViewport } = timeline;
   const panBy = (fraction: number): void => setViewport(panViewport(viewport, fraction, bounds));
   const zoomBy = (scale: number): void => setViewport(zoomViewport(viewport, scale, bounds));
+  const problemText =
+    currentProblem &&
+    `Problem ${problems.indexOf(currentProblem) + 1} of ${problems.length}. ${currentProblem.description}.`;
+  useAnnouncement(problemText);
   return (
     <Column gap="none" style={[styles.controls, LEFT_TO_RIGHT]}>
       {/* Above the buttons, so that they stay under the finger when it appears. */}
-      {currentProblem && (
+      {problemText !== undefined && (
         <Text
           role="status"
           variant="label"
@@ -66,7 +71,7 @@ export function ViewportControls({ timeline }: { timeline: Timeline }): ReactEle
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {`Problem ${problems.indexOf(currentProblem) + 1} of ${problems.length}. ${currentProblem.description}.`}
+          {problemText}
         </Text>
       )}
       <Row wraps spreads gap="none">
