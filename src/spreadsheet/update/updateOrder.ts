@@ -31,7 +31,7 @@ function insertAddedChanges(
   let pending = leading;
   for (const change of kept) {
     const nextFollowers = followersById.get(change.id);
-    const due = nextFollowers ? pending : takeWhile(pending, (added) => startsBefore(added, change));
+    const due = nextFollowers ? pending : takeWhile(pending, (added) => !startsBefore(change, added));
     ordered.push(...due, change);
     pending = nextFollowers ?? pending.slice(due.length);
   }
