@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useRootNavigation } from '../commands/routes';
 import { useBackButton } from '../ui/useBackButton';
-import { ErrorScreen } from './ErrorScreen';
+import { ErrorScreen } from '../components/ErrorScreen';
 
 export function ScreenFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const navigation = useRootNavigation();

@@ -1,11 +1,11 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
-/** False in the first render. The second render follows at once, at a priority that yields to paint and input. */
 export function useIsAfterFirstPaint(): boolean {
-  return useDeferredValue(true, false);
+  return useValueAfterPaint(true, false);
 }
 
-/** Mounts `children` after the first paint. Use it for content that starts off screen. */
+/** Mounts `children` in a second render that yields to paint and input. Use it for content that starts off screen. */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
-  return useIsAfterFirstPaint() ? children : null;
+  return useDeferredValue(true, false) ? children : null;
 }

@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGutter } from './layout';
 import { ListCell } from './ListCell';
 import { SPACE } from './theme';
-import { runAfterPaint } from './waitForPaint';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
 // Anchoring is meant for chat lists. Here it would scroll a restored first row out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -26,7 +26,10 @@ function Separator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
-/** The virtualized list of a screen. */
+/**
+ * The virtualized list of a screen. `data` must not come from useDeferredValue or a transition: FlashList changes
+ * its layout table while rendering, and throws if React discards that render. Use useValueAfterPaint instead.
+ */
 export function List<Item>({
   ref,
   bottomPadding = SPACE.lg,
@@ -37,8 +40,7 @@ export function List<Item>({
   const gutter = useGutter();
   useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => listRef.current);
   // Left alone, FlashList mounts its off-screen rows before the first paint, which doubles the cost.
-  const [drawDistance, setDrawDistance] = useState(0);
-  useEffect(() => runAfterPaint(() => setDrawDistance(DRAW_DISTANCE)), []);
+  const drawDistance = useValueAfterPaint(DRAW_DISTANCE, 0);
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);

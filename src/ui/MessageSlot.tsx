@@ -12,8 +12,9 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IsPaneCoveredContext } from './SplitView';
+import { RADIUS } from './theme';
 import { Toast } from './Toast';
 
 /** A slot that is higher on the screen has a higher priority, so that messages are above every main action. */
@@ -62,8 +63,12 @@ export function MessageSlot({
   if (activeId !== id) return null;
   return (
     <View style={{ paddingEnd: endInset }}>
-      {banner}
+      <View style={endInset > 0 && styles.insetBanner}>{banner}</View>
       <Toast />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  insetBanner: { overflow: 'hidden', borderTopEndRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useShareBackup } from '../commands/useShareBackup';
-import { NotSavedBanner } from '../components/NotSavedBanner';
+import { NotSavedBanner } from './NotSavedBanner';
 import { openProduction } from '../store/libraryThunks';
 import { selectTitle } from '../store/selectors';
 import { useAppSelector, useAppStore } from '../store/storeHooks';
