@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { joinParts } from '../format/text';
 import { describeCrew, describeSides, describeStationName, describeTimeUsed } from '../paperwork/entryText';
 import { getRowText, type ChangeRow } from '../paperwork/parts/sheetRows';
 import { describeRevisionMark } from '../paperwork/revisions/revisionMarks';
@@ -11,46 +10,24 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/layout';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
-import { CueLine, PerformerLine } from './changeParts';
-import { IconLine, SheetEntryCard } from './SheetEntryCard';
-import { EntryMarks } from './sheetEntryParts';
+import { SheetEntryCard } from './SheetEntryCard';
+import { EntrySummary, IconLine } from './sheetEntryParts';
 
 type Props = { sheet: Sheet; part: SheetPart; line: SheetLine };
 
-function ChangeSummary({ entry, readerId }: { entry: SheetEntry; readerId: string | null }): ReactElement {
+function StepSummary({ entry, readerId }: { entry: SheetEntry; readerId: string }): ReactElement {
   return (
-    <>
-      <CueLine change={entry.change} timing={entry.timing} />
-      <PerformerLine names={entry} />
-      <Text color="muted">
-        {joinParts([
-          describeStationName(entry),
-          describeCrew(entry, readerId),
-          describeSides(entry),
-          describeTimeUsed(entry),
-        ])}
-      </Text>
-      <EntryMarks entry={entry} />
-      {entry.turnText !== '' && (
-        <Text variant="strong" color="accent">
-          {entry.turnText}
-        </Text>
+    <Text>
+      {summarizeSteps(entry.steps, readerId).map(({ text, isOwn }, index) =>
+        isOwn ? (
+          <Text key={index} variant="strong">
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
       )}
-      {entry.change.notes !== '' && <IconLine icon="document-text" text={entry.change.notes} />}
-      {readerId !== null && entry.steps.length > 0 && (
-        <Text>
-          {summarizeSteps(entry.steps, readerId).map(({ text, isOwn }, index) =>
-            isOwn ? (
-              <Text key={index} variant="strong">
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
-      )}
-    </>
+    </Text>
   );
 }
 
@@ -74,7 +51,18 @@ function ChangeRowCard({ sheet, part, row }: Omit<Props, 'line'> & { row: Change
     </SheetEntryCard>
   ) : (
     <Card>
-      <ChangeSummary entry={entry} readerId={part.readerId} />
+      <EntrySummary
+        entry={entry}
+        details={[
+          describeStationName(entry),
+          describeCrew(entry, part.readerId),
+          describeSides(entry),
+          describeTimeUsed(entry),
+        ]}
+      />
+      {part.readerId !== null && entry.steps.length > 0 && (
+        <StepSummary entry={entry} readerId={part.readerId} />
+      )}
       {footer}
     </Card>
   );

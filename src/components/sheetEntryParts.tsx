@@ -5,9 +5,28 @@ import { joinParts } from '../format/text';
 import type { SheetEntry, SheetStep } from '../paperwork/sheetEntry';
 import { describeStepOwner } from '../paperwork/stepText';
 import { Badge } from '../ui/Badge';
+import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
+import { CueLine, PerformerLine } from './changeParts';
+
+export function IconLine({
+  icon,
+  text,
+  isLarge,
+}: {
+  icon: IconName;
+  text: string;
+  isLarge?: boolean;
+}): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} color="muted" size={isLarge ? 22 : 16} />
+      <Text variant={isLarge ? 'large' : 'body'}>{text}</Text>
+    </Row>
+  );
+}
 
 type Props = { entry: SheetEntry; isLarge?: boolean };
 
@@ -19,6 +38,25 @@ export function EntryMarks({ entry, isLarge }: Props): ReactElement | null {
         <Badge key={text} text={text} tone={severity} isLarge={isLarge} />
       ))}
     </Row>
+  );
+}
+
+/** The top of a card: everything but the steps. `details` share one line. */
+export function EntrySummary({ entry, details }: { entry: SheetEntry; details: string[] }): ReactElement {
+  const { change, timing, turnText } = entry;
+  return (
+    <>
+      <CueLine change={change} timing={timing} />
+      <PerformerLine names={entry} />
+      <Text color="muted">{joinParts(details)}</Text>
+      <EntryMarks entry={entry} />
+      {turnText !== '' && (
+        <Text variant="strong" color="accent">
+          {turnText}
+        </Text>
+      )}
+      {change.notes !== '' && <IconLine icon="document-text" text={change.notes} />}
+    </>
   );
 }
 

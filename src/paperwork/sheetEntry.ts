@@ -35,8 +35,7 @@ export type SheetEntry = ChangeNames & {
   pieces: string[];
 };
 
-export const NO_DRESSER = 'No dresser';
-export const NOT_APPROVED = 'Not approved';
+const DRAFT_MARK: ChangeMark = { text: 'Not approved', severity: 'warning' };
 
 /** A station and a full team. Only a team stored by format 1 can have more conflicts. */
 const MAX_CONFLICT_SENTENCE_COUNT = MAX_TEAM_SIZE + 1;
@@ -78,7 +77,7 @@ function buildSheetEntry(production: Production, change: QuickChange): SheetEntr
       [describeTurn(production, change), turn && `until ${formatClock(turn.startSec)}`],
       ', ',
     ),
-    marks: change.status === 'draft' ? [{ text: NOT_APPROVED, severity: 'warning' }, ...marks] : marks,
+    marks: change.status === 'draft' ? [DRAFT_MARK, ...marks] : marks,
     conflicts: listConflictSentences(production, change),
     missingTimes: describeMissingTimes(production, change),
     pieces: listPieces(findRecord(production, 'look', change.toLookId)),

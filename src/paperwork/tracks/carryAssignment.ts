@@ -3,8 +3,7 @@ import { lruMemoize } from 'reselect';
 import { listPresentDressers } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { listCarries, type Carry } from '../../schedule/costumes';
-import { getBooking } from '../../schedule/schedule';
-import { listFreeSlots, reserveWalk, type FreeSlot, type Route } from './freeSlots';
+import { getTimedBooking, listFreeSlots, reserveWalk, type FreeSlot, type Route } from './freeSlots';
 
 const MAX_LOOKS_PER_TRIP = 3;
 
@@ -18,8 +17,8 @@ type DresserAgenda = { dresserId: string; slots: FreeSlot[]; trips: Trip[] };
 
 /** A look can travel from the end of the change that takes it off to the start of the one that puts it on. */
 function getCarryRoute(production: Production, { removal, use }: Carry): Route | null {
-  const removalBooking = getBooking(production, removal);
-  const useBooking = getBooking(production, use);
+  const removalBooking = getTimedBooking(production, removal);
+  const useBooking = getTimedBooking(production, use);
   if (!removalBooking || !useBooking) return null;
   return {
     startSec: removalBooking.releaseSec,

@@ -3,6 +3,7 @@ import { findFirstStartIndex, type Interval } from '../../schedule/intervals';
 import { getBooking, type Booking } from '../../schedule/schedule';
 import { getDresserWalkSec } from '../../schedule/walks';
 import { listTrackChanges } from './trackOrder';
+import { isTurnUntimed } from './transition';
 
 /** An interval that starts at the station of `origin` and ends at that of `destination`. Null is anywhere. */
 export type Route = Interval & { origin: QuickChange | null; destination: QuickChange | null };
@@ -10,10 +11,15 @@ export type Route = Interval & { origin: QuickChange | null; destination: QuickC
 /** Time in which a dresser has no work. `stopIndex` is the change of their track before it, or -1. */
 export type FreeSlot = Route & { stopIndex: number };
 
+/** Returns null when it is not known when `change` is worked. */
+export function getTimedBooking(production: Production, change: QuickChange): Booking | null {
+  return isTurnUntimed(production, change) ? null : getBooking(production, change);
+}
+
 /** In time order. Time next to an untimed change is not known to be free, so it is no slot. */
 export function listFreeSlots(production: Production, dresserId: string): FreeSlot[] {
   const changes = listTrackChanges(production, { type: 'dresser', id: dresserId });
-  const bookings = changes.map((change) => getBooking(production, change));
+  const bookings = changes.map((change) => getTimedBooking(production, change));
   const slots: FreeSlot[] = [];
   let lastReleased: Booking | undefined;
   for (let stopIndex = -1; stopIndex < bookings.length; stopIndex += 1) {

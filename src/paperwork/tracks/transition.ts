@@ -30,7 +30,7 @@ export function getReleaseSec(
 }
 
 /** A turn counts from the performer's arrival, so an untimed walk leaves its time unknown. */
-function isTurnUntimed(production: Production, change: QuickChange): boolean {
+export function isTurnUntimed(production: Production, change: QuickChange): boolean {
   return change.waitSec !== null && getTiming(production, change).walkInSec === null;
 }
 

@@ -5,12 +5,10 @@ import { SheetPreview } from '../../components/SheetPreview';
 import { formatCount, joinParts } from '../../format/text';
 import { buildDefaultName, buildFileName } from '../../paperwork/fileName';
 import { getDefaultPaper } from '../../paperwork/paper';
-import { advanceLog } from '../../paperwork/revisions/advanceLog';
 import { listDifferences } from '../../paperwork/revisions/revisionSummary';
-import { buildSheet, SHEET_TITLES } from '../../paperwork/sheet';
+import { SHEET_TITLES } from '../../paperwork/sheet';
 import { findExportError } from '../../paperwork/sheetLimits';
-import { getSheetScope } from '../../paperwork/sheetScope';
-import { useAppSelector, useProduction } from '../../store/storeHooks';
+import { useProduction } from '../../store/storeHooks';
 import { useServices } from '../../store/useServices';
 import { useSheetScope } from '../../store/useSheetScope';
 import { Button } from '../../ui/Button';
@@ -24,16 +22,15 @@ import { TextField } from '../../ui/TextField';
 import { AffectedSheetsCard } from './AffectedSheetsCard';
 import { ExportOptions } from './ExportOptions';
 import { FORMAT_LABELS, getDefaultSheetType, type ExportSettings } from './exportSettings';
+import { useExportSheet } from './useExportSheet';
 import { useShareSheet } from './useShareSheet';
 
 export function ExportScreen(): ReactElement {
   const production = useProduction();
   const tabScope = useSheetScope(production);
-  const storedLog = useAppSelector((state) => state.openProduction.workspace.revisionLog);
-  const { getNowMs, getRegionCode } = useServices();
+  const { getRegionCode } = useServices();
   const { shareCsv, sharePdf } = useShareSheet();
   const isWide = useIsWide();
-  const [openedAt] = useState(() => new Date(getNowMs()));
   const [settings, setSettings] = useState<ExportSettings>(() => ({
     format: 'pdf',
     pdfType: getDefaultSheetType(tabScope),
@@ -45,17 +42,11 @@ export function ExportScreen(): ReactElement {
   /** Null until the user edits the name, so that the default follows the sheet type. */
   const [typedName, setTypedName] = useState<string | null>(null);
 
-  const { format, filter, hasFullSteps, isChangedOnly } = settings;
-  const type = format === 'pdf' ? settings.pdfType : 'run';
-  const log = storedLog && advanceLog(storedLog, production);
-  const sheet = buildSheet(production, getSheetScope(production, filter), type, openedAt, {
-    log: format === 'pdf' ? log : null,
-    hasFullSteps,
-    isChangedOnly,
-  });
+  const { format } = settings;
+  const { sheet, log } = useExportSheet(production, settings);
   const exportError = findExportError(sheet);
   const differences = listDifferences(sheet);
-  const name = typedName ?? buildDefaultName(production.title, SHEET_TITLES[type], openedAt);
+  const name = typedName ?? buildDefaultName(production.title, SHEET_TITLES[sheet.type], sheet.printedAt);
 
   function updateSettings(patch: Partial<ExportSettings>): void {
     setSettings((current) => ({ ...current, ...patch }));
@@ -106,7 +97,7 @@ export function ExportScreen(): ReactElement {
         <SplitView
           sidePosition="start"
           side={<ScrollArea>{options}</ScrollArea>}
-          main={<SheetPreview key={type} sheet={sheet} header={previewHeading} />}
+          main={<SheetPreview key={sheet.type} sheet={sheet} header={previewHeading} />}
         />
       ) : (
         <SheetPreview

@@ -43,8 +43,7 @@ export function useShareSheet(): ShareCommands {
   }
 
   async function sharePdf(sheet: Sheet, fileName: string, paper: Paper): Promise<void> {
-    let isOffered = false;
-    await shareFile(async () => {
+    const isOffered = await shareFile(async () => {
       // Recorded first, so that two different papers never have one number, even if the app is killed.
       updateLog(sheet, recordExport);
       await store.dispatch(flushWrites());
@@ -54,7 +53,7 @@ export function useShareSheet(): ShareCommands {
         paper,
         renderHtml: (pageSetup) => renderSheetHtml(printedSheet, pageSetup),
       });
-      isOffered = true;
+      return true;
     });
     if (isOffered && sheet.parts.some(hasRevisionMarks)) await askIfIssued(sheet);
   }

@@ -50,11 +50,7 @@ function NothingApproved({ production, scope }: Props): ReactElement {
 }
 
 /** A FlatList, which paints its first cards without the measuring passes that FlashList needs. */
-export function RunSheetList({
-  production,
-  scope,
-  footer,
-}: Props & { footer: ReactElement | null }): ReactElement {
+export function RunSheetList({ production, scope, footer }: Props & { footer?: ReactElement }): ReactElement {
   const gutter = useGutter();
   const { height } = useWindowDimensions();
   const items = groupChangesBySection(production, scope.approved, (change) => change).flatMap(

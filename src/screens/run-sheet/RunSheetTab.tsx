@@ -31,7 +31,7 @@ export function RunSheetTab(): ReactElement {
   const main = (
     <>
       <SheetFilterBar production={production} scope={scope} />
-      <RunSheetList production={production} scope={scope} footer={isReminderPinned ? null : reminder} />
+      <RunSheetList production={production} scope={scope} footer={isReminderPinned ? undefined : reminder} />
       <ActionBar>
         {isReminderPinned && reminder}
         <ButtonRow>

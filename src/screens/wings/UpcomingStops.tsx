@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { CueLine, PerformerLine } from '../../components/changeParts';
-import { EntryMarks } from '../../components/sheetEntryParts';
-import { formatCount, joinParts } from '../../format/text';
+import { EntrySummary } from '../../components/sheetEntryParts';
+import { formatCount } from '../../format/text';
 import { describeStationName } from '../../paperwork/entryText';
 import { getSheetEntry } from '../../paperwork/sheetEntry';
 import type { Track } from '../../paperwork/tracks/track';
@@ -10,7 +9,6 @@ import type { Production } from '../../production/schema';
 import { TouchableCard } from '../../ui/Card';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { Text } from '../../ui/Text';
 
 const MAX_UPCOMING_COUNT = 8;
 
@@ -24,22 +22,15 @@ export function UpcomingStops({ production, track, index, onGoToIndex }: Props):
       <SectionHeading>{stops.length === 0 ? 'Nothing more to come' : 'Coming up'}</SectionHeading>
       {stops.map(({ change, carries }, offset) => {
         const entry = getSheetEntry(production, change);
+        const carryText =
+          carries.length === 0 ? '' : `then ${formatCount(carries.length, 'carry', 'carries')}`;
         return (
           <TouchableCard
             key={change.id}
             label={`Go to ${getChangeName(production, change)}`}
             onPress={() => onGoToIndex(index + 1 + offset)}
           >
-            <CueLine change={change} timing={entry.timing} />
-            <PerformerLine names={entry} />
-            <Text color="muted">
-              {joinParts([
-                describeStationName(entry),
-                entry.turnText,
-                carries.length > 0 && `then ${formatCount(carries.length, 'carry', 'carries')}`,
-              ])}
-            </Text>
-            <EntryMarks entry={entry} />
+            <EntrySummary entry={entry} details={[describeStationName(entry), carryText]} />
           </TouchableCard>
         );
       })}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconLine } from '../../components/SheetEntryCard';
+import { IconLine } from '../../components/sheetEntryParts';
 import { getRowText } from '../../paperwork/parts/sheetRows';
 import { createCarryRow } from '../../paperwork/parts/taskRows';
 import type { SheetFilter } from '../../paperwork/sheetScope';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { BufferBadge } from '../../components/changeParts';
-import { IconLine } from '../../components/SheetEntryCard';
-import { EntryMarks, EntrySteps } from '../../components/sheetEntryParts';
+import { EntryMarks, EntrySteps, IconLine } from '../../components/sheetEntryParts';
 import { StepLanes } from '../../components/StepLanes';
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';

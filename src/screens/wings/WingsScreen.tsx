@@ -4,9 +4,9 @@ import { listChangeOptions } from '../../components/pickerOptions';
 import { Screen } from '../../components/Screen';
 import { usePicker } from '../../components/usePicker';
 import { joinParts } from '../../format/text';
-import { NO_DRESSER } from '../../paperwork/sheetEntry';
 import { getReaderId } from '../../paperwork/stepText';
 import { findChange } from '../../production/records';
+import { STAFFING_LABELS } from '../../schedule/staffing';
 import { useProduction } from '../../store/storeHooks';
 import { useSheetScope } from '../../store/useSheetScope';
 import { Button, IconButton } from '../../ui/Button';
@@ -102,7 +102,7 @@ function Wings(): ReactElement {
   return (
     <Screen
       title={scope.label}
-      subtitle={inspected ? NO_DRESSER : positionText}
+      subtitle={inspected ? STAFFING_LABELS.noDresser : positionText}
       actions={<IconButton label="Go to a cue" icon="list" disabled={!stop} onPress={pickStop} />}
     >
       <SplitView

@@ -3,11 +3,11 @@ import { listChangeOptions } from '../../components/pickerOptions';
 import { usePicker } from '../../components/usePicker';
 import { getRowText, type TaskRow } from '../../paperwork/parts/sheetRows';
 import { createCarryRow, createPresetRow, UNASSIGNED_CARRIES_HEADING } from '../../paperwork/parts/taskRows';
-import { NO_DRESSER } from '../../paperwork/sheetEntry';
 import type { SheetScope } from '../../paperwork/sheetScope';
 import { findUnassignedWork } from '../../paperwork/tracks/unassignedWork';
 import type { Production } from '../../production/schema';
 import type { Preset } from '../../schedule/costumes';
+import { STAFFING_LABELS } from '../../schedule/staffing';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/layout';
 import { useDialogs } from '../../ui/useDialogs';
@@ -36,7 +36,7 @@ export function WingsShortcuts({ production, scope, presets, onRestart, onInspec
 
   async function pickUnassignedChange(): Promise<void> {
     const id = await picker.pickOption({
-      title: NO_DRESSER,
+      title: STAFFING_LABELS.noDresser,
       options: listChangeOptions(production, unassigned.changes),
     });
     if (id !== undefined) onInspect(id);
@@ -57,7 +57,10 @@ export function WingsShortcuts({ production, scope, presets, onRestart, onInspec
         />
       )}
       {unassigned.changes.length > 0 && (
-        <Chip label={`${NO_DRESSER} (${unassigned.changes.length})`} onPress={pickUnassignedChange} />
+        <Chip
+          label={`${STAFFING_LABELS.noDresser} (${unassigned.changes.length})`}
+          onPress={pickUnassignedChange}
+        />
       )}
       {unassigned.carries.length > 0 && (
         <Chip
