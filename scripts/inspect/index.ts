@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { SHEET_TYPES } from '../../src/paperwork/sheet';
 import { suggestTitle } from '../../src/spreadsheet/import/importFile';
-import { readBackupFile } from '../../src/store/backupFile';
+import { isBackupFile, readBackupFile } from '../../src/store/backupFile';
 import { describeProduction } from '../describeProduction';
 import { importProduction } from '../importProduction';
 import { applyBestPlan } from './applyBestPlan';
@@ -25,7 +25,7 @@ async function inspectFile(): Promise<string> {
   if (positionals.length !== 1 || (values.without && !values.plan)) throw new Error(USAGE);
   const [path] = positionals;
   const bytes = await readFile(path);
-  const opened = bytes.toString('utf8', 0, 100).trimStart().startsWith('{')
+  const opened = isBackupFile(bytes)
     ? { production: readBackupFile(bytes), problems: [] }
     : await importProduction(bytes, suggestTitle(basename(path)));
   const { production: imported, ...report } =

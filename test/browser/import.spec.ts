@@ -127,6 +127,7 @@ test('an import into the open production is one undo step', async ({ app }) => {
 test('a revised sheet can be directed to a production on the phone', async ({ app }) => {
   await app.seedProduction(await importSample('plays/dream.xlsx'));
   await app.tap('Back');
+  await app.tap('Import');
   await pickSample(app, 'plays/dream-revised.xlsx');
   await app.tap('Import into: A new production');
   await app.tap('plays/dream', 'radio');

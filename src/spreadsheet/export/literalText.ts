@@ -1,6 +1,6 @@
 import { countTimes, isTotalLabel, splitSteps } from '../import/cells/stepText';
 import { isFormulaError, isPlaceholder } from '../import/cellText';
-import { isFillerText } from '../import/rows/rowTypes';
+import { isFillerText } from '../import/rows/rowText';
 import { quoteLiteral, unquoteLiteral } from '../workbookFormat';
 
 /** Quotes `text` if import would trim it, unquote it or take it for an error value, or if `isAmbiguous`. Ordinary text is left plain. */

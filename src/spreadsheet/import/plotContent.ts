@@ -1,5 +1,4 @@
 import type { NamedRecords } from '../../edits/namedRecords';
-import { formatCount } from '../../format/text';
 import { LIMIT_MESSAGES, MAX_CHANGE_COUNT } from '../../production/limits';
 import type { ImportContent } from '../importContent';
 import { readChangeSheet } from './changes/changeSheet';
@@ -71,7 +70,7 @@ export function readPlotContent(
   );
   if (sheetChanges.length > MAX_CHANGE_COUNT) {
     log.reportProblem({
-      message: `${LIMIT_MESSAGES.changeCount} This file has ${formatCount(sheetChanges.length, 'change')}.`,
+      message: `${LIMIT_MESSAGES.changeCount} This file has more.`,
       isBlocking: true,
     });
     return EMPTY_CONTENT;

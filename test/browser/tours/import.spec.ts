@@ -15,6 +15,9 @@ describeTour(async (app, inspectScreen) => {
   }
 
   await app.tap('Back');
+  // A phone lists the sources in a menu.
+  await expect(app.getControl('Create')).toBeVisible();
+  if (await app.getControl('Import').isVisible()) await app.tap('Import');
   await app.tap('Import a spreadsheet');
   await inspectScreen('import');
   await app.pickFile('Choose a file', getSamplePath('plays/dream.xlsx'));

@@ -92,6 +92,7 @@ describe('steps', () => {
       ],
     ],
     ['80s jacket on', [['80s jacket on', null]]],
+    ['Wig (7.5s)', [['Wig', 8]]],
     ['Pins (4)', [['Pins (4)', null]]],
   ])('%p is %j', async (text, expected) => {
     expect(await readSteps(buildColumnCsv('Steps', text))).toEqual(expected);
@@ -141,6 +142,7 @@ describe('dressers', () => {
     'Pim: Wig, Hat\nWren: Boots',
     'Pim on wig, Wren on boots',
     'Pim, Wren?',
+    'Pim wig & Wren boots',
     'Pim, then Wren',
     'Pim, and Wren',
     'Self + Pim & Wren',
@@ -168,6 +170,7 @@ describe('dressers', () => {
     'herself',
     'On her own',
     'Unassisted',
+    'Does own change',
     'None - self',
     'Self (no dresser)',
     'Orla',

@@ -12,7 +12,7 @@ const FROM_WORDS = String.raw`out of|from|takes? off|removes?|strikes?|loses?`;
 const TO_WORDS = String.raw`in ?to|to|puts? on|adds?`;
 // "Off" and "on" need a colon or a dash, since a look can be called "Off-white gown".
 const FROM_LABEL = String.raw`(?:(?:${FROM_WORDS})\b ?[:=–-]?|(?:off|out|was|old|before)(?: ?[:=]| [-–—] ))`;
-const TO_LABEL = String.raw`(?:(?:${TO_WORDS}|on|in|now|new|after)(?: ?[:=]| [-–—] ))`;
+const TO_LABEL = String.raw`(?:(?:${TO_WORDS}|on|in|now|new|after|dress|wears?)(?: ?[:=]| [-–—] ))`;
 const GAP = String.raw`[\s,;/|.→>–—-]+`;
 
 /** Each pattern has the named groups `from` or `to`, or both. */

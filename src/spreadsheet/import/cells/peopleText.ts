@@ -1,5 +1,8 @@
 import { removeBrackets, splitOutsideBrackets } from '../cellText';
 
+/** Longer text is not split, which bounds the cost of one cell. */
+export const MAX_LIST_LENGTH = 3000;
+
 const LINE_SEPARATOR_PATTERN = /[;\n|]/g;
 const NAME_SEPARATOR_PATTERN =
   /\bw\/|(?<!\bn)\/|[,;\n|&+、，]|\s(?:and|with|plus|then|or|(?:assisted|helped) by)\s/gi;
@@ -11,14 +14,23 @@ const DUTY_PATTERN =
 
 /** True for text that says that the performer needs no dresser. */
 export function isSelfText(text: string): boolean {
-  return /^\W*((none|no dresser|n\/a)\W+)?((dress(es)? |by |does it |actor )?(her|him|them|my)?sel(f|ves)([ -]?(change[ds]?|dress(es|ed|ing)?))?|(on )?((her|his|their) )?own|solo|alone|unassisted|unaided|independent|diy|actor|performer|(none|no dressers?|no help) (needed|required)|actor does it)(\W+no dresser)?\W*$/i.test(
+  return /^\W*((none|no dresser|n\/a)\W+)?((dress(es)? |by |does it |actor )?(her|him|them|my)?sel(f|ves)([ -]?(change[ds]?|dress(es|ed|ing)?))?|(on )?((her|his|their) )?own|solo|alone|unassisted|unaided|independent|diy|actor|performer|(none|no dressers?|no help) (needed|required)|actor (does it|only)|does ((her|his|their) )?own( change)?)(\W+no dresser)?\W*$/i.test(
     text.slice(0, 80),
   );
 }
 
 /** Splits a list of people. Text in brackets stays with the name before it. */
 export function splitNames(text: string): string[] {
-  return splitOutsideBrackets(text, NAME_SEPARATOR_PATTERN);
+  return text.length > MAX_LIST_LENGTH ? [text] : splitOutsideBrackets(text, NAME_SEPARATOR_PATTERN);
+}
+
+/** Reduces "Pim wig" to "Pim". */
+function removeTrailingDuty(name: string): string {
+  const spaceIndex = name.lastIndexOf(' ');
+  const lastWord = name.slice(spaceIndex + 1);
+  return spaceIndex > 0 && /^[a-z]/.test(lastWord) && DUTY_PATTERN.test(lastWord)
+    ? name.slice(0, spaceIndex)
+    : name;
 }
 
 /** `hasRemark` is true if the text holds more than the names, such as duties. */
@@ -29,6 +41,7 @@ export type DresserList = { names: string[]; hasRemark: boolean };
  * `isDresser` tells a name from a duty where the position does not.
  */
 export function splitDressers(text: string, isDresser: (name: string) => boolean): DresserList {
+  if (text.length > MAX_LIST_LENGTH) return { names: [text], hasRemark: false };
   const names: string[] = [];
   let hasRemark = /[([?*]|\s(or|then)\s/.test(text);
   for (const line of splitOutsideBrackets(
@@ -53,5 +66,9 @@ export function splitDressers(text: string, isDresser: (name: string) => boolean
       hasRemark ||= duty !== '';
     }
   }
-  return { names: names.filter(Boolean), hasRemark };
+  const bareNames = names.map(removeTrailingDuty);
+  return {
+    names: bareNames.filter(Boolean),
+    hasRemark: hasRemark || bareNames.some((name, index) => name !== names[index]),
+  };
 }

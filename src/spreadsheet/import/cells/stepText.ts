@@ -8,7 +8,8 @@ const TIME = String.raw`(?:(?:~|about |approx\.? ?|c\. ?)?(?:\d+[-–])?${TIME_P
 const TIME_PATTERN = new RegExp(String.raw`(?<![\w:]|\d[./])${TIME}`, 'gi');
 const LINE_SEPARATOR_PATTERN = /[;\n|•]|\s(?=\d{1,2}[.)]\s)/g;
 const ITEM_SEPARATOR_PATTERN = /,(?!\d)|(?<!\d),|\s(?:\/|-?>|→|then)\s/gi;
-const LIST_MARKER_PATTERN = /^(?:(?:step )?\(?\d{1,2}(?:[.):](?!\d)| - )|\(?[a-z]\)|[-–—*·▪◦☐](?!\d))\s*/i;
+const LIST_MARKER_PATTERN =
+  /^(?:(?:step )?\(?\d{1,2}(?:[.):](?!\d)| - )|\(?[a-z]\)|[a-h]\. |[-–—*·▪◦☐](?!\d))\s*/i;
 const CONJUNCTION_PATTERN = /^(?:[\s,.&+/>→–—-]|and\s|then\s)+/i;
 
 /** Each pattern has the named groups `time` and `text`, and optionally `remark`. */

@@ -42,6 +42,8 @@ function readLookCells(reader: CellReader, { isLookPairExpected }: NameConventio
   }
   const isOneName = isPlaceholder(pairCell.text) || reader.isLiteralName(pairCell, 'look');
   const pair = isOneName ? null : splitLooks(pairCell.text, isLookPairExpected);
+  if (!pair && !isOneName && /change|\bto\b/i.test(pairCell.heading))
+    reader.moveToNotes(pairCell, 'is not two looks, so it is read as the one put on');
   return [pair?.fromLook ?? '', pair?.toLook ?? pairCell.text].map((text) => ({ ...pairCell, text }));
 }
 

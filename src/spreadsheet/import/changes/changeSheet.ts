@@ -43,7 +43,11 @@ export function readChangeSheet(
     log.reportProblem({ message: 'No column holds the cue, so each change is called after its row.' });
   const getParsers = chooseTimeParsers(groups, context, getCurtainSec);
   const conventions = chooseNameConventions(groups, context);
-  return groups.flatMap((group) =>
-    readChanges(new CellReader(group, context), getParsers(group), conventions),
-  );
+  const changes: ProposedChange[] = [];
+  for (const group of groups) {
+    changes.push(...readChanges(new CellReader(group, context), getParsers(group), conventions));
+    // Rows with several performers can pass the limit, which the caller reports.
+    if (changes.length > MAX_CHANGE_COUNT) break;
+  }
+  return changes;
 }

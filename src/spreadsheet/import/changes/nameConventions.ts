@@ -62,7 +62,7 @@ function choosePerformerConventions(
   const singleNames = new Set(texts.filter((text) => !isSurnameFirst(text)).flatMap(splitNames));
   const firstNameCounts = countBy(commaTexts, (text) => `:${splitNames(text)[1]}`);
   const hasCommaList =
-    commaTexts.length * 2 <= texts.length ||
+    commaTexts.length <= Math.max(1, texts.length / 2) ||
     Object.values(firstNameCounts).some((count) => count > 2) ||
     commaTexts.some(
       (text) =>

@@ -3,7 +3,7 @@ import type { NamedStep } from '../../../edits/namedChanges';
 import { normalizeName, splitParts } from '../../../format/text';
 import { SELF_NAME } from '../../../production/changeNames';
 import { LIMIT_MESSAGES, MAX_TEAM_SIZE } from '../../../production/limits';
-import { isSelfText, splitDressers } from '../cells/peopleText';
+import { isSelfText, MAX_LIST_LENGTH, splitDressers } from '../cells/peopleText';
 import { isPlaceholder, isSameText } from '../cellText';
 import { isExportedRow } from '../columns/columns';
 import type { Cell, CellReader } from './cellReader';
@@ -16,6 +16,7 @@ const DRESSER_COUNT_PATTERN =
 
 /** Adds what one cell of the dressers column says to `team`. */
 function readDresserCell(reader: CellReader, cell: Cell, { isDresser }: NameConventions, team: Team): void {
+  if (cell.text.length > MAX_LIST_LENGTH) return reader.reportProblem(cell, LIMIT_MESSAGES.teamSize, true);
   // A name cannot contain a semicolon, so that separator is safe even between literal names.
   const parts = splitParts(cell.text, ';');
   const hasLiteralName = parts.some((text) => reader.isLiteralName({ ...cell, text }, 'dresser'));
@@ -33,6 +34,8 @@ function readDresserCell(reader: CellReader, cell: Cell, { isDresser }: NameConv
       if (count) team.teamSize += Number(count[1] ?? count[2]);
       else if (!isLiteral && (isSelfText(text) || isSameText(text, reader.getCell('performer').text)))
         team.isSelfChange = true;
+      else if (!isLiteral && /^[0xyn✓]$/i.test(text))
+        reader.moveToNotes({ ...cell, text }, 'is not read as a dresser');
       else team.dressers.push(reader.readName({ ...cell, text }, 'dresser'));
     }
   }

@@ -27,7 +27,7 @@ const MIN_ASCENDING_RATIO = 0.7;
 function isTime(text: string): boolean {
   return (
     parseClockCell(splitClockRange(text)[0]) !== null ||
-    (/^\W*(\d|about|approx)/i.test(text) && extractTime(text, 1) !== null)
+    (/^\W*(\d|about|approx|only)|^.{0,8}\d:\d\d.{0,4}$/i.test(text) && extractTime(text, 1) !== null)
   );
 }
 

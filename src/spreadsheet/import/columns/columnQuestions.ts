@@ -1,3 +1,4 @@
+import { formatList } from '../../../format/text';
 import { quoteText, type ImportLog, type QuestionOption } from '../importLog';
 import type { ColumnField } from './columnFields';
 import { createColumns, type Columns } from './columns';
@@ -20,7 +21,7 @@ function isAmbiguousTimeColumn({ key, cellType, score }: ColumnGuess, field: Col
   return (field === 'start' || field === 'length') && cellType !== 'empty' && isVague;
 }
 
-/** Asks what each vaguely headed column of times holds, and reports a heading that occurs twice. */
+/** Asks what each vaguely headed column of times holds, and reports the columns that have no field. */
 export function confirmColumns(
   { columns, guesses }: SheetLayout,
   choices: LayoutChoices,
@@ -44,5 +45,12 @@ export function confirmColumns(
         fields[index] = log.askQuestion({ id: `column:${index}`, text, options, answer: fields[index] });
     }
   }
+  const unknownHeadings = columns.headings.filter(
+    (_, index) => fields[index] === 'unmapped' && !choices.fields?.[index],
+  );
+  if (unknownHeadings.length > 0)
+    log.reportProblem({
+      message: `The cells under ${formatList(unknownHeadings, quoteText)} go to the notes. Columns can change that.`,
+    });
   return createColumns(columns.format, columns.headings, fields);
 }

@@ -33,6 +33,8 @@ test.each([
   'From Character,To Character',
   'Previous look,Next look',
   'Was,Now',
+  'Starts in,Ends in',
+  'Top look,Changes to',
 ])('%p are the looks', async (headings) => {
   expect(await readChanges(`Page,Actor,${headings}\n8,Orla,Maid,Queen`)).toMatchObject([
     { cueLabel: '8', ...LOOKS },
@@ -89,6 +91,7 @@ test.each([
   'Time needed',
   'Est. time',
   'Takes',
+  'Length',
   'Actual',
   'Time required',
   'Rehearsed time',
@@ -117,6 +120,11 @@ test.each([
     'Actor,Exit,Entrance,Time\nOrla,1.2,1.3,45s',
     { cueLabel: '1.2', windowStartSec: null, windowLengthSec: 45 },
   ],
+  ['Time after each page', 'Actor,Exit Page,Time,Entrance Page,Time\nOrla,7,12:10,8,13:00', WINDOW],
+  ['sides and pages beside the times', 'Cue,Exit,Entrance\nQ3,SL 12:10,p.8 / 13:00', WINDOW],
+  ['an entrance in other words', 'Cue,Must be on by,Has\nQ3,13:00,50', WINDOW],
+  ['a flag with a remark', 'Scene,Actor,QC (Y/N),Length\n1.2,Orla,Yes - tight,45', { cueLabel: '1.2' }],
+  ['timed steps under Notes', 'Cue,Length,Notes\nQ3,45,Wig (8s); Gown (40s)', { bufferSec: -3 }],
   ['a flag headed Quick change', 'Quick change,Page,Actor,Length\nYes,8,Orla,45', { cueLabel: '8' }],
   ['a tick headed QC', 'QC,Song,Actor,Length\n✓,Finale,Orla,45', { cueLabel: 'Finale' }],
   ['a flag headed Dresser', 'Cue,Actor,Dresser?,Crew\nQ3,Orla,Y,Pim', { dressers: ['Pim'] }],
@@ -204,6 +212,12 @@ test('a later header can have its columns in another order', async () => {
     dressers: ['Wren'],
     windowLengthSec: 30,
   });
+});
+
+test('a column that is not recognized is reported', async () => {
+  expect((await inspectContent('Cue,Actor,Pal\nQ3,Orla,Pim')).problems).toEqual([
+    expect.stringContaining('“Pal” go to the notes'),
+  ]);
 });
 
 test('a heading that occurs twice is reported', async () => {

@@ -51,9 +51,25 @@ function hasMostly({ samples }: ColumnGuess, isMatch: (text: string) => boolean)
   return samples.filter(isMatch).length * 2 > samples.length;
 }
 
+/** A column headed "QC" can number the changes, or say whether each is quick. */
+function isQuickChangeFlag({ heading, key, samples }: ColumnGuess): boolean {
+  const isBinary = samples.length > 1 && samples.every((text) => /^([01]$|y|no?\b)/i.test(text));
+  return /^(qc|(quick ?)?change)\b/.test(key) && (isBinary || /\?|y\/n/i.test(heading));
+}
+
+/** Reads the first "Time" in "Exit page, Time, Entrance page, Time" as "Exit time". */
+function qualifyHeading(heading: string, index: number, headings: readonly string[]): string {
+  const isRepeated =
+    /^(time|side)$/i.test(heading) && headings.indexOf(heading) !== headings.lastIndexOf(heading);
+  const qualifier =
+    isRepeated && /\b(exit|off|out|entrance|enter|on|in)\b/i.exec(headings[index - 1] ?? '')?.[0];
+  return qualifier ? `${qualifier} ${heading}` : heading;
+}
+
 /** Returns the field that the cells of `column` imply in place of `field`, which its heading implies. */
 function correctField(column: ColumnGuess, field: ColumnField): ColumnField {
   const { cellType, heading, key } = column;
+  if (field === 'cueLabel' && isQuickChangeFlag(column)) return 'unmapped';
   if (field === 'dressers' && cellType === 'integer' && /dressers/i.test(heading)) return 'teamSize';
   if (
     field === 'length' &&
@@ -96,7 +112,7 @@ export function guessFields(
 ): ColumnGuess[] {
   // A row with one value is usually a heading or a remark, which says nothing about its column.
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter((row) => row.cells.filter(Boolean).length > 1);
-  const columns = headings.map((heading, index): ColumnGuess => {
+  const columns = headings.map(qualifyHeading).map((heading, index): ColumnGuess => {
     const samples = sampleRows
       .map((row) => row.cells[index])
       .filter(Boolean)

@@ -21,7 +21,7 @@ const FROM =
   '(from|out of|off|out|old|current|previous|prev|before|outgoing|start|starting|exit|first|1st|last|1|a)';
 const TO = '(to|into|in to|on|in|new|next|after|incoming|end|ending|entrance|enter|second|2nd|2|b)';
 const LOCATION = '(location|loc|place|position|area|spot|room|site|space|zone|side|wing)';
-const SIDE = '(side|wing|via|door|sl sr|l r)';
+const SIDE = '(side|wing|via|door|location|position|sl sr|l r)';
 const STEP = '(step|action|task)';
 const TIME = '(time|timing|sec|second|min|minute|duration|dur|length)';
 const AVAILABLE =
@@ -78,6 +78,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     ],
     [75, `(${CHANGE} |approx )?(time|timing)|time of change`, ['clock']],
     [70, containing('(start|exit|leave)', `${SCENE}|${PAGE}|cue|line`), CLOCKS],
+    [45, containing('(off|out|offstage)'), ['clock']],
     [35, 'exit', NUMBERS],
     [25, '.*', ['clock']],
   ],
@@ -90,6 +91,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       containing('(entrance|enter|entry|return)', `${SCENE}|${PAGE}|cue|line|to|until|till|before`),
       CLOCKS,
     ],
+    [45, containing('(on|onstage|back|due|ready)'), ['clock']],
     [35, 'entrance', NUMBERS],
   ],
   length: [
@@ -97,7 +99,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     [95, containing(AVAILABLE, 'start|end'), TIMES],
     [
       92,
-      `${TIME} off ?stage|off ?stage (${TIME}|for)|off for|how long off|${TIME} (to|until|till|before) ${ENTRANCE}|time (we|they) have`,
+      `${TIME} off ?stage|off ?stage (${TIME}|for)|off for|how long off|${TIME} (to|until|till|before) ${ENTRANCE}|(time )?((we|they) )?(have|has|got)`,
       TIMES,
     ],
     [90, `length|${TIME} (to|for) ${CHANGE}`],
@@ -128,7 +130,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
   fromLook: [
     [
       100,
-      `${FROM} ${LOOK}|${LOOK} ${FROM}|${LOOK_VERB} (from|out of|out|off)( ${LOOK})?|(exit|leave) (as|in|wearing)`,
+      `${FROM} ${LOOK}|${LOOK} ${FROM}|${LOOK_VERB} (from|out of|out|off)( ${LOOK})?|(exit|leave|start|begin) (as|in|wearing)`,
     ],
     [80, 'from|out of|(was |currently |now )?wearing|remove|removing|strip|was'],
     [70, 'off|out|before|old|current|outgoing', NAMES],
@@ -141,7 +143,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
   toLook: [
     [
       100,
-      `${TO} ${LOOK}|${LOOK} ${TO}|${LOOK_VERB} (to|into|in to|in|on)( ${LOOK})?|(enter|re ?enter|return|back) (as|wearing)`,
+      `${TO} ${LOOK}|${LOOK} ${TO}|${LOOK_VERB} (to|into|in to|in|on)( ${LOOK})?|(enter|re ?enter|return|back|end|finish) (as|wearing)|(end|finish|return|enter) in`,
     ],
     [80, 'to|into|in to|become|add|will wear'],
     [70, 'on|in|new|incoming', NAMES],
@@ -152,7 +154,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       90,
       `(${LOOK} |${CHANGE} )?(from (to|into)|out (of )?(into|in)|off on|old new)( ${LOOK})?|(look|costume|outfit) change`,
     ],
-    [75, `${CHANGE}( description| detail)?|description|what|detail`, ['lookPair']],
+    [75, `${CHANGE}( description| detail)?|description|what( happen| change)?|detail`, ['lookPair']],
     [62, '(look|costume|outfit)( name| description| no)?|wear'],
   ],
   station: [
@@ -186,7 +188,10 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     ],
     [
       85,
-      containing('(dresser|helper)', `no|how|${STEP}|duty|dutie|job|instruction|${LOCATION}|station|cue`),
+      containing(
+        '(dresser|helper|helping|assisting|who (is )?dressing)',
+        `no|how|${STEP}|duty|dutie|job|instruction|${LOCATION}|station|cue`,
+      ),
       NAMES,
     ],
     [

@@ -1,3 +1,4 @@
+import { countTimes } from '../cells/stepText';
 import { parseTimeText } from '../timeText';
 import type { ColumnField } from './columnFields';
 import type { Row } from './columns';
@@ -37,6 +38,10 @@ function resolveStepColumns(columns: ColumnGuess[], rows: readonly Row[]): void 
     (isRowPerStep && timeColumns.some(({ index }) => index - 1 === description?.index));
   if (description && hasStepDetails && !findColumn(columns, 'step')) description.field = 'step';
 
+  const notes = findColumn(columns, 'notes');
+  const hasStepLists = notes?.cellType === 'timedSteps' && notes.samples.some((text) => countTimes(text) > 1);
+  if (hasStepLists && !findColumn(columns, 'step')) notes.field = 'step';
+
   const step = findColumn(columns, 'step');
   const owner = findColumn(columns, 'stepOwner');
   if (!step) {
@@ -66,10 +71,11 @@ function resolveLookColumns(columns: ColumnGuess[]): void {
   const looks = findColumn(columns, 'looks');
   if (hasFromLook && hasToLook && looks) looks.field = 'unmapped';
   if (hasFromLook === hasToLook) return;
-  const pattern = hasFromLook ? /^(next|after|then|now)$/ : /^(character|role|now|in|strike)$/;
+  const pattern = hasFromLook
+    ? /^(next|after|then|now)$|look|costume/
+    : /^(character|role|now|in|strike)$|look|costume/;
   const counterpart =
-    looks ??
-    columns.find(({ key, field }) => field !== 'performer' && field !== 'toLook' && pattern.test(key));
+    looks ?? columns.find(({ key, field }) => ['unmapped', 'cueLabel'].includes(field) && pattern.test(key));
   if (counterpart) counterpart.field = hasFromLook ? 'toLook' : 'fromLook';
 }
 
@@ -80,6 +86,11 @@ function resolveWindowColumns(columns: ColumnGuess[], rows: readonly Row[]): voi
   );
   if (start && !length && !end && start.cellType === 'duration' && /\boff/.test(start.key))
     start.field = 'length';
+  const spare = columns.find(({ key, field }) => field === 'unmapped' && /^(time|timing|length)$/.test(key));
+  if (spare && /avail|allow|allot/.test(length?.key ?? '') && !findColumn(columns, 'timeNeeded'))
+    spare.field = 'timeNeeded';
+  else if (spare && length && !start && spare.samples.every((text) => text.includes(':')))
+    spare.field = 'start';
   if (!start || !length || !end || findColumn(columns, 'timeNeeded')) return;
   if (length.score >= MIN_EXPLICIT_LENGTH_SCORE && !length.key.includes('change')) return;
   const differences = rows.flatMap(({ cells }) => {

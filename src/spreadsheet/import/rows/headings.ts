@@ -5,9 +5,7 @@ import { isExportedRow, type Row } from '../columns/columns';
 import { quoteText, type QuestionOption } from '../importLog';
 import type { SheetContext } from '../sheetContext';
 import type { TypedRow } from './rowOutline';
-
-/** Values that a row takes from a heading or from the rows above, where its own cell is empty. */
-export type InheritedValues = Partial<Record<ColumnField, string>>;
+import { extractHeadingName, removeDecoration, type InheritedValues } from './rowText';
 
 /** What the headings above a row say about it. Rows below the same heading share one object. */
 export type HeadingScope = { values: InheritedValues; actName: string };
@@ -46,15 +44,11 @@ function askNameField(
 
 /** A workbook can have a sheet for each act or for each performer. */
 function createSheetScope(context: SheetContext): HeadingScope {
-  const { name } = context.table;
+  const name = extractHeadingName(context.table.name);
   const actName = isActHeading(name) ? name : /\bact\W*(\d+|[ivx]+|one|two|three)\b/i.exec(name)?.[0];
   if (actName) return { values: { section: actName }, actName };
   const isMeaningful = context.hasSiblingSheets && !/^(sheet|table) ?\d*$/i.test(name);
   return { values: isMeaningful ? { [askNameField('sheet', name, context)]: name } : {}, actName: '' };
-}
-
-function removeDecoration(heading: string): string {
-  return heading.replace(/^[-–—*=#~ ]{2,20}|[-–—*=#~: ]{1,20}$/g, '');
 }
 
 /** Replaces each ditto mark in `row` with the value in `latestTexts`, which it then updates. */
@@ -109,11 +103,14 @@ export function applyHeadings(typedRows: readonly TypedRow[], context: SheetCont
         break;
       }
       case 'label':
-        openScope({ [typedRow.field]: typedRow.text });
+        openScope(typedRow.values);
         break;
       case 'name':
-        nameField ??= askNameField('heading', typedRow.text, context);
-        openScope({ [nameField]: removeDecoration(typedRow.text) });
+        nameField ??= askNameField('heading', extractHeadingName(typedRow.text), context);
+        openScope({
+          [nameField]:
+            nameField === 'section' ? removeDecoration(typedRow.text) : extractHeadingName(typedRow.text),
+        });
         if (nameField === 'excluded') skipRow('a heading');
     }
   }

@@ -32,22 +32,25 @@ function isLeftOfCue(field: ColumnField, { fields }: Columns): boolean {
   return fields.find((other) => other === field || other === 'cueLabel' || other === 'performer') === field;
 }
 
-/** True if the sheet is arranged by performer, so that an empty cell means the same one. */
-function isPerformerWrittenOnce(
+function hasContinuedLook({ group, previous }: Gap, columns: Columns): boolean {
+  const fromLook = getGroupText(group, 'fromLook', columns);
+  return fromLook !== '' && isSameText(fromLook, getGroupText(previous, 'toLook', columns));
+}
+
+/** True if the sheet is arranged by `field`, so that an empty cell more likely means the same name than none. */
+function isWrittenOnce(
   groups: readonly RowGroup[],
   gaps: readonly Gap[],
+  field: ColumnField,
   columns: Columns,
 ): boolean {
-  const continuedLookCount = gaps.filter(({ group, previous }) => {
-    const fromLook = getGroupText(group, 'fromLook', columns);
-    return fromLook !== '' && isSameText(fromLook, getGroupText(previous, 'toLook', columns));
-  }).length;
-  const names = groups.map((group) => getGroupText(group, 'performer', columns)).filter(Boolean);
-  return (
-    isLeftOfCue('performer', columns) ||
-    continuedLookCount * 2 > gaps.length ||
-    (gaps.length > 1 && uniq(names).length === names.length)
-  );
+  const texts = groups.map((group) => getGroupText(group, field, columns));
+  const names = texts.filter(Boolean);
+  if (texts[0] !== '' && gaps.length > 1 && uniq(names).length === names.length) return true;
+  if (field !== 'performer') return false;
+  const isEverRepeated = texts.some((text, index) => text !== '' && text === texts[index - 1]);
+  const continuedLookCount = gaps.filter((gap) => hasContinuedLook(gap, columns)).length;
+  return (isLeftOfCue(field, columns) && !isEverRepeated) || continuedLookCount * 2 > gaps.length;
 }
 
 /** Fills a column by which the sheet is grouped, where each name is written only on its first row. */
@@ -63,7 +66,7 @@ function inheritNames(groups: readonly RowGroup[], field: ColumnField, { columns
       { value: 'above', label: 'Same as above' },
       { value: 'empty', label: 'Leave empty' },
     ],
-    answer: field !== 'performer' || isPerformerWrittenOnce(groups, gaps, columns) ? 'above' : 'empty',
+    answer: isWrittenOnce(groups, gaps, field, columns) ? 'above' : 'empty',
   });
   if (answer === 'above') fillGaps(gaps, field, columns);
 }

@@ -2,7 +2,8 @@ import { countTimes } from '../cells/stepText';
 import { isSameText } from '../cellText';
 import type { ColumnField } from '../columns/columnFields';
 import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
-import type { HeadingScope, InheritedValues, ScopedRow } from './headings';
+import type { HeadingScope, ScopedRow } from './headings';
+import type { InheritedValues } from './rowText';
 
 /** The rows of one change. The first identifies it. */
 export type RowGroup = { rows: Row[]; scope: HeadingScope; inherited: InheritedValues };
@@ -59,8 +60,10 @@ function isContinuation(row: Row, firstRow: Row, columns: Columns): boolean {
         cell === '' || DETAIL_FIELDS.includes(columns.fields[index]) || row.mergedIndexes?.includes(index),
     );
   const hasSameIdentity = IDENTITY_FIELDS.every((field) => {
-    const text = columns.getText(row, field);
-    return text === '' || isSameText(text, columns.getText(firstRow, field));
+    const [text, firstText] = [row, firstRow].map((source) =>
+      columns.getText(source, field).replace(/\.$/, ''),
+    );
+    return text === '' || isSameText(text, firstText);
   });
   return hasSameIdentity && !isSecondChange(row, firstRow, columns);
 }

@@ -1,6 +1,7 @@
 import type { ColumnField } from '../columns/columnFields';
 import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
-import { classifyRow, classifyTitleRow, getCueShape, type RowType } from './rowTypes';
+import { getCueShape } from './rowText';
+import { classifyRow, classifyTitleRow, type RowType } from './rowTypes';
 import { getRowKey, type TableBody } from './tableBody';
 
 export type TypedRow = RowType & { row: Row };
@@ -18,7 +19,7 @@ function correctByNextRow(current: TypedRow, next: TypedRow | undefined, columns
     isNextEmpty('performer');
   if (isCueWithStepsBelow) return { row, type: 'data' };
   if (current.type === 'name' && columns.getText(row, 'cueLabel') !== '' && isNextEmpty('cueLabel'))
-    return { row, type: 'label', field: 'cueLabel', text: current.text };
+    return { row, type: 'label', values: { cueLabel: current.text } };
   const performer = columns.getText(row, 'performer');
   const isPerformerHeading =
     current.type === 'data' &&
@@ -26,13 +27,13 @@ function correctByNextRow(current: TypedRow, next: TypedRow | undefined, columns
     isNextEmpty('performer') &&
     !isNextEmpty('cueLabel') &&
     row.cells.filter(Boolean).length === 1;
-  return isPerformerHeading ? { row, type: 'label', field: 'performer', text: performer } : current;
+  return isPerformerHeading ? { row, type: 'label', values: { performer } } : current;
 }
 
 /** "Role: Bess" names the performer only where no heading such as "Actor: Orla" does. */
 function skipRoleLabels(typedRows: TypedRow[]): TypedRow[] {
   const labels: TypedRow[] = typedRows.filter(
-    (typedRow) => typedRow.type === 'label' && typedRow.field === 'performer',
+    (typedRow) => typedRow.type === 'label' && typedRow.values.performer,
   );
   const roleLabels = new Set(labels.filter(({ row }) => /^(role|char|part)/.test(getRowKey(row.cells))));
   if (roleLabels.size === labels.length) return typedRows;

@@ -3,13 +3,17 @@ import { isTotalLabel } from '../cells/stepText';
 import { isActHeading, isFormulaError, isIntervalHeading, isSectionHeading } from '../cellText';
 import { WINDOW_FIELDS, type ColumnField } from '../columns/columnFields';
 import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
-import { findExactField } from '../columns/headingMatches';
 import { parseTimeText } from '../timeText';
+import {
+  getCueShape,
+  hasRemarkOpening,
+  isFillerText,
+  isFootnote,
+  isSentence,
+  readLabels,
+  type InheritedValues,
+} from './rowText';
 
-const MAX_HEADING_LENGTH = 60;
-const REMARK_PATTERN =
-  /^\W*((last )?(updated?|revised|edited|modified|saved|printed)|(prepared|created|compiled|checked|written|issued)|as of|(rev(ision)?|ver(sion)?|draft)\W*\d|page \d+ ?(of|\/) ?\d+|(notes?|key|legend|date|contact|questions) ?[:?]|n\.?b\b|end of|copyright|please )|^©/i;
-const LABELLED_FIELDS: readonly ColumnField[] = ['performer', 'dressers', 'station', 'cueLabel'];
 /** A row with a value in one of these is a change, whatever its cue says. */
 const CHANGE_FIELDS: readonly ColumnField[] = [
   'performer',
@@ -27,26 +31,7 @@ export type RowType =
   /** A heading. That of type `name` could be a performer, a station or a section. */
   | { type: 'act' | 'scene' | 'interval' | 'name'; text: string }
   /** A heading such as "Actor: Orla", which gives a field to the rows below. */
-  | { type: 'label'; field: ColumnField; text: string };
-
-/** Reduces "QC 12b" to "qc0", so that the cues of one sheet compare equal. Text with no number gives "". */
-export function getCueShape(text: string): string {
-  return /^\D{0,12}\d/.exec(text)?.[0].toLowerCase().replace(/\W/g, '').replace(/\d/, '0') ?? '';
-}
-
-/** True for what the unused rows of a template hold. */
-export function isFillerText(text: string): boolean {
-  return /^(|[-–—=_*~]+|0|0+(:00)+|false)$/i.test(text) || isFormulaError(text);
-}
-
-/** Reads "Actor: Orla", whether it is in one cell or two. */
-function readLabel([first, second = '', ...others]: readonly string[]): RowType | null {
-  const [, heading, ownText] = /^([a-z ]{2,20}?) ?(?::|[-–—] |$)\s*(.*)$/i.exec(first) ?? [];
-  const extraTexts = ownText ? [second, ...others] : others;
-  if (!heading || !(ownText || second) || (extraTexts[0] && !extraTexts[0].includes(':'))) return null;
-  const field = findExactField(heading);
-  return field && LABELLED_FIELDS.includes(field) ? { type: 'label', field, text: ownText || second } : null;
-}
+  | { type: 'label'; values: InheritedValues };
 
 function readSectionHeading(text: string): RowType {
   if (isIntervalHeading(text)) return { type: 'interval', text };
@@ -57,10 +42,10 @@ function readSectionHeading(text: string): RowType {
 export function classifyTitleRow(row: Row): RowType {
   const texts = row.cells.filter(Boolean);
   if (texts.length === 1 && isSectionHeading(texts[0])) return readSectionHeading(texts[0]);
-  const label = readLabel(texts);
+  const values = readLabels(texts);
   // "Location: Town Hall" and "Wardrobe: Jo" above a table are credits.
   const isCredit = /^(location|place|wardrobe|crew|name|cast)\b/i.test(texts[0]);
-  return label && !isCredit ? label : { type: 'skipped', reason: 'a title' };
+  return values && !isCredit ? { type: 'label', values } : { type: 'skipped', reason: 'a title' };
 }
 
 function isTotalsRow(row: Row, texts: readonly string[], columns: Columns): boolean {
@@ -81,26 +66,26 @@ function classifyLoneCell(row: Row, columns: Columns, cueShapes: ReadonlySet<str
   if (field === 'notes' || (field === 'step' && columns.format !== 'other')) return { type: 'data' };
   if (isSectionHeading(text)) return readSectionHeading(text);
   if (field === 'step' || field === 'section') return { type: 'data' };
-  if (REMARK_PATTERN.test(text) || /^\*[^*]+$|^v\d| = |^\d+[./-]\d+[./-]\d{2,4}$/.test(text))
-    return { type: 'skipped', reason: 'a remark' };
+  if (hasRemarkOpening(text) || isFootnote(text)) return { type: 'skipped', reason: 'a remark' };
   const shape = getCueShape(text);
   if (field === 'cueLabel' && shape !== '' && (cueShapes.size === 0 || cueShapes.has(shape)))
     return { type: 'data' };
   const isLeftmost = columns.fields.slice(0, index).every((other) => other === 'excluded');
   if (!isLeftmost && field !== 'cueLabel' && field !== 'performer') return { type: 'data' };
-  const isSentence = text.length > MAX_HEADING_LENGTH || /(\S+ ){2}.*[.!]$|( [a-z]\S*){3}/.test(text);
-  if (isSentence) return { type: 'skipped', reason: 'a remark' };
+  if (isSentence(text)) return { type: 'skipped', reason: 'a remark' };
   return field === 'performer' ? { type: 'data' } : { type: 'name', text };
 }
 
 /** A heading or a remark can have a time or a date beside it. */
 function classifySeveralCells(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
   const text = row.cells.find(isIntervalHeading) ?? row.cells.find(Boolean) ?? '';
-  const isRemark = REMARK_PATTERN.test(text);
+  const isRemark = hasRemarkOpening(text);
   if ((!isRemark && !isSectionHeading(text)) || hasStep(row, columns)) return { type: 'data' };
   const changeValueCount = row.cells.filter(
     (other, index) =>
-      other !== text && CHANGE_FIELDS.includes(columns.fields[index]) && !/^\W*(\d+ ?min|$)/i.test(other),
+      other !== text &&
+      CHANGE_FIELDS.includes(columns.fields[index]) &&
+      !/^\W*(\d+ ?min|(all|everyone|company)?$)/i.test(other),
   ).length;
   if (isRemark) {
     const hasWindow = WINDOW_FIELDS.some((field) => parseTimeText(columns.getText(row, field), 1) !== null);
@@ -127,8 +112,9 @@ export function classifyRow(row: Row, columns: Columns, cueShapes: ReadonlySet<s
       reason: texts.some(isFormulaError) ? 'formulas without values' : 'an unused row',
     };
   if (isTotalsRow(row, texts, columns)) return { type: 'skipped', reason: 'a total' };
-  const label = columns.fields[row.cells.findIndex(Boolean)] === 'step' ? null : readLabel(texts);
-  if (label && columns.format === 'other' && columns.getText(row, 'notes') !== texts[0]) return label;
+  const values = columns.fields[row.cells.findIndex(Boolean)] === 'step' ? null : readLabels(texts);
+  if (values && columns.format === 'other' && columns.getText(row, 'notes') !== first)
+    return { type: 'label', values };
   return texts.length === 1
     ? classifyLoneCell(row, columns, cueShapes)
     : classifySeveralCells(row, columns, cueShapes);

@@ -29,6 +29,9 @@ test.each([
   'Last revised:,3 April,Jo',
   'Page 1 of 2,,',
   'v3,,',
+  'Wardrobe Supervisor,,Jo',
+  '2 changes,75,',
+  'Interval,15 min,ALL',
   '3/4/2026,,',
   '* Timed at the dress rehearsal,,',
   'QC = quick change,,',
@@ -88,6 +91,11 @@ test.each([
 test.each([
   ['labelled headings', 'Cue,From,To\nPerformer - Orla\nQ3,A1,B1\nQ8,B1,C1\nPerformer - Tavi\nQ9,D1,E1'],
   ['headings in two cells', 'Cue,From,To\nName:,Orla\nQ3,A1,B1\nQ8,B1,C1\nName:,Tavi\nQ9,D1,E1'],
+  ['headings in words', 'Cue,From,To\nOrla’s changes\nQ3,A1,B1\nQ8,B1,C1\nTrack 2: Tavi\nQ9,D1,E1'],
+  [
+    'two labels in a cell',
+    'Cue,From,To\nActor name: Orla  Dresser: Pim\nQ3,A1,B1\nQ8,B1,C1\nActor name: Tavi\nQ9,D1,E1',
+  ],
   ['bare headings', 'Cue,From,To\nOrla\nQ3,A1,B1\nQ8,B1,C1\n\nTavi\nQ9,D1,E1'],
   ['headings with roles', 'Cue,From,To\nOrla (Bess)\nQ3,A1,B1\nQ8,B1,C1\nTavi - Tom\nQ9,D1,E1'],
   ['a header below each heading', 'Orla\nCue,From,To\nQ3,A1,B1\nQ8,B1,C1\nTavi\nCue,From,To\nQ9,D1,E1'],
@@ -104,6 +112,10 @@ test.each([
   ['a chain of looks', 'Cue,Actor,From,To\nQ3,Orla,A1,B1\nQ8,,B1,C1\nQ9,Tavi,D1,E1'],
 ])('performers are read from %s', async (_, csv) => {
   expect(await readNames(csv)).toEqual(['Q3 Orla', 'Q8 Orla', 'Q9 Tavi']);
+});
+
+test('one missing dresser in the first column stays missing', async () => {
+  expect((await readChanges('Dresser,Cue,Actor\nPim,Q3,Orla\n,Q8,Tavi'))[1].dressers).toEqual([]);
 });
 
 describe('one missing performer', () => {

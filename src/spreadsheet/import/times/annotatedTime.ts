@@ -11,6 +11,8 @@ export const TIME_PATTERN_SOURCE = String.raw`(?:\d*(?::\d\d){1,2}(?: ?(?:${MINU
 
 const TIME_PATTERN = new RegExp(TIME_PATTERN_SOURCE, 'gi');
 const RANGE_PATTERN = /^~?([\d:.]+) ?([a-z'"]*?) ?(?:[-–—]|to|or) ?([\d:.]+) ?([a-z'"]*)\.?$/i;
+/** A page beside a time says the same in other words, as in "45 sec / 1 page". */
+const PAGE_PATTERN = /\b(p|pg|page)\.? ?\d+|[/,=] ?\d+ pages?|\d+ pages? ?[/,=]/i;
 /** Text that changes the value of the time beside it. */
 const QUALIFIER_PATTERN = /^[-−]|[<>≤≥]|\b(under|over|less|more|plus|minus|each|per|half|[ap]m|x ?\d)\b/i;
 
@@ -26,10 +28,17 @@ function extractRange(text: string, unit: BareNumberUnit): ExtractedTime | null 
   return minSec !== null && maxSec !== null && minSec < maxSec ? { minSec, maxSec, hasRemark: true } : null;
 }
 
+/** A stopwatch reading such as 7.5 s lies between two whole seconds. */
+function extractFractionalSeconds(text: string, unit: BareNumberUnit): ExtractedTime | null {
+  const match = /^(\d+\.\d+) ?(s|secs?|seconds)?$/i.exec(text);
+  if (!match || (!match[2] && unit !== 1)) return null;
+  return { minSec: Math.floor(Number(match[1])), maxSec: Math.ceil(Number(match[1])), hasRemark: true };
+}
+
 /** Parses the only time in `text`, provided that the rest is a remark with no number. */
 function parseOnlyTime(text: string): number | null {
   const times = text.match(TIME_PATTERN) ?? [];
-  const remark = text.replace(TIME_PATTERN, ' ');
+  const remark = text.replace(TIME_PATTERN, ' ').replace(PAGE_PATTERN, ' ');
   return times.length === 1 && !/\d/.test(remark) && !QUALIFIER_PATTERN.test(remark)
     ? parseTimeText(times[0], null)
     : null;
@@ -43,7 +52,7 @@ export function extractTime(text: string, unit: BareNumberUnit): ExtractedTime |
   const mainText = removeBrackets(text)
     .replace(/[!?*+]+|-?ish\b|\b(approx|max|tight|only|qc|quick|fast)\b\.?/gi, '')
     .trim();
-  const range = extractRange(mainText, unit);
+  const range = extractRange(mainText, unit) ?? extractFractionalSeconds(mainText, unit);
   if (range) return range;
   const seconds =
     parseTimeText(mainText.replace(/( [-–—]|,)\D*$/, ''), unit) ??

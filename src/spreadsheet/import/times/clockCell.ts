@@ -16,7 +16,9 @@ export type ClockCell = {
 
 export function parseClockCell(cellText: string): ClockCell | null {
   if (cellText.length > MAX_CLOCK_TEXT_LENGTH) return null;
-  const text = removeBrackets(cellText).replace(/^(~|@|c\.|about|approx\.?|at) ?|[?!*]+$/gi, '');
+  const text = removeBrackets(cellText)
+    .replace(/^(~|@|c\.|about|approx\.?|at) ?|[?!*]+$/gi, '')
+    .replace(/^([12]\d)h(?=\d\d$)/, '$1:');
   const hasMeridiem = /\d\s*[ap]\.?m\.?$|:\d\d ?[ap]$/i.test(text);
   const hasThreeParts = /\d[:.]\d\d[:.]\d\d/.test(text);
   const writtenSec = hasMeridiem

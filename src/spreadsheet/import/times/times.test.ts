@@ -37,6 +37,7 @@ describe('a length', () => {
     ['40s (was 60s)', 40],
     ['2 pages (about 90s)', 90],
     ['30-45s', 30],
+    ['45 sec/1 page', 45],
     ['1 to 2 min', 60],
     ['45 sec approx.', 45],
     ['1 min-ish', 60],
@@ -138,6 +139,7 @@ describe('exits and entrances', () => {
     ['19:42:10', '19:43:00', 730, 50],
     ['11:59 AM', '12:01 PM', 1740, 120],
     ['11:59 PM', '12:01 AM', 1740, 120],
+    ['19h42', '19h44', 720, 120],
     ['0:12', '0:14', 720, 120],
     ['12.10', '13.00', 730, 50],
     ['12:10:00', '13:00:00', 730, 50],
@@ -186,6 +188,10 @@ describe('a clock that restarts', () => {
     ['with the act in the scene number', 'Scene,Actor,Start,Length\n1.6,Orla,42:00,45\n2.1,Tavi,3:00,45'],
   ])('%s continues after the act before', async (_, csv) => {
     expect(await readStarts(csv)).toEqual([2520, 2880]);
+  });
+
+  test('with no heading is found where the cue numbers go on', async () => {
+    expect(await readStarts(buildColumnCsv('Start', '42:00', '3:00', '9:00'))).toEqual([2520, 2880, 3240]);
   });
 
   test('can be left as written', () => {
