@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { formatClock, formatOptionalClock } from '../format/showClock';
 import { joinParts } from '../format/text';
 import { getPerformerLabel, resolveNames } from '../production/changeNames';
@@ -16,7 +17,7 @@ import { STATUS_LABELS } from './changeParts';
 /** Any one mark fits, and no two do. */
 const MAX_INLINE_MARK_LENGTH = 14;
 
-/** What a row says about a change. Values are primitives, so that a part whose text is unchanged is not rendered again. */
+/** What a row says about a change. */
 export type ChangeRowText = {
   start: string;
   performer: string;
@@ -67,7 +68,7 @@ function formatTotalOfWindow(timing: Timing): string {
   return length ? `Window ${length}` : describeUntimedParts(timing);
 }
 
-export function describeChangeRow(production: Production, change: QuickChange): ChangeRowText {
+function buildRowText(production: Production, change: QuickChange): ChangeRowText {
   const names = resolveNames(production, change);
   const timing = getTiming(production, change);
   const marks = listChangeMarks(production, change);
@@ -101,4 +102,15 @@ export function describeChangeRow(production: Production, change: QuickChange): 
   );
   const hasLongMarks = text.dangerMarks.length + text.warningMarks.length > MAX_INLINE_MARK_LENGTH;
   return { ...text, hasLongMarks, accessibleName };
+}
+
+const lastTexts = new WeakMap<QuickChange, ChangeRowText>();
+
+/** Returns the same object while the text is the same, so that an edit re-renders only the rows that it affects. */
+export function describeChangeRow(production: Production, change: QuickChange): ChangeRowText {
+  const text = buildRowText(production, change);
+  const lastText = lastTexts.get(change);
+  if (lastText && isEqual(lastText, text)) return lastText;
+  lastTexts.set(change, text);
+  return text;
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { buildProduction } from '../../test/support/builders';
+import { buildProduction } from '../../../test/support/builders';
 import { getChangeFormSchema } from './formSchema';
 import { toFormValues } from './formValues';
 

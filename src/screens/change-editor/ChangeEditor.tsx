@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useIsAfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { ChangeFormBody } from './ChangeFormBody';
 import { ChangeFormProvider } from './ChangeFormProvider';
 import { EditorFooter } from './EditorFooter';
@@ -10,13 +11,18 @@ import { useEditorFocus } from './useEditorFocus';
 
 type Props = EditorHost & { target: EditorTarget; guardRef?: Ref<EditorGuard> };
 
-function EditorContent({ target, guardRef, ...host }: Props): ReactElement {
+function EditorContent({
+  target,
+  guardRef,
+  isOpening,
+  ...host
+}: Props & { isOpening: boolean }): ReactElement {
   const focus = useEditorFocus(target.openGroup ?? null);
   const commands = useEditorCommands(host, focus);
   return (
     <EditorFrame isPane={host.isPane} commands={commands} onClose={host.onClose}>
       <UnsavedChangesGuard ref={guardRef} changeId={target.changeId} isClosing={commands.isClosing} />
-      <ChangeFormBody focus={focus} />
+      <ChangeFormBody focus={focus} isOpening={isOpening} />
       <EditorFooter isPane={host.isPane} commands={commands} />
     </EditorFrame>
   );
@@ -24,9 +30,10 @@ function EditorContent({ target, guardRef, ...host }: Props): ReactElement {
 
 /** Edits one change, as a screen or as a pane beside the list. */
 export function ChangeEditor(props: Props): ReactElement {
+  const isOpening = !useIsAfterFirstPaint();
   return (
     <ChangeFormProvider key={props.target.changeId} target={props.target} onDeleted={props.onClose}>
-      <EditorContent {...props} />
+      <EditorContent {...props} isOpening={isOpening} />
     </ChangeFormProvider>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ChangeFormValues } from '../../edits/change-form/formValues';
 import { moveStep } from '../../edits/change-form/stepEdits';
 import { CHANGE_FIELDS } from '../../production/changeFields';
 import { groupSteps } from '../../schedule/stepTimes';
 import { AfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { FormTextField } from '../../ui/FormTextField';
-import { Column } from '../../ui/layout';
+import { Column, useGutter } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ReorderList } from '../../ui/ReorderList';
 import { SectionHeading } from '../../ui/SectionHeading';
@@ -33,12 +33,29 @@ function listStepPositions({ steps }: ChangeFormValues): StepPosition[] {
   );
 }
 
+type Props = {
+  focus: EditorFocus;
+  /** True in the editor's first frame. */
+  isOpening: boolean;
+};
+
 /** The steps are the rows of one reorderable list. The other fields are its header and footer. */
-export function ChangeFormBody({ focus }: { focus: EditorFocus }): ReactElement {
+export function ChangeFormBody({ focus, isOpening }: Props): ReactElement {
   const { openGroup, toggleGroup, activeStepInput, setActiveStepInput } = focus;
   const { stored, editForm } = useChangeForm();
+  const gutter = useGutter();
   const positions = useWatch({ compute: listStepPositions });
   const hasGroups = positions.some((position) => !position.startsGroup);
+  const header = (
+    <Column style={styles.header}>
+      <ClearableMarks />
+      {stored ? <ChangeSummary openGroup={openGroup} onToggle={toggleGroup} /> : <NewChangeFields />}
+      <SectionHeading>{hasGroups ? 'Steps · those in one box happen together' : 'Steps'}</SectionHeading>
+    </Column>
+  );
+  // The list's gestures and animated rows cost as much as the rest of the screen, so the summary is painted first.
+  if (isOpening && stored)
+    return <View style={[styles.firstFrame, { paddingHorizontal: gutter }]}>{header}</View>;
   return (
     <ReorderList
       data={positions}
@@ -54,13 +71,7 @@ export function ChangeFormBody({ focus }: { focus: EditorFocus }): ReactElement 
           onActivate={setActiveStepInput}
         />
       )}
-      ListHeaderComponent={
-        <Column style={styles.header}>
-          <ClearableMarks />
-          {stored ? <ChangeSummary openGroup={openGroup} onToggle={toggleGroup} /> : <NewChangeFields />}
-          <SectionHeading>{hasGroups ? 'Steps · those in one box happen together' : 'Steps'}</SectionHeading>
-        </Column>
-      }
+      ListHeaderComponent={header}
       ListEmptyComponent={<Notice tone="warning" text="No steps" />}
       ListFooterComponent={
         <AfterFirstPaint>
@@ -75,6 +86,7 @@ export function ChangeFormBody({ focus }: { focus: EditorFocus }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  firstFrame: { flex: 1, overflow: 'hidden' },
   header: { paddingVertical: SPACE.xs },
   footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 });

@@ -1,10 +1,10 @@
-import { Row } from '../../ui/layout';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ActionBar, Footer } from '../../ui/Footer';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
 import { FormStatusContext, useChangeForm } from './formContext';

@@ -1,4 +1,3 @@
-import { Row } from '../../ui/layout';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { STATUS_LABELS } from '../../components/changeParts';
@@ -6,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { getChangeName } from '../../production/changeNames';
 import { IconButton } from '../../ui/Button';
 import { confirmDiscard } from '../../ui/FormDialog';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
 import { useDialogs } from '../../ui/useDialogs';

@@ -1,4 +1,3 @@
-import { Row } from '../../ui/layout';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BufferBadge } from '../../components/changeParts';
@@ -8,6 +7,7 @@ import { computePreviewTiming } from '../../edits/change-form/formValues';
 import { formatClock, formatOptionalClock } from '../../format/showClock';
 import { listStepLanes } from '../../schedule/stepLanes';
 import { describeBuffer, formatTotal } from '../../schedule/timingText';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../ui/theme';
 import { useChangeForm, usePreviewChange } from './formContext';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Production, QuickChange } from '../../production/schema';
+import { useIsAfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingButton';
@@ -14,6 +15,9 @@ import { TableHeading } from './ChangeTable';
 import { buildListItems, type ChangeListItem } from './listItems';
 import { selectColumns } from './tableColumns';
 import { useRevealChange } from './useRevealChange';
+
+/** The screen starts to slide in with these, and the other rows mount while it does. */
+const FIRST_PAINT_ITEM_COUNT = 3;
 
 type Props = {
   production: Production;
@@ -36,6 +40,7 @@ export function ChangeList({
   onPress,
   onShowAll,
 }: Props): ReactElement {
+  const isAfterFirstPaint = useIsAfterFirstPaint();
   const isWide = useIsWide();
   const width = useSafeWidth();
   const { fontScale } = useWindowDimensions();
@@ -47,7 +52,6 @@ export function ChangeList({
     if (item.type === 'change') {
       return (
         <ChangeRow
-          production={production}
           change={item.change}
           columns={columns}
           isOpen={item.key === openChangeId}
@@ -64,7 +68,7 @@ export function ChangeList({
   return (
     <List
       ref={listRef}
-      data={items}
+      data={isAfterFirstPaint ? items : items.slice(0, FIRST_PAINT_ITEM_COUNT)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}

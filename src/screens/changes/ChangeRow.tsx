@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChangeLines } from '../../components/ChangeLines';
 import { describeChangeRow } from '../../components/changeRowText';
-import type { Production, QuickChange } from '../../production/schema';
+import type { QuickChange } from '../../production/schema';
 import { getTiming } from '../../schedule/schedule';
+import { useProduction } from '../../store/storeHooks';
 import { Icon } from '../../ui/Icon';
 import { getCheckboxIcon } from '../../ui/OptionRow';
 import { createStyleHook, SPACE } from '../../ui/theme';
@@ -12,7 +13,6 @@ import { CHECKBOX_INDENT, TableCells } from './ChangeTable';
 import type { TableColumn } from './tableColumns';
 
 type Props = {
-  production: Production;
   change: QuickChange;
   /** Undefined outside a table. */
   columns: TableColumn[] | undefined;
@@ -22,8 +22,10 @@ type Props = {
   onPress: (changeId: string) => void;
 };
 
-export function ChangeRow({ production, change, columns, isOpen, isSelected, onPress }: Props): ReactElement {
+/** It reads the production itself, so that an edit does not re-render the list cell around every row. */
+export function ChangeRow({ change, columns, isOpen, isSelected, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const production = useProduction();
   const text = describeChangeRow(production, change);
   const timing = getTiming(production, change);
   const isCheckbox = isSelected !== undefined;

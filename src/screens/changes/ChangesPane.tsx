@@ -1,10 +1,11 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Production } from '../../production/schema';
 import { ALL_CHANGES, listMatchingChanges, type ChangeCriteria } from '../../schedule/changeFilters';
 import { useServices } from '../../store/useServices';
 import { FloatingButton } from '../../ui/FloatingButton';
 import { Column } from '../../ui/layout';
 import { toggleItem } from '../../ui/selection';
+import { useValueAfterPaint } from '../../ui/useValueAfterPaint';
 import { ChangeList } from './ChangeList';
 import { ChangesToolbar } from './ChangesToolbar';
 import { NoChanges } from './NoChanges';
@@ -30,7 +31,7 @@ export function ChangesPane({
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   // A keystroke or a tapped chip is painted before the rows that it selects.
-  const listCriteria = useDeferredValue(criteria);
+  const listCriteria = useValueAfterPaint(criteria);
   const changes = listMatchingChanges(production, listCriteria);
   const addButton = <FloatingButton label="Add change" onPress={() => onOpen(createId())} />;
 

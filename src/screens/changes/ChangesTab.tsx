@@ -1,12 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRootNavigation, type TabParams } from '../../commands/routes';
-import { findRecord } from '../../production/records';
-import { ALL_CHANGES, type ChangeCriteria } from '../../schedule/changeFilters';
 import { useProduction } from '../../store/storeHooks';
 import { SplitView, useIsWide } from '../../ui/SplitView';
 import { ChangeEditor } from '../change-editor/ChangeEditor';
 import { ChangesPane } from './ChangesPane';
+import { useChangeCriteria } from './useChangeCriteria';
 import { useEditorPane } from './useEditorPane';
 
 type Props = BottomTabScreenProps<TabParams, 'Changes'>;
@@ -17,25 +16,7 @@ export function ChangesTab({ route, navigation }: Props): ReactElement {
   const rootNavigation = useRootNavigation();
   const isWide = useIsWide();
   const { target, guardRef, setTarget, requestTarget } = useEditorPane(navigation);
-  const [{ filter, query }, setOwnCriteria] = useState(ALL_CHANGES);
-  const requestedRecord = route.params?.usedRecord;
-  const usedRecord =
-    requestedRecord && findRecord(production, requestedRecord.type, requestedRecord.id)
-      ? requestedRecord
-      : undefined;
-  const criteria: ChangeCriteria = { filter, query, usedRecord };
-
-  // Setup promises every change that uses the record, so an earlier filter or search ends.
-  const [previousRecord, setPreviousRecord] = useState(requestedRecord);
-  if (requestedRecord !== previousRecord) {
-    setPreviousRecord(requestedRecord);
-    if (requestedRecord) setOwnCriteria(ALL_CHANGES);
-  }
-
-  function changeCriteria(next: ChangeCriteria): void {
-    setOwnCriteria(next);
-    if (next.usedRecord !== requestedRecord) navigation.setParams({ usedRecord: next.usedRecord });
-  }
+  const [criteria, setCriteria] = useChangeCriteria(production, route.params?.usedRecord);
 
   function openChange(changeId: string): void {
     if (isWide) void requestTarget({ changeId });
@@ -49,7 +30,7 @@ export function ChangesTab({ route, navigation }: Props): ReactElement {
           production={production}
           criteria={criteria}
           openChangeId={target?.changeId}
-          onCriteriaChange={changeCriteria}
+          onCriteriaChange={setCriteria}
           onOpen={openChange}
         />
       }

@@ -1,4 +1,3 @@
-import { Row } from '../../ui/layout';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../commands/routes';
@@ -7,7 +6,7 @@ import type { Production } from '../../production/schema';
 import { isNarrowed, type ChangeCriteria } from '../../schedule/changeFilters';
 import { prepareSearch } from '../../schedule/changeSearch';
 import { Button, IconButton } from '../../ui/Button';
-import { useSafeWidth } from '../../ui/layout';
+import { Row, useSafeWidth } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { SPACE } from '../../ui/theme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getRecordName } from '../../production/records';
 import type { Production } from '../../production/schema';
-import { listFilterOptions, type ChangeCriteria } from '../../schedule/changeFilters';
+import { listFilterOptions, type ChangeCriteria, type FilterOption } from '../../schedule/changeFilters';
 import { Chip } from '../../ui/Chip';
 import { SPACE } from '../../ui/theme';
 
@@ -11,6 +11,21 @@ type Props = {
   criteria: ChangeCriteria;
   onChange: (criteria: ChangeCriteria) => void;
 };
+
+function FilterChip({
+  filter,
+  count,
+  criteria,
+  onChange,
+}: FilterOption & Omit<Props, 'production'>): ReactElement {
+  return (
+    <Chip
+      label={`${filter} ${count}`}
+      isSelected={filter === criteria.filter}
+      onPress={() => onChange({ ...criteria, filter })}
+    />
+  );
+}
 
 export function FilterChips({ production, criteria, onChange }: Props): ReactElement {
   const { usedRecord } = criteria;
@@ -33,12 +48,7 @@ export function FilterChips({ production, criteria, onChange }: Props): ReactEle
       )}
       <View role="radiogroup" aria-label="Filter" style={styles.options}>
         {listFilterOptions(production, criteria).map(({ filter, count }) => (
-          <Chip
-            key={filter}
-            label={`${filter} ${count}`}
-            isSelected={filter === criteria.filter}
-            onPress={() => onChange({ ...criteria, filter })}
-          />
+          <FilterChip key={filter} filter={filter} count={count} criteria={criteria} onChange={onChange} />
         ))}
       </View>
     </ScrollView>

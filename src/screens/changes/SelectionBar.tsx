@@ -1,4 +1,3 @@
-import { Row } from '../../ui/layout';
 import { difference, union } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
@@ -10,6 +9,7 @@ import { formatChangeNames } from '../../production/changeNames';
 import type { Production, QuickChange } from '../../production/schema';
 import { Button, ButtonRow } from '../../ui/Button';
 import { ActionBar } from '../../ui/Footer';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useDialogs } from '../../ui/useDialogs';
 import { useBulkEditMenu } from './useBulkEditMenu';

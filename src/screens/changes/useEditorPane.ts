@@ -32,7 +32,7 @@ export function useEditorPane(navigation: BottomTabNavigationProp<TabParams, 'Ch
     // The tab also loses focus under a pushed screen, from which the user comes straight back.
     if (routes[index].name === 'Changes' || !guardRef.current?.hasUnsavedEdits) return;
     if (await confirmDiscard(dialogs)) setTarget(null);
-    else navigation.navigate('Changes', undefined, { merge: true });
+    else navigation.navigate('Changes');
   });
   useEffect(() => navigation.addListener('blur', () => void guardTabChange()), [navigation]);
 

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { maxBy } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { indexChangesById } from '../../production/records';
+import { findChange, indexChangesById } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import type { ChangeListItem } from './listItems';
 
@@ -30,14 +30,14 @@ export function useRevealChange(
     previousRef.current = { production, openChangeId };
     const addedId = findAddedChange(previous.production, production)?.id;
     const openedId = openChangeId === previous.openChangeId ? undefined : openChangeId;
-    const changeId = addedId ?? pendingIdRef.current ?? openedId;
-    const index = items.findIndex((item) => item.key === changeId);
-    pendingIdRef.current = index < 0 ? addedId : undefined;
-    if (pendingIdRef.current) onHidden();
+    const pendingId = addedId ?? findChange(production, pendingIdRef.current)?.id;
+    const index = items.findIndex((item) => item.key === (pendingId ?? openedId));
+    pendingIdRef.current = index < 0 ? pendingId : undefined;
+    if (index < 0 && addedId) onHidden();
     if (index < 0 || !listRef.current) return;
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
     // An added change must be wholly in view. A row that was just tapped must not move.
-    const margin = changeId === openedId ? 0 : 1;
+    const margin = pendingId ? 1 : 0;
     if (index < startIndex + margin || index > endIndex - margin)
       void listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   });

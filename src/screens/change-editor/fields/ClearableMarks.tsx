@@ -1,7 +1,7 @@
-import { Row } from '../../../ui/layout';
 import type { ReactElement } from 'react';
 import { CHANGE_FIELDS } from '../../../production/changeFields';
 import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { createStyleHook, RADIUS, SPACE } from '../../../ui/theme';
 import { useChangeForm, useFormValues } from '../formContext';

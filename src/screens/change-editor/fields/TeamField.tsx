@@ -1,4 +1,3 @@
-import { Row } from '../../../ui/layout';
 import type { ReactElement } from 'react';
 import { RecordPicker } from '../../../components/RecordPicker';
 import { acceptSmallerTeam, setSelfChange, setTeam } from '../../../edits/change-form/teamEdits';
@@ -6,6 +5,7 @@ import { CHANGE_FIELDS } from '../../../production/changeFields';
 import { listPresentDressers } from '../../../production/records';
 import { getStaffingProblem } from '../../../schedule/staffing';
 import { Chip } from '../../../ui/Chip';
+import { Row } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { Text } from '../../../ui/Text';
 import { useChangeForm, useFormValues } from '../formContext';

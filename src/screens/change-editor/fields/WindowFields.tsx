@@ -1,4 +1,3 @@
-import { Row } from '../../../ui/layout';
 import type { ReactElement } from 'react';
 import { restoreWindow, setUntimed, setWindowStart } from '../../../edits/change-form/fieldEdits';
 import { findAdjacentChanges } from '../../../edits/cueOrder';
@@ -6,7 +5,7 @@ import { getChangeName } from '../../../production/changeNames';
 import { Chip } from '../../../ui/Chip';
 import { FieldRow } from '../../../ui/Field';
 import { FormTextField } from '../../../ui/FormTextField';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { Text } from '../../../ui/Text';
 import { useChangeForm, useFormValues } from '../formContext';

@@ -1,4 +1,3 @@
-import { findBusyResources } from '../../../schedule/busyResources';
 import { describeTeamAndTurn } from '../../../components/changeRowText';
 import { formatWindow, NOT_TIMED } from '../../../format/showClock';
 import { formatList, joinParts } from '../../../format/text';
@@ -6,6 +5,7 @@ import { formatChangeNames, resolveNames } from '../../../production/changeNames
 import { describeLooks } from '../../../production/looks';
 import { getRecordName } from '../../../production/records';
 import type { Production, QuickChange } from '../../../production/schema';
+import { findBusyResources } from '../../../schedule/busyResources';
 import { getResourceIds, type ResourceType } from '../../../schedule/schedule';
 import { getStaffingProblem, STAFFING_LABELS } from '../../../schedule/staffing';
 import type { FieldGroup } from '../useEditorFocus';

@@ -1,10 +1,10 @@
-import { findBusyResources } from '../../../schedule/busyResources';
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { toPreviewChange, type ChangeFormValues } from '../../../edits/change-form/formValues';
 import { getChangeName } from '../../../production/changeNames';
 import { getRecords } from '../../../production/records';
 import type { QuickChange } from '../../../production/schema';
+import { findBusyResources } from '../../../schedule/busyResources';
 import type { ResourceType } from '../../../schedule/schedule';
 import { useChangeForm } from '../formContext';
 

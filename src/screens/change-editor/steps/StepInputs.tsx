@@ -1,4 +1,3 @@
-import { Row } from '../../../ui/layout';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useWindowDimensions, type TextInputInstance } from 'react-native';
@@ -9,7 +8,7 @@ import { patchStep } from '../../../edits/change-form/stepEdits';
 import { formatSuggestion, suggestSteps, type StepSuggestion } from '../../../schedule/suggestions';
 import { DragHandle } from '../../../ui/DragHandle';
 import { FieldError } from '../../../ui/Field';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { Input, WrappingInput } from '../../../ui/TextField';
 import { createStyleHook, SPACE } from '../../../ui/theme';

@@ -1,4 +1,3 @@
-import { Row } from '../../../ui/layout';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StepFormFields } from '../../../edits/change-form/formSchema';
@@ -9,7 +8,7 @@ import { SELF_OWNER_ID } from '../../../production/schema';
 import { IconButton } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { ChipField } from '../../../ui/Field';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/theme';
 import { useChangeForm, useFormValues } from '../formContext';
