@@ -28,8 +28,8 @@ function describeVerdict(pairCount: number, verdict: Verdict | undefined): [titl
   const { clearedCount, tightCount } = verdict;
   if (clearedCount === 0)
     return pairCount === 1
-      ? [`${conflictsText} needs your decision`, 'Taking turns does not clear it.']
-      : [`${conflictsText} need your decision`, 'Taking turns does not clear them.'];
+      ? [`${conflictsText} needs your decision`, 'No turns were found that clear it.']
+      : [`${conflictsText} need your decision`, 'No turns were found that clear them.'];
   const subject =
     clearedCount < pairCount
       ? `${clearedCount.toLocaleString('en')} of ${conflictsText}`

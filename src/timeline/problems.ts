@@ -1,9 +1,9 @@
 import { formatClock } from '../format/showClock';
 import { formatCount } from '../format/text';
-import { getChangeName } from '../production/changeNames';
+import { formatChangeNames, getChangeName } from '../production/changeNames';
+import { getRecordName } from '../production/records';
 import type { Production } from '../production/schema';
 import { getConflicts, type ConflictGroup } from '../schedule/conflicts';
-import { describeResource } from '../schedule/conflictText';
 import type { Interval } from '../schedule/intervals';
 import { getSchedule, type Booking, type ResourceType } from '../schedule/schedule';
 import { getStaffingProblem, STAFFING_LABELS } from '../schedule/staffing';
@@ -25,7 +25,9 @@ export function comparePositions(first: ProblemPosition, second: ProblemPosition
 }
 
 function createConflictProblem(production: Production, group: ConflictGroup): Problem {
-  const changeIds = group.claims.map(({ booking }) => booking.change.id);
+  const changes = group.claims.map(({ booking }) => booking.change);
+  const changeIds = changes.map(({ id }) => id);
+  const resourceName = getRecordName(production, group.resourceType, group.resourceId);
   const [first, second] = group.claims;
   return {
     key: `conflict ${group.resourceId} ${changeIds[0]}`,
@@ -35,7 +37,7 @@ function createConflictProblem(production: Production, group: ConflictGroup): Pr
     laneType: group.resourceType,
     laneId: group.resourceId,
     changeIds,
-    description: `${describeResource(production, group)} has ${formatCount(group.pairCount, 'conflict')}`,
+    description: `${resourceName} has ${formatCount(group.pairCount, 'conflict')}: ${formatChangeNames(production, changes)}`,
   };
 }
 

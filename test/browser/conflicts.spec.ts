@@ -70,6 +70,19 @@ for (const [name, prepare] of [
   });
 }
 
+test('“Turns only” applies what the verdict promises, and changes no team', async ({ app }) => {
+  const buildClash = (windowStartSec, totalSec) =>
+    ['SR', 'SL'].map((station) => ({ windowStartSec, station, steps: [totalSec] }));
+  await app.seedProduction(buildProduction([...buildClash(0, 15), ...buildClash(600, 50)]));
+  await app.openTab('Conflicts');
+  await expect(app.getText('1 of 2 conflicts clears if changes take turns')).toBeVisible();
+  await app.tap('Fix dresser conflicts');
+  await app.tap('Turns only', 'radio');
+  await expect(app.getText('This plan sets 2 turns and changes no team.')).toBeVisible();
+  await app.tap('Apply here');
+  await expect(app.getText('1 conflict needs your decision')).toBeVisible();
+});
+
 test('one tap marks the nine changes of the play that have no dresser as self-changes', async ({ app }) => {
   await app.seedProduction(await importSample('plays/dream-for-eight.csv'));
   await app.openTab('Conflicts');

@@ -17,7 +17,7 @@ import { VerdictCard } from './VerdictCard';
 
 /** A heading and the card that fits under the verdict on a phone. */
 const FIRST_PAINT_ROW_COUNT = 2;
-const BATCH_ROW_COUNT = 4;
+const BATCH_ROW_COUNT = 6;
 const RENDERED_SCREEN_COUNT = 4;
 
 /** Without `offersTimeline`, the timeline is shown elsewhere or has nothing to show. */

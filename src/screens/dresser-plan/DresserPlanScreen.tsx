@@ -10,13 +10,37 @@ import { CoverField } from './CoverField';
 import { PlanPreview } from './PlanPreview';
 import { SearchedPlan } from './SearchedPlan';
 
-const MODE_LABELS = { search: 'Share out', substitute: 'One substitute' };
+const CONFLICT_MODE_LABELS = { full: 'Turns and teams', turns: 'Turns only' };
+const ABSENCE_MODE_LABELS = { search: 'Share out', substitute: 'One substitute' };
+
+function ConflictPlan({ production }: { production: Production }): ReactElement {
+  const [mode, setMode] = useState<keyof typeof CONFLICT_MODE_LABELS>('full');
+  return (
+    <SearchedPlan
+      production={production}
+      keepsTeams={mode === 'turns'}
+      controls={
+        <SegmentedControl
+          label="What may change"
+          labelsByValue={CONFLICT_MODE_LABELS}
+          value={mode}
+          onChange={setMode}
+        />
+      }
+    />
+  );
+}
 
 function AbsencePlan({ production, absent }: { production: Production; absent: Dresser }): ReactElement {
-  const [mode, setMode] = useState<keyof typeof MODE_LABELS>('search');
+  const [mode, setMode] = useState<keyof typeof ABSENCE_MODE_LABELS>('search');
   const [substituteName, setSubstituteName] = useState<string>();
   const modeControl = (
-    <SegmentedControl label="How to cover" labelsByValue={MODE_LABELS} value={mode} onChange={setMode} />
+    <SegmentedControl
+      label="How to cover"
+      labelsByValue={ABSENCE_MODE_LABELS}
+      value={mode}
+      onChange={setMode}
+    />
   );
   if (mode === 'search')
     return <SearchedPlan production={production} absentId={absent.id} controls={modeControl} />;
@@ -55,7 +79,7 @@ export function DresserPlanScreen({ route }: ScreenProps<'DresserPlan'>): ReactE
       {absent ? (
         <AbsencePlan production={production} absent={absent} />
       ) : (
-        <SearchedPlan production={production} />
+        <ConflictPlan production={production} />
       )}
     </Screen>
   );

@@ -13,13 +13,18 @@ import { Text } from '../../ui/Text';
 import { ExtraDresserNotice } from './ExtraDresserNotice';
 import { PlanPreview } from './PlanPreview';
 
-type Props = { production: Production; absentId?: string; controls?: ReactNode };
+type Props = { production: Production; absentId?: string; keepsTeams?: boolean; controls: ReactNode };
 
 /** Searches for turns and teams in the background, then previews them. */
-export function SearchedPlan({ production, absentId, controls }: Props): ReactElement {
+export function SearchedPlan({ production, absentId, keepsTeams = false, controls }: Props): ReactElement {
   const navigation = useRootNavigation();
   const [progress, setProgress] = useState(0);
-  const { result: plan } = usePlanSearch(searchPlan, { production, absentId, onProgress: setProgress });
+  const { result: plan } = usePlanSearch(searchPlan, {
+    production,
+    absentId,
+    keepsTeams,
+    onProgress: setProgress,
+  });
   if (!plan)
     return (
       <>
@@ -40,10 +45,10 @@ export function SearchedPlan({ production, absentId, controls }: Props): ReactEl
       absentName={getRecordName(production, 'dresser', absentId ?? null)}
       description="Applied the dresser plan"
       controls={controls}
-      note={describePlanScope(production, plan)}
-      renderAdvice={(planned) => (
-        <ExtraDresserNotice production={production} planned={planned} absentId={absentId} />
-      )}
+      note={describePlanScope(production, { ...plan, isProvenBest: plan.isProvenBest && !keepsTeams })}
+      renderAdvice={(planned) =>
+        !keepsTeams && <ExtraDresserNotice production={production} planned={planned} absentId={absentId} />
+      }
     />
   );
 }

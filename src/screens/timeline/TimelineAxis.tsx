@@ -8,11 +8,21 @@ import { Text } from '../../ui/Text';
 import { createStyleHook } from '../../ui/theme';
 import { DEMAND_HEIGHT, DemandChart } from './DemandChart';
 import { PlotArea, type PlotProps } from './PlotArea';
-import { getVisibleBox } from './plotScale';
+import { getVisibleBox, type PlotScale } from './plotScale';
 
 const LABEL_ROW_HEIGHT = 20;
-const MIN_TICK_SPACING = 58;
+const TICK_LABEL_WIDTH = 58;
 const MIN_SECTION_WIDTH = 16;
+
+/** Leaves out the ticks whose label an edge of the viewport would cut. */
+function listLabeledTicks({ viewport, overscan, pointsPerSec }: PlotScale): number[] {
+  const labelSpanSec = TICK_LABEL_WIDTH / pointsPerSec;
+  return listTicks(overscan, labelSpanSec).filter((tickSec) =>
+    [viewport.startSec, viewport.endSec].every(
+      (edgeSec) => edgeSec <= tickSec || edgeSec >= tickSec + labelSpanSec,
+    ),
+  );
+}
 
 /** The sections and the show clock, above the count of dressers. */
 export function TimelineAxis({ production, ...plot }: PlotProps & { production: Production }): ReactElement {
@@ -20,9 +30,6 @@ export function TimelineAxis({ production, ...plot }: PlotProps & { production: 
   const { scale } = plot;
   const sections = getSectionSpans(production);
   const clockTop = sections.length > 0 ? LABEL_ROW_HEIGHT : 0;
-  const ticks = listTicks(scale.overscan, MIN_TICK_SPACING / scale.pointsPerSec).filter(
-    (tick) => scale.getX(tick) + MIN_TICK_SPACING <= scale.canvasWidth,
-  );
   return (
     <Row aria-hidden gap="none" style={styles.axis}>
       <Text variant="small" color="muted" style={{ width: scale.labelWidth }}>
@@ -42,7 +49,7 @@ export function TimelineAxis({ production, ...plot }: PlotProps & { production: 
               {span.section}
             </Text>
           ))}
-        {ticks.map((tick) => (
+        {listLabeledTicks(scale).map((tick) => (
           <Text
             key={tick}
             variant="small"
