@@ -32,7 +32,7 @@ function describeVerdict(pairCount: number, verdict: Verdict | undefined): [titl
       : [`${conflictsText} need your decision`, 'No turns were found that clear them.'];
   const subject =
     clearedCount < pairCount
-      ? `${clearedCount.toLocaleString('en')} of ${conflictsText}`
+      ? `${clearedCount} of ${conflictsText}`
       : joinParts([pairCount > 1 && 'All', conflictsText], ' ');
   const tightText = `, but leave ${formatCount(tightCount, 'change')} under ${MIN_SPARE_BUFFER_SEC} s to spare`;
   return [

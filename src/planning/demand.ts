@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import { memoizeByLists } from '../production/memoize';
 import type { Interval } from '../schedule/intervals';
 import { getSchedule, SCHEDULE_LISTS } from '../schedule/schedule';
-import { findHeaviestWorkload, getTurnRange, type TurnRange } from './turnRange';
+import { findPeakWorkload, getTurnRange, type TurnRange } from './turnRange';
 
 export type DemandSegment = Interval & { dresserCount: number };
 
@@ -57,7 +57,7 @@ export const getUnavoidableDemand = memoizeByLists(SCHEDULE_LISTS, (production):
     dresserCount: getTeamSize(range),
   }));
   const demand = createDemand(sumSegments(compulsoryParts));
-  const workload = findHeaviestWorkload(ranges, getTeamSize, (workSec, lengthSec) =>
+  const workload = findPeakWorkload(ranges, getTeamSize, (workSec, lengthSec) =>
     Math.ceil(workSec / lengthSec),
   );
   if (!workload || workload.score <= (demand.peak?.dresserCount ?? 0)) return demand;

@@ -7,10 +7,10 @@ function describeGain(changes) {
   const production = buildProduction(
     changes.map((fields) => ({ windowStartSec: 0, steps: [50], ...fields })),
   );
-  const [planned, reinforced] = [tryPlan, tryExtraDresser].map((search) =>
+  const [planned, plannedWithExtra] = [tryPlan, tryExtraDresser].map((search) =>
     completeSearch(search(production, {})),
   );
-  return compareWithExtraDresser(production, planned, reinforced).description;
+  return compareWithExtraDresser(production, planned, plannedWithExtra).description;
 }
 
 test('one more dresser takes one of two simultaneous changes that have nobody', () => {

@@ -24,13 +24,13 @@ function describeReduction(count: number, reducedCount: number, singular: string
   return reducedCount === 0 ? `the ${countText}` : `${count - reducedCount} of the ${countText}`;
 }
 
-/** Compares two plans of `production`: `planned`, and `reinforced` with one more dresser. */
+/** Compares two plans of `production`: `planned`, and `plannedWithExtra` with one more dresser. */
 export function compareWithExtraDresser(
   production: Production,
   planned: Production,
-  reinforced: Production,
+  plannedWithExtra: Production,
 ): ExtraDresserGain {
-  const [before, after] = [planned, reinforced].map((next) => evaluatePlan(production, next));
+  const [before, after] = [planned, plannedWithExtra].map((next) => evaluatePlan(production, next));
   const reductions = [
     describeReduction(
       before.unstaffed.length,
@@ -46,12 +46,12 @@ export function compareWithExtraDresser(
     ),
     describeReduction(before.madeLate.length, after.madeLate.length, 'new overrun'),
     describeReduction(before.madeTight.length, after.madeTight.length, 'tight wait'),
-    describeReduction(getConflicts(planned).pairCount, getConflicts(reinforced).pairCount, 'conflict'),
+    describeReduction(getConflicts(planned).pairCount, getConflicts(plannedWithExtra).pairCount, 'conflict'),
   ].filter(Boolean);
   if (reductions.length === 0 || after.cost >= before.cost)
     return { description: 'One more dresser would clear none of this', helpedChanges: [] };
   const helpedChanges = getSchedule(planned).understaffed.filter(
-    (change) => (findChange(reinforced, change.id)?.dresserIds.length ?? 0) > change.dresserIds.length,
+    (change) => (findChange(plannedWithExtra, change.id)?.dresserIds.length ?? 0) > change.dresserIds.length,
   );
   return { description: `One more dresser would clear ${formatList(reductions)}`, helpedChanges };
 }

@@ -52,7 +52,7 @@ export function describeConflictCounts(previous: Production, next: Production): 
   const [oldCount, newCount] = [previous, next].map((production) => getConflicts(production).pairCount);
   return oldCount === newCount
     ? ''
-    : `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount.toLocaleString('en')}`;
+    : `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount}`;
 }
 
 /** Formats "This plan sets 30 turns and changes no team.", and calls it the best only if that is proven. */

@@ -12,7 +12,7 @@ export function getTurnRange(booking: Booking): TurnRange {
   return { startSec, endSec, booking, totalSec };
 }
 
-/** Keeps `findHeaviestWorkload` linear. The workload of a subset is still a lower bound. */
+/** Keeps `findPeakWorkload` linear. The workload of a subset is still a lower bound. */
 const MAX_NEIGHBOR_COUNT = 24;
 
 /** `ranges` all lie inside the interval, and are sorted by end. */
@@ -22,13 +22,13 @@ type Workload = Interval & { ranges: TurnRange[]; score: number };
  * Finds the interval with the highest positive `getScore` among those that enclose neighboring `ranges`.
  * `workSec` is the weighted sum of their totals, which no order of turns moves out of the interval.
  */
-export function findHeaviestWorkload(
+export function findPeakWorkload(
   ranges: readonly TurnRange[],
   getWeight: (range: TurnRange) => number,
   getScore: (workSec: number, lengthSec: number) => number,
 ): Workload | null {
   const byStart = [...ranges].sort((first, second) => first.startSec - second.startSec);
-  let heaviest: Workload | null = null;
+  let peak: Workload | null = null;
   byStart.forEach(({ startSec }, firstIndex) => {
     const byEnd = byStart
       .slice(firstIndex, firstIndex + MAX_NEIGHBOR_COUNT)
@@ -37,9 +37,9 @@ export function findHeaviestWorkload(
     byEnd.forEach((range, index) => {
       workSec += getWeight(range) * range.totalSec;
       const score = getScore(workSec, range.endSec - startSec);
-      if (score > (heaviest?.score ?? 0))
-        heaviest = { startSec, endSec: range.endSec, ranges: byEnd.slice(0, index + 1), score };
+      if (score > (peak?.score ?? 0))
+        peak = { startSec, endSec: range.endSec, ranges: byEnd.slice(0, index + 1), score };
     });
   });
-  return heaviest;
+  return peak;
 }

@@ -26,16 +26,16 @@ function countNewlyTight(previous: Production, next: Production): number {
   return next.changes.filter((change, index) => isTight(change) && !isTight(previous.changes[index])).length;
 }
 
-/** Plans turns only. A conflict that the plan trades for another conflict or a warning does not count as cleared. */
+/** Plans turns only. A conflict that the plan replaces with another conflict or a warning does not count as cleared. */
 export function* searchVerdict(production: Production): Generator<number, Verdict> {
   const planned = yield* tryPlan(production, { keepsTeams: true });
   const { pairs: newPairs, warnings: newWarnings } = findNewProblems(production, planned);
   yield 1;
-  const tradedChanges = [
+  const regressedChanges = [
     ...newPairs.flatMap((pair) => [pair.changeA, pair.changeB]),
     ...newWarnings.flatMap((warning) => warning.changes),
   ];
-  const tradedIds = new Set(tradedChanges.map((change) => change.id));
+  const regressedIds = new Set(regressedChanges.map((change) => change.id));
   const remainingClaims = indexClaims(planned);
   const remainingCount = getConflicts(planned).pairCount + newWarnings.length;
   return {
@@ -46,12 +46,12 @@ export function* searchVerdict(production: Production): Generator<number, Verdic
         remainingClaims.get(getClaimKey(resourceId, change)),
       );
       const remains = first !== undefined && second !== undefined && isOverlapping(first, second);
-      return !remains && !tradedIds.has(changeA.id) && !tradedIds.has(changeB.id);
+      return !remains && !regressedIds.has(changeA.id) && !regressedIds.has(changeB.id);
     },
     isGroupCleared: ({ resourceId, claims }) =>
       claims.every(
         ({ booking: { change } }) =>
-          !remainingClaims.has(getClaimKey(resourceId, change)) && !tradedIds.has(change.id),
+          !remainingClaims.has(getClaimKey(resourceId, change)) && !regressedIds.has(change.id),
       ),
   };
 }

@@ -53,12 +53,12 @@ test.describe('with one dresser conflict', () => {
   });
 });
 
-for (const [name, prepare] of [
+for (const [name, prepareProduction] of [
   ['freshly imported', (production) => production],
   ['approved', approveAll],
 ]) {
   test(`the play, ${name}, goes from 43 conflicts to its one clash in 3 taps`, async ({ app }) => {
-    await app.seedProduction(prepare(await importSample('plays/dream-for-eight.csv')));
+    await app.seedProduction(prepareProduction(await importSample('plays/dream-for-eight.csv')));
     app.resetCounts();
     await app.openTab('Conflicts');
     await expect(app.getText('42 of 43 conflicts clear if changes take turns')).toBeVisible();

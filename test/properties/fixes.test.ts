@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { saveRecord } from '../../src/edits/recordEdits';
-import { getConflictAdvice } from '../../src/planning/conflictAdvice';
-import { applyFix } from '../../src/planning/fix';
-import { getStaffingAdvice } from '../../src/planning/staffingFixes';
+import { getConflictAdvice } from '../../src/planning/fixes/conflictAdvice';
+import { applyFix } from '../../src/planning/fixes/fix';
+import { getStaffingAdvice } from '../../src/planning/fixes/staffingFixes';
 import { getConflicts, listPairs } from '../../src/schedule/conflicts';
 import { getSchedule } from '../../src/schedule/schedule';
 import { context, editChange } from '../support/builders';
@@ -54,8 +54,8 @@ function listPairKeys(production) {
 const listOverloadKeys = (production) =>
   listOverloads(production, 'releaseSec').map(({ resourceId, timeSec }) => `${resourceId} ${timeSec}`);
 
-/** Calls `check` with every fix that the board offers for random productions, and the production that it gives. */
-function assertForEveryFix(check) {
+/** Calls `assertFix` with every fix that the board offers for random productions, and the production that it gives. */
+function assertForEveryFix(assertFix) {
   let fixCount = 0;
   fc.assert(
     fc.property(productionArbitrary, (previous) => {
@@ -67,7 +67,7 @@ function assertForEveryFix(check) {
         ...getSchedule(previous).understaffed.map((change) => getStaffingAdvice(previous, change)),
       ];
       for (const { pair, fixes } of offers) {
-        for (const fix of fixes) check({ previous, next: applyFix(previous, fix, context), fix, pair });
+        for (const fix of fixes) assertFix({ previous, next: applyFix(previous, fix, context), fix, pair });
         fixCount += fixes.length;
       }
     }),

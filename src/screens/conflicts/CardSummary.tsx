@@ -12,7 +12,9 @@ export function CardSummary({ label, title, badgeText, detail, onPress }: Props)
   return (
     <Touchable label={label} onPress={onPress}>
       <Row wraps spreads gap="xs">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={4}>
+          {title}
+        </Text>
         <Badge tone="danger" text={badgeText} />
       </Row>
       <Text variant="caption" color="muted">

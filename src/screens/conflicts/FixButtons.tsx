@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { useOfferReapproval } from '../../commands/useOfferReapproval';
-import { applyFix, type Fix } from '../../planning/fix';
+import { applyFix, type Fix } from '../../planning/fixes/fix';
 import { Button, ButtonRow } from '../../ui/Button';
 
 export function FixButtons({ fixes }: { fixes: readonly Fix[] }): ReactElement | null {

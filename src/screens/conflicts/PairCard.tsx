@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useOpenChange } from '../../commands/useOpenChange';
 import { formatClock } from '../../format/showClock';
 import { formatList } from '../../format/text';
-import { getConflictAdvice } from '../../planning/conflictAdvice';
+import { getConflictAdvice } from '../../planning/fixes/conflictAdvice';
 import { getPerformerLabel } from '../../production/changeNames';
 import { getRecordName } from '../../production/records';
 import type { Production } from '../../production/schema';

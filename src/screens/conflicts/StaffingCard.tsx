@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useOpenChange } from '../../commands/useOpenChange';
 import { formatWindow } from '../../format/showClock';
 import { formatList, joinParts } from '../../format/text';
-import { getStaffingAdvice } from '../../planning/staffingFixes';
+import { getStaffingAdvice } from '../../planning/fixes/staffingFixes';
 import { getChangeName, resolveNames } from '../../production/changeNames';
 import type { Production, QuickChange } from '../../production/schema';
 import { STAFFING_LABELS } from '../../schedule/staffing';

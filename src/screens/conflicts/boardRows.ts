@@ -1,5 +1,5 @@
-import type { Fix } from '../../planning/fix';
-import { findBulkSelfChangeFix } from '../../planning/staffingFixes';
+import type { Fix } from '../../planning/fixes/fix';
+import { findBulkSelfChangeFix } from '../../planning/fixes/staffingFixes';
 import type { Production } from '../../production/schema';
 import type { BoardItem, BoardSection } from '../../schedule/conflictBoard';
 import { STAFFING_LABELS } from '../../schedule/staffing';

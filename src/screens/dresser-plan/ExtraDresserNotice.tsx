@@ -9,9 +9,10 @@ type Props = { production: Production; planned: Production; absentId?: string };
 
 /** Plans again in the background with one more dresser, and says what that would clear. */
 export function ExtraDresserNotice({ production, planned, absentId }: Props): ReactElement {
-  const { result: reinforced } = usePlanSearch(tryExtraDresser, { production, absentId });
-  if (!reinforced) return <Notice tone="accent" text="Working out what one more dresser would clear…" />;
-  const { description, helpedChanges } = compareWithExtraDresser(production, planned, reinforced);
+  const { result: plannedWithExtra } = usePlanSearch(tryExtraDresser, { production, absentId });
+  if (!plannedWithExtra)
+    return <Notice tone="accent" text="Working out what one more dresser would clear…" />;
+  const { description, helpedChanges } = compareWithExtraDresser(production, planned, plannedWithExtra);
   if (helpedChanges.length === 0) return <Notice tone="accent" text={description} />;
   return <CueListNotice production={planned} tone="accent" title={description} changes={helpedChanges} />;
 }

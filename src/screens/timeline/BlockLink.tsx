@@ -9,15 +9,21 @@ import { Hatch } from '../../ui/Hatch';
 import { acceptTap } from '../../ui/tapGuard';
 import { Text } from '../../ui/Text';
 import { createStyleHook } from '../../ui/theme';
-import { getRowMetrics } from './LaneBars';
 import { getVisibleBox, type PlotScale } from './plotScale';
+import type { RowMetrics } from './rowMetrics';
 
-type Props = { production: Production; block: StackedBlock; scale: PlotScale; onPress: () => void };
+type Props = {
+  production: Production;
+  block: StackedBlock;
+  scale: PlotScale;
+  metrics: RowMetrics;
+  onPress: () => void;
+};
 
 /** The label, overrun and touch target that lie over a block's bars. */
-export function BlockLink({ production, block, scale, onPress }: Props): ReactElement {
+export function BlockLink({ production, block, scale, metrics, onPress }: Props): ReactElement {
   const styles = useStyles();
-  const { rowHeight, centerY, barHeight } = getRowMetrics(scale);
+  const { rowHeight, centerY, barHeight } = metrics;
   const { change, window } = block.booking;
   const top = block.rowIndex * rowHeight;
   const overrunBox = getVisibleBox(scale, { startSec: window.endSec, endSec: block.endSec });

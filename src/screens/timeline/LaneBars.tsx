@@ -3,18 +3,9 @@ import Svg, { Path } from 'react-native-svg';
 import type { Interval } from '../../schedule/intervals';
 import { listWalks } from '../../timeline/blocks';
 import type { LaneRows } from '../../timeline/laneLayout';
-import { MIN_TARGET_SIZE, useColors, type ColorName } from '../../ui/theme';
+import { useColors, type ColorName } from '../../ui/theme';
 import { formatBar, type PlotScale } from './plotScale';
-
-/** `centerY` is the middle of the bar, measured from the top of its row. */
-const ROW_METRICS = {
-  overview: { rowHeight: 16, centerY: 8, barHeight: 13, lineHeight: 1 },
-  detailed: { rowHeight: MIN_TARGET_SIZE, centerY: 30, barHeight: 16, lineHeight: 2 },
-};
-
-export function getRowMetrics(scale: PlotScale): typeof ROW_METRICS.overview {
-  return scale.isDetailed ? ROW_METRICS.detailed : ROW_METRICS.overview;
-}
+import type { RowMetrics } from './rowMetrics';
 
 /** The parts of a block, in drawing order. */
 export const PART_COLORS = {
@@ -30,10 +21,15 @@ export const PART_COLORS = {
 type Part = keyof typeof PART_COLORS;
 
 const CONFLICT_BOOKED_OPACITY = 0.4;
+export const WINDOW_HEIGHT = 2;
 export const WALK_HEIGHT = 6;
 
-function buildPaths({ blocks }: LaneRows, scale: PlotScale): Partial<Record<Part, string>> {
-  const { rowHeight, centerY, barHeight, lineHeight } = getRowMetrics(scale);
+function buildPaths(
+  { blocks }: LaneRows,
+  scale: PlotScale,
+  metrics: RowMetrics,
+): Partial<Record<Part, string>> {
+  const { rowHeight, centerY, barHeight } = metrics;
   const paths: Partial<Record<Part, string>> = {};
   for (const block of blocks) {
     const { booking, isConflicted } = block;
@@ -41,7 +37,7 @@ function buildPaths({ blocks }: LaneRows, scale: PlotScale): Partial<Record<Part
       const top = block.rowIndex * rowHeight + centerY - height / 2;
       paths[part] = (paths[part] ?? '') + formatBar(scale, interval, top, height);
     };
-    addBar('window', booking.window, lineHeight);
+    addBar('window', booking.window, WINDOW_HEIGHT);
     addBar(isConflicted ? 'conflictBooked' : 'booked', booking, barHeight);
     addBar(isConflicted ? 'conflictSteps' : 'steps', booking.work, barHeight);
     // In detail the overrun is hatched by BlockLink. In the overview a walk is too short to see.
@@ -51,13 +47,14 @@ function buildPaths({ blocks }: LaneRows, scale: PlotScale): Partial<Record<Part
   return paths;
 }
 
+type Props = { rows: LaneRows; scale: PlotScale; metrics: RowMetrics };
+
 /** Draws any number of blocks as one path for each part. */
-export function LaneBars({ rows, scale }: { rows: LaneRows; scale: PlotScale }): ReactElement {
+export function LaneBars({ rows, scale, metrics }: Props): ReactElement {
   const colors = useColors();
-  const { rowHeight } = getRowMetrics(scale);
-  const paths = buildPaths(rows, scale);
+  const paths = buildPaths(rows, scale, metrics);
   return (
-    <Svg aria-hidden width={scale.canvasWidth} height={rows.rowCount * rowHeight}>
+    <Svg aria-hidden width={scale.canvasWidth} height={rows.rowCount * metrics.rowHeight}>
       {(Object.keys(PART_COLORS) as Part[])
         .filter((part) => paths[part])
         .map((part) => (

@@ -4,7 +4,7 @@ import { Hatch } from '../../ui/Hatch';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE, useColors } from '../../ui/theme';
-import { PART_COLORS, WALK_HEIGHT } from './LaneBars';
+import { PART_COLORS, WALK_HEIGHT, WINDOW_HEIGHT } from './LaneBars';
 
 const SWATCH_SIZE = 12;
 
@@ -33,7 +33,7 @@ export function Legend({ isDetailed }: { isDetailed: boolean }): ReactElement {
     <Row aria-hidden wraps style={styles.legend}>
       <Entry label="Steps" part="steps" />
       <Entry label="Booked" part="booked" />
-      <Entry label="Window" part="window" height={2} />
+      <Entry label="Window" part="window" height={WINDOW_HEIGHT} />
       {isDetailed && <Entry label="Walk" part="walk" height={WALK_HEIGHT} />}
       <Entry label="Conflict" part="conflictSteps" />
       <Entry label="Overrun" part={isDetailed ? undefined : 'overrun'} />

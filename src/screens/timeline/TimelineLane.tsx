@@ -8,14 +8,15 @@ import { acceptTap } from '../../ui/tapGuard';
 import { Text } from '../../ui/Text';
 import { createStyleHook, MIN_TARGET_SIZE, SPACE } from '../../ui/theme';
 import { BlockLink } from './BlockLink';
-import { getRowMetrics, LaneBars } from './LaneBars';
+import { LaneBars } from './LaneBars';
 import { PlotArea, type PlotProps } from './PlotArea';
+import type { RowMetrics } from './rowMetrics';
 import type { Timeline } from './useTimeline';
 
-type Props = PlotProps & { timeline: Timeline; lane: VisibleLane };
+type Props = PlotProps & { timeline: Timeline; lane: VisibleLane; metrics: RowMetrics };
 
 /** While blocks are too small to open, a tap zooms in on the nearest one of this lane. */
-export function TimelineLane({ timeline, lane, ...plot }: Props): ReactElement {
+export function TimelineLane({ timeline, lane, metrics, ...plot }: Props): ReactElement {
   const styles = useStyles();
   const openChange = useOpenChange();
   const laneRef = useRef<ViewInstance>(null);
@@ -53,14 +54,15 @@ export function TimelineLane({ timeline, lane, ...plot }: Props): ReactElement {
           </Text>
         )}
       </View>
-      <PlotArea {...plot} height={rows.rowCount * getRowMetrics(scale).rowHeight}>
-        <LaneBars rows={rows} scale={scale} />
+      <PlotArea {...plot} height={rows.rowCount * metrics.rowHeight}>
+        <LaneBars rows={rows} scale={scale} metrics={metrics} />
         {linkedBlocks.map((block) => (
           <BlockLink
             key={block.booking.change.id}
             production={timeline.production}
             block={block}
             scale={scale}
+            metrics={metrics}
             onPress={() => openChange(block.booking.change)}
           />
         ))}

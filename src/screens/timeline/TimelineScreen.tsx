@@ -36,6 +36,7 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>): ReactElement
   const timeline = useTimeline(useProduction(), route.params);
   const [isList, setIsList] = useState(false);
   const { startSec, endSec } = timeline.viewport;
+  const isShowingProblem = timeline.currentProblem !== undefined && timeline.view.viewport !== null;
   return (
     <Screen
       title="Timeline"
@@ -49,7 +50,8 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>): ReactElement
       }
     >
       <Column gap="none" style={{ paddingHorizontal: useGutter() }}>
-        <BusiestMomentRow production={timeline.production} onShow={timeline.setView} />
+        {/* On a small screen the lane of the problem needs this height. */}
+        {!isShowingProblem && <BusiestMomentRow production={timeline.production} onShow={timeline.setView} />}
         <LaneTypeControl timeline={timeline} />
       </Column>
       {isList ? <BlockList timeline={timeline} /> : <TimelineChart timeline={timeline} />}

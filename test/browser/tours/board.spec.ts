@@ -1,3 +1,4 @@
+import { buildProduction } from '../../support/builders';
 import { expect } from '../fixtures';
 import { describeTour } from './describeTour';
 
@@ -37,6 +38,14 @@ async function visitAbsences(app, inspectScreen) {
   await app.tap('Back');
 }
 
+async function visitEmptyBoards(app, inspectScreen) {
+  for (const [title, change] of Object.entries({ untimed: { windowStartSec: null }, clear: {} })) {
+    await app.seedProduction(buildProduction([change], title));
+    await app.openTab('Conflicts');
+    await inspectScreen(`board-${title}`);
+  }
+}
+
 describeTour(async (app, inspectScreen) => {
   const verdict = app.getControl(/if changes take turns$|needs? your decision$/, 'heading');
   await app.openTab('Conflicts');
@@ -46,6 +55,9 @@ describeTour(async (app, inspectScreen) => {
   await visitAbsences(app, inspectScreen);
   await app.tap(/^Conflicts/, 'radio');
   await inspectScreen('board-conflicts');
+  await app.tapFirst(/^Show all \d+ pairs$/);
+  await inspectScreen('pairs');
+  await app.tap('Back');
   await app.tapFirst(/^(No dresser|Overrun)/, 'radio');
   await inspectScreen('board-changes');
   await app.tap('All', 'radio');
@@ -55,4 +67,5 @@ describeTour(async (app, inspectScreen) => {
   await app.tap('Apply here');
   await expect(verdict).toBeVisible();
   await inspectScreen('board-planned');
+  await visitEmptyBoards(app, inspectScreen);
 });

@@ -1,6 +1,6 @@
-import { addRecords, buildProduction, context, getRecordId, setVenue } from '../../test/support/builders';
-import { saveRecord } from '../edits/recordEdits';
-import { getConflicts, listPairs } from '../schedule/conflicts';
+import { addRecords, buildProduction, context, getRecordId, setVenue } from '../../../test/support/builders';
+import { saveRecord } from '../../edits/recordEdits';
+import { getConflicts, listPairs } from '../../schedule/conflicts';
 import { getConflictAdvice } from './conflictAdvice';
 import { applyFix } from './fix';
 

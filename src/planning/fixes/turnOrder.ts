@@ -1,9 +1,9 @@
 import { minBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { Production, QuickChange } from '../production/schema';
-import type { ConflictPair } from '../schedule/conflicts';
-import { getBooking } from '../schedule/schedule';
-import { getDresserWalkSec } from '../schedule/walks';
+import type { Production, QuickChange } from '../../production/schema';
+import type { ConflictPair } from '../../schedule/conflicts';
+import { getBooking } from '../../schedule/schedule';
+import { getDresserWalkSec } from '../../schedule/walks';
 import { getFit, type Fit } from './fit';
 import { listTurns } from './placement';
 

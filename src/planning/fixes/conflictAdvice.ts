@@ -1,6 +1,6 @@
-import { joinParts } from '../format/text';
-import type { Production, QuickChange } from '../production/schema';
-import type { ConflictPair } from '../schedule/conflicts';
+import { joinParts } from '../../format/text';
+import type { Production, QuickChange } from '../../production/schema';
+import type { ConflictPair } from '../../schedule/conflicts';
 import { createTurnFix, listResourceFixes } from './conflictFixes';
 import type { Fix } from './fix';
 import { findTurnOrder } from './turnOrder';

@@ -1,21 +1,21 @@
 import { difference, sortBy } from 'es-toolkit/array';
-import type { ChangePatch } from '../edits/changes';
-import { formatCount } from '../format/text';
-import { CHANGE_FIELDS } from '../production/changeFields';
-import { getChangeName } from '../production/changeNames';
-import { findChange, getRecordName, listPresentDressers } from '../production/records';
-import type { Dresser, Production, QuickChange } from '../production/schema';
-import { getBooking, getSchedule } from '../schedule/schedule';
+import type { ChangePatch } from '../../edits/changes';
+import { formatCount } from '../../format/text';
+import { CHANGE_FIELDS } from '../../production/changeFields';
+import { getChangeName } from '../../production/changeNames';
+import { findChange, getRecordName, listPresentDressers } from '../../production/records';
+import type { Dresser, Production, QuickChange } from '../../production/schema';
+import { getBooking, getSchedule } from '../../schedule/schedule';
 import type { Fix } from './fix';
 import { describeNewTurn, findPlacement } from './placement';
 
 const SELF_LABEL = CHANGE_FIELDS.isSelfChange.label;
 
 /** Lists the present dressers who are not on the team of `change`, those with the fewest bookings first. */
-export function listSpareDressers(production: Production, change: QuickChange): Dresser[] {
+export function listCandidateDressers(production: Production, change: QuickChange): Dresser[] {
   const bookingsByDresserId = getSchedule(production).byResource.dresser;
-  const spares = listPresentDressers(production).filter(({ id }) => !change.dresserIds.includes(id));
-  return sortBy(spares, [({ id }) => bookingsByDresserId.get(id)?.length ?? 0]);
+  const candidates = listPresentDressers(production).filter(({ id }) => !change.dresserIds.includes(id));
+  return sortBy(candidates, [({ id }) => bookingsByDresserId.get(id)?.length ?? 0]);
 }
 
 /** `newcomerText` names the new dresser, and the new turn if one is needed. */
@@ -38,9 +38,9 @@ export function findTeamPlacement(
 }
 
 function findCoverFix(production: Production, change: QuickChange): Fix | undefined {
-  const candidates = listSpareDressers(production, change).map((spare) => ({
+  const candidates = listCandidateDressers(production, change).map((dresser) => ({
     ...change,
-    dresserIds: [...change.dresserIds, spare.id],
+    dresserIds: [...change.dresserIds, dresser.id],
   }));
   const placement = findTeamPlacement(production, candidates);
   if (!placement) return undefined;

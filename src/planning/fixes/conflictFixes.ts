@@ -1,16 +1,16 @@
 import { sortBy } from 'es-toolkit/array';
-import { replaceTeam } from '../edits/teams';
-import { getChangeName } from '../production/changeNames';
-import { MAX_STATION_CAPACITY } from '../production/limits';
-import { findRecord, getRecordName } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
-import type { ConflictPair } from '../schedule/conflicts';
-import { countAtMost, isOverlapping } from '../schedule/intervals';
-import { getSchedule, getTiming } from '../schedule/schedule';
-import { describeTurnOrder } from '../schedule/turns';
+import { replaceTeam } from '../../edits/teams';
+import { getChangeName } from '../../production/changeNames';
+import { MAX_STATION_CAPACITY } from '../../production/limits';
+import { findRecord, getRecordName } from '../../production/records';
+import type { Production, QuickChange } from '../../production/schema';
+import type { ConflictPair } from '../../schedule/conflicts';
+import { countAtMost, isOverlapping } from '../../schedule/intervals';
+import { getSchedule, getTiming } from '../../schedule/schedule';
+import { describeTurnOrder } from '../../schedule/turns';
 import type { Fix } from './fix';
 import { describeNewTurn, findPlacement } from './placement';
-import { findTeamPlacement, listSpareDressers } from './staffingFixes';
+import { findTeamPlacement, listCandidateDressers } from './staffingFixes';
 import { findTurnOrder, type TurnOrder } from './turnOrder';
 
 export function createTurnFix(production: Production, order: TurnOrder): Fix {
@@ -25,8 +25,8 @@ function findDresserFix(
   { changeA, changeB, resourceId }: ConflictPair,
 ): Fix | undefined {
   const candidates = [changeB, changeA].flatMap((change) =>
-    listSpareDressers(production, change).map((spare) => {
-      const dresserIds = change.dresserIds.map((id) => (id === resourceId ? spare.id : id));
+    listCandidateDressers(production, change).map((dresser) => {
+      const dresserIds = change.dresserIds.map((id) => (id === resourceId ? dresser.id : id));
       return { ...change, ...replaceTeam(change, dresserIds) };
     }),
   );

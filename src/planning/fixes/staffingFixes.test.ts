@@ -1,4 +1,4 @@
-import { buildProduction, context } from '../../test/support/builders';
+import { buildProduction, context } from '../../../test/support/builders';
 import { applyFix } from './fix';
 import { findBulkSelfChangeFix, getStaffingAdvice } from './staffingFixes';
 

@@ -1,10 +1,10 @@
-import { formatClock } from '../format/showClock';
-import { findChange } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
-import { getBooking, getResourceIds } from '../schedule/schedule';
-import { getDresserWalkSec } from '../schedule/walks';
+import { formatClock } from '../../format/showClock';
+import { findChange } from '../../production/records';
+import type { Production, QuickChange } from '../../production/schema';
+import { getBooking, getResourceIds } from '../../schedule/schedule';
+import { getDresserWalkSec } from '../../schedule/walks';
 import { getFit, listHolders } from './fit';
-import { getTurnRange } from './turnRange';
+import { getTurnRange } from '../turnRange';
 
 /** Bounds the work for one card when hundreds of changes overlap. */
 const MAX_TURN_COUNT = 12;

@@ -1,10 +1,10 @@
 import { minBy, partition, sortBy } from 'es-toolkit/array';
-import type { Production, QuickChange } from '../production/schema';
-import type { ConflictPair } from '../schedule/conflicts';
-import { isOverlapping } from '../schedule/intervals';
-import { getCapacity, getSchedule } from '../schedule/schedule';
-import { getDresserWalkSec } from '../schedule/walks';
-import { getTurnRange, type TurnRange } from './turnRange';
+import type { Production, QuickChange } from '../../production/schema';
+import type { ConflictPair } from '../../schedule/conflicts';
+import { isOverlapping } from '../../schedule/intervals';
+import { getCapacity, getSchedule } from '../../schedule/schedule';
+import { getDresserWalkSec } from '../../schedule/walks';
+import { getTurnRange, type TurnRange } from '../turnRange';
 
 /** Every order of this many changes is tried. */
 const MAX_QUEUE_LENGTH = 4;
@@ -55,8 +55,11 @@ export function findTurnShortfall(production: Production, pair: ConflictPair): T
     ({ booking }) => booking.change === changeA || booking.change === changeB,
   );
   if (own.length < 2) return undefined;
-  const rivals = others.filter((other) => own.some((range) => isOverlapping(range, other)));
-  const members = [...own, ...sortBy(rivals, [(range) => range.endSec - range.startSec - range.totalSec])];
+  const overlapping = others.filter((other) => own.some((range) => isOverlapping(range, other)));
+  const members = [
+    ...own,
+    ...sortBy(overlapping, [(range) => range.endSec - range.startSec - range.totalSec]),
+  ];
   for (let length = own.length; length <= Math.min(members.length, MAX_QUEUE_LENGTH); length += 1) {
     const results = listPermutations(members.slice(0, length)).map((order) =>
       queueInOrder(production, order, resourceType === 'dresser'),

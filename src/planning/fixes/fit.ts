@@ -1,8 +1,8 @@
-import { findChange } from '../production/records';
-import type { Production, QuickChange } from '../production/schema';
-import { findOverloads, getOverlapSec, isOverlapping, type Interval } from '../schedule/intervals';
-import { getBooking, getCapacity, getSchedule, type Booking } from '../schedule/schedule';
-import { getDresserWalkSec, getLongestDresserWalkSec } from '../schedule/walks';
+import { findChange } from '../../production/records';
+import type { Production, QuickChange } from '../../production/schema';
+import { findOverloads, getOverlapSec, isOverlapping, type Interval } from '../../schedule/intervals';
+import { getBooking, getCapacity, getSchedule, type Booking } from '../../schedule/schedule';
+import { getDresserWalkSec, getLongestDresserWalkSec } from '../../schedule/walks';
 
 /**
  * How a proposed version of a change fits among the other changes. "free" clashes with none, "noWorse"
