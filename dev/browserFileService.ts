@@ -16,7 +16,7 @@ async function downloadBlob(fileName: string, blob: Blob): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
-function toPickedFile(file: File): PickedFile {
+function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     byteCount: file.size,
@@ -57,7 +57,7 @@ export const browserFileService: FileService = {
 
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
-    return file ? toPickedFile(file) : null;
+    return file ? createPickedFile(file) : null;
   },
 
   subscribeToReceivedFiles(listener) {
@@ -79,7 +79,7 @@ export const browserFileService: FileService = {
   async getReceivedFile(fileUri) {
     const file = droppedFilesByUri.get(fileUri);
     if (!file) throw new Error(`No dropped file has the URI ${fileUri}`);
-    return toPickedFile(file);
+    return createPickedFile(file);
   },
 
   clearCache: removePrintFrame,

@@ -12,12 +12,12 @@ function createKey(...parts: (string | number | null)[]): string | null {
   return parts.includes(null) ? null : normalizeName(JSON.stringify(parts));
 }
 
-function keyRecord(production: Production, record: NamedRecord): KeyedItem {
+function createKeyedRecord(production: Production, record: NamedRecord): KeyedItem {
   const performer = 'performerId' in record ? getRecordName(production, 'performer', record.performerId) : '';
   return { id: record.id, keys: [record.id, createKey(performer, record.name), createKey(record.name)] };
 }
 
-function keyChange(production: Production, change: QuickChange): KeyedItem {
+function createKeyedChange(production: Production, change: QuickChange): KeyedItem {
   const { id, cueLabel, windowStartSec } = change;
   const { performer, fromLook, toLook } = resolveNames(production, change);
   const keys = [
@@ -59,9 +59,9 @@ function matchItems(sources: KeyedItem[], targets: KeyedItem[]): [string, string
 export function matchIds(source: Production, target: Production): IdMap {
   const [sourceLists, targetLists] = [source, target].map((production) => [
     ...RECORD_TYPES.map((type) =>
-      getRecords(production, type).map((record) => keyRecord(production, record)),
+      getRecords(production, type).map((record) => createKeyedRecord(production, record)),
     ),
-    production.changes.map((change) => keyChange(production, change)),
+    production.changes.map((change) => createKeyedChange(production, change)),
   ]);
   return new Map(sourceLists.flatMap((sources, index) => matchItems(sources, targetLists[index])));
 }

@@ -10,7 +10,7 @@ const production = buildProduction();
 const runThrough = startRunThrough(null, 0, 1000);
 const sheetFilter = { type: 'dresser', id: production.dressers[0].id };
 const text = serializeBackup(production, { ...EMPTY_WORKSPACE, runThrough, sheetFilter });
-const encodeWith = (entries) => Buffer.from(JSON.stringify({ ...JSON.parse(text), ...entries }));
+const encodeBackup = (entries) => Buffer.from(JSON.stringify({ ...JSON.parse(text), ...entries }));
 
 test('a backup carries the run-through, but not the filter', () => {
   expect(JSON.parse(text).workspace).toEqual({ runThrough });
@@ -31,7 +31,7 @@ test('a backup has the run-through that a full store could not save', async () =
 });
 
 test('a damaged run-through is named, and the production is read', () => {
-  expect(readBackup(encodeWith({ workspace: { runThrough: { marks: 7 } } }))).toEqual({
+  expect(readBackup(encodeBackup({ workspace: { runThrough: { marks: 7 } } }))).toEqual({
     production,
     workspace: {},
     damagedFields: ['runThrough'],
@@ -39,7 +39,7 @@ test('a damaged run-through is named, and the production is read', () => {
 });
 
 test('a filter in a backup is ignored', () => {
-  expect(readBackup(encodeWith({ workspace: { sheetFilter } })).workspace).toEqual({});
+  expect(readBackup(encodeBackup({ workspace: { sheetFilter } })).workspace).toEqual({});
 });
 
 test.each([
@@ -47,15 +47,15 @@ test.each([
   ['is truncated', Buffer.from(text.slice(0, -1))],
   ['is an array', Buffer.from('[]')],
   ['is not UTF-8', Buffer.from([0xff, 0xfe, 0x7b])],
-  ['has a number as its title', encodeWith({ title: 7 })],
-  ['has an unknown key', encodeWith({ extra: true })],
-  ['refers to a missing dresser', encodeWith({ dressers: [] })],
+  ['has a number as its title', encodeBackup({ title: 7 })],
+  ['has an unknown key', encodeBackup({ extra: true })],
+  ['refers to a missing dresser', encodeBackup({ dressers: [] })],
 ])('a file that %s is refused in plain words', (_, bytes) => {
   expect(() => readBackup(bytes)).toThrow('This file is damaged or is not a Quick Change backup.');
 });
 
 test('a backup of a newer version asks for an update', () => {
-  expect(() => readBackup(encodeWith({ schemaVersion: 99 }))).toThrow('Update the app');
+  expect(() => readBackup(encodeBackup({ schemaVersion: 99 }))).toThrow('Update the app');
 });
 
 test.each([

@@ -18,7 +18,7 @@ const restoredByFormat1 = {
   createdAt: original.createdAt,
 };
 
-function planWith({
+function buildReplacement({
   local = restored,
   localFields = {},
   backup = edited,
@@ -53,7 +53,7 @@ describe.each([
   test('keeps its filter and Wings position when replaced', async () => {
     const app = await launchStore();
     app.dispatch(addProduction(() => local, buildDeviceFields(local)));
-    const { production, workspace } = planWith({ local, localFields: app.getWorkspace() });
+    const { production, workspace } = buildReplacement({ local, localFields: app.getWorkspace() });
     app.dispatch(replaceOpenProduction(production, workspace));
     await app.dispatch(flushWrites());
     const restarted = await relaunchStore(app);
@@ -62,7 +62,7 @@ describe.each([
   });
 
   test('keeps its run-through if the backup has none', () => {
-    const { workspace } = planWith({
+    const { workspace } = buildReplacement({
       local,
       localFields: { runThrough: startRunThrough(local.changes[1].id, 0, 0) },
     });
@@ -81,7 +81,7 @@ test.each([
   ['unshared', getTimestamp(12)],
   ['newer', getTimestamp(16)],
 ])('localEdits is %p for a copy edited at %s', (expected, updatedAt) => {
-  expect(planWith({ local: { ...restored, updatedAt } }).localEdits).toBe(expected);
+  expect(buildReplacement({ local: { ...restored, updatedAt } }).localEdits).toBe(expected);
 });
 
 test.each([
@@ -89,7 +89,7 @@ test.each([
   [false, 1000],
 ])('localRun.isNewer is %p for a run started at %p ms', (isNewer, startMs) => {
   const runThrough = startRunThrough(null, 0, startMs);
-  const { localRun } = planWith({
+  const { localRun } = buildReplacement({
     localFields: { runThrough },
     backupFields: { runThrough: startRunThrough(null, 0, 2000) },
   });
@@ -101,15 +101,22 @@ test.each([
   ['is kept if the backup has none', restored, {}, { revision: 2 }],
   ['is dropped if every id changes', restoredByFormat1, {}, null],
 ])('the revision log %s', (_, local, backupFields, expected) => {
-  const { workspace } = planWith({ local, localFields: { revisionLog: { revision: 2 } }, backupFields });
+  const { workspace } = buildReplacement({
+    local,
+    localFields: { revisionLog: { revision: 2 } },
+    backupFields,
+  });
   expect(workspace.revisionLog).toEqual(expected);
 });
 
 test('the title follows the backup', () => {
-  expect(planWith({ backup: { ...edited, title: 'Tour' } }).production.title).toBe('Tour');
+  expect(buildReplacement({ backup: { ...edited, title: 'Tour' } }).production.title).toBe('Tour');
 });
 
 test('the local title stays if another production has that of the backup', () => {
-  const { production } = planWith({ local: { ...restored, title: 'Mine' }, titles: ['Mine', 'Test show'] });
+  const { production } = buildReplacement({
+    local: { ...restored, title: 'Mine' },
+    titles: ['Mine', 'Test show'],
+  });
   expect(production.title).toBe('Mine');
 });

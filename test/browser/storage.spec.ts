@@ -31,7 +31,7 @@ test.describe('an edit in a full store', () => {
   });
 
   test('shows "Not saved" with the production and the cause', async ({ page }) => {
-    await expect(page.getByRole('alert')).toContainText('Not saved“Test show”: Storage is full');
+    await expect(page.getByRole('alert')).toContainText(/^Not saved.*“Test show”: Storage is full/);
   });
 
   test('asks before leaving', async ({ app }) => {
@@ -53,6 +53,19 @@ test.describe('an edit in a full store', () => {
     const { text } = await app.downloadFile('Share a backup file');
     expect(JSON.parse(text).venue).toBe('The Studio Theatre');
   });
+});
+
+test('a backup has the measurements of a run-through that filled the store', async ({ app, page }) => {
+  await app.seedProduction(buildProduction());
+  await app.tap('Production menu');
+  await app.tap('Time a run-through');
+  await app.tap('Start the clock');
+  await fillStorage(page);
+  await app.tapFirst(/^Next exit/);
+  await app.tapFirst(/^Entrance /);
+  await app.tap('Retry');
+  const { text } = await app.downloadFile('Share a backup file');
+  expect(JSON.parse(text).workspace.runThrough.marks).toMatchObject([{ type: 'exit' }, { type: 'entrance' }]);
 });
 
 test('a wiped key-value store is recovered at launch, and the user is told', async ({ app, page }) => {

@@ -40,7 +40,7 @@ async function expectStateAfterRestart(storages, id, allowedStates) {
 }
 
 /**
- * Creates, edits and deletes a production. `fault` is "reject" or "wipe", and strikes at write number
+ * Creates, edits and deletes a production. `fault` is "reject" or "wipe", and is injected at write number
  * `faultIndex`. Without one, it restarts from the state before every write instead. Returns the write count.
  */
 async function runScenario(initial, commands, fault?, faultIndex?) {

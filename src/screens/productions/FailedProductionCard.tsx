@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { useDialogs } from '../../ui/useDialogs';
 import { useEntryCommands } from './useEntryCommands';
 
@@ -58,4 +59,4 @@ export function FailedProductionCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, padding: SPACE.lg } });
