@@ -1,7 +1,7 @@
 import { buildDefaultName, buildFileName } from '../paperwork/fileName';
 import type { Production } from '../production/schema';
+import { EMPTY_PRODUCTION } from '../spreadsheet/emptyProduction';
 import { renderWorkbook, XLSX_MIME_TYPE } from '../spreadsheet/export/productionWorkbook';
-import { EMPTY_PRODUCTION } from '../spreadsheet/import/importPreview';
 import { selectProduction } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';
 import { useServices } from '../store/useServices';

@@ -4,6 +4,7 @@ import type { ChartReading } from '../../spreadsheet/import/chartContent';
 import { setAnswer } from '../../spreadsheet/import/importChoices';
 import { describeProblem } from '../../spreadsheet/import/importLog';
 import { ScrollArea } from '../../ui/ScrollArea';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { SplitView, useIsWide } from '../../ui/SplitView';
 import { ChartPreview } from './chart/ChartPreview';
 import { NewNamesCard } from './NewNamesCard';
@@ -28,6 +29,7 @@ export function ChartPanes({ draft, commands, reading, header }: Props): ReactEl
           onAnswer={(answer) => commands.setChoices(setAnswer(choices, question.id, answer))}
         />
       ))}
+      {preview.newNames.length > 0 && <SectionHeading>To be created</SectionHeading>}
       <NewNamesCard names={preview.newNames} />
       <ListNotice
         title="About this file"

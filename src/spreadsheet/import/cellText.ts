@@ -29,7 +29,7 @@ export function isDitto(text: string): boolean {
 /** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */
 export function isPlaceholder(text: string): boolean {
   return (
-    /^[([]?([-–—?_.…/]+|n\/a|n\.a|none|nil|null|(nobody|no[ -]one)( yet)?|yes|needed|needs? (one|someone|a dresser)|t\.?b\.?[acd]|unknown|unassigned|to be (confirmed|decided|cast|assigned)|(no|none|not)( dressers?| help)?( needed| required| assigned)?( yet)?)[.?!]*[)\]]?$/i.test(
+    /^[([]?([-–—?_.…/]{1,30}|n\/a|n\.a|none|nil|null|(nobody|no[ -]one)( yet)?|yes|needed|needs? (one|someone|a dresser)|t\.?b\.?[acd]|unknown|unassigned|to be (confirmed|decided|cast|assigned)|(no|none|not)( dressers?| help)?( needed| required| assigned)?( yet)?)[.?!]{0,9}[)\]]?$/i.test(
       text,
     ) ||
     isDitto(text) ||

@@ -1,18 +1,13 @@
 import { previewEdit } from '../../edits/edit';
-import { createProduction } from '../../edits/productions';
 import type { Production, QuickChange } from '../../production/schema';
 import { catchValidationError } from '../../production/validationError';
+import { EMPTY_PRODUCTION } from '../emptyProduction';
 import { applyImportContent } from '../importContent';
 import { planUpdate, type UpdatePlan } from '../update/updatePlan';
 import { listNewNames, type RecordName } from './contentNames';
 import type { ImportChoices } from './importChoices';
 import { buildProposal, type ImportProposal } from './proposal';
 import type { Table } from './table';
-
-export const EMPTY_PRODUCTION = createProduction(
-  { title: 'Untitled', venue: '' },
-  { now: new Date(0).toISOString(), createId: () => 'empty' },
-);
 
 /** A proposal, with what accepting it would do. */
 export type ImportPreview = ImportProposal & {

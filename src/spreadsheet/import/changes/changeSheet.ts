@@ -1,5 +1,5 @@
 import { formatCount } from '../../../format/text';
-import { LIMIT_MESSAGES, MAX_CHANGE_COUNT } from '../../../production/limits';
+import { LIMIT_MESSAGES, MAX_CHANGE_COUNT, MAX_STEP_COUNT } from '../../../production/limits';
 import { applyHeadings } from '../rows/headings';
 import { inheritValues } from '../rows/inheritance';
 import { resolveDoubtfulRows } from '../rows/omittedRows';
@@ -32,6 +32,17 @@ export function readChangeSheet(
   if (groups.length > MAX_CHANGE_COUNT) {
     log.reportProblem({
       message: `${LIMIT_MESSAGES.changeCount} This sheet has ${formatCount(groups.length, 'change')}.`,
+      isBlocking: true,
+    });
+    return [];
+  }
+  const oversizedGroup = groups.find(
+    ({ rows }) => rows.filter((row) => columns.getText(row, 'step') !== '').length > MAX_STEP_COUNT,
+  );
+  if (oversizedGroup) {
+    log.reportProblem({
+      rowNumber: oversizedGroup.rows[0].number,
+      message: LIMIT_MESSAGES.stepCount,
       isBlocking: true,
     });
     return [];

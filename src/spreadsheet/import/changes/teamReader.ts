@@ -12,7 +12,7 @@ import type { NameConventions } from './nameConventions';
 export type Team = { dressers: string[]; isSelfChange: boolean; teamSize: number };
 
 const DRESSER_COUNT_PATTERN =
-  /^(?:needs? |x ?)(\d+)$|^(?:needs? )?(\d+) ?(?:x|dressers?|people|crew|hands?|needed)$/i;
+  /^(?:needs? |x ?)(\d{1,3})$|^(?:needs? )?(\d{1,3}) ?(?:x|dressers?|people|crew|hands?|needed)$/i;
 
 /** Adds what one cell of the dressers column says to `team`. */
 function readDresserCell(reader: CellReader, cell: Cell, { isDresser }: NameConventions, team: Team): void {

@@ -3,7 +3,7 @@ import { joinParts, truncateText } from '../../../format/text';
 import { isSectionHeading } from '../cellText';
 import { isUnitText } from '../headers';
 import { isEmptyRow } from '../table';
-import { findExactField } from './headingMatches';
+import { isKnownHeading } from './headingMatches';
 
 export const MAX_HEADER_ROW_INDEX = 40;
 /** The `rowIndex` of a table whose first row is data. */
@@ -23,7 +23,7 @@ export type Header = { rowIndex: number; rowCount: number; headings: string[] };
 export function scoreHeaderRow(cells: readonly string[]): number {
   const texts = [...new Set(cells)].filter(Boolean).slice(0, MAX_SCORED_COLUMN_COUNT);
   if (texts.length < 2 || texts.some((text) => /^\d*:\d\d/.test(text))) return 0;
-  const unknownTexts = texts.filter((text) => !findExactField(text));
+  const unknownTexts = texts.filter((text) => !isKnownHeading(text));
   const score =
     texts.length - unknownTexts.length + (unknownTexts.some((text) => KEYWORD_PATTERN.test(text)) ? 0.5 : 0);
   return score < MIN_HEADER_SCORE ? 0 : score;
@@ -33,7 +33,9 @@ export function scoreHeaderRow(cells: readonly string[]): number {
 export function isHeaderRow(cells: readonly string[]): boolean {
   const texts = cells.filter(Boolean);
   if (texts.length < 2 || texts.some((text) => /^\w{0,2} ?\d/.test(text))) return false;
-  return texts.filter(findExactField).length * 3 > texts.length * 2;
+  // This runs for every row, so it stops as soon as a third of the cells are unknown.
+  let unknownCount = 0;
+  return texts.every((text) => isKnownHeading(text) || (unknownCount += 1) * 3 < texts.length);
 }
 
 function isSubheaderRow(cells: readonly string[], upperCells: readonly string[]): boolean {
@@ -43,7 +45,7 @@ function isSubheaderRow(cells: readonly string[], upperCells: readonly string[])
   const hasSpanningHeading = !ownTexts.includes(cells[firstIndex]);
   if (ownTexts.length === 0 || ownTexts.some((text) => /\d[\d:.]/.test(text))) return false;
   if (hasSpanningHeading && ownTexts.every(isUnitText)) return true;
-  const knownCount = ownTexts.filter((text) => isUnitText(text) || findExactField(text)).length;
+  const knownCount = ownTexts.filter((text) => isUnitText(text) || isKnownHeading(text)).length;
   return knownCount >= Math.max(2, hasSpanningHeading ? ownTexts.length / 2 : ownTexts.length);
 }
 
@@ -58,7 +60,7 @@ function combineHeaderRows(upperCells: readonly string[], lowerCells: readonly s
     if (!hasSubheading) return upper;
     const combined = joinParts([group, lower], ' ');
     const isUnique = lowerCells.indexOf(lower) === lowerCells.lastIndexOf(lower);
-    return isUnique && !isUnitText(lower) && findExactField(lower) && !findExactField(combined)
+    return isUnique && !isUnitText(lower) && isKnownHeading(lower) && !isKnownHeading(combined)
       ? lower
       : combined;
   });
@@ -72,7 +74,7 @@ export function readHeader(rows: Rows, rowIndex: number): Header {
   );
   if (isSubheaderRow(below, cells))
     return { rowIndex, rowCount: 2, headings: combineHeaderRows(cells, below) };
-  if (!isEmptyRow(above) && !above.some(isSectionHeading) && above.some(findExactField)) {
+  if (!isEmptyRow(above) && !above.some(isSectionHeading) && above.some(isKnownHeading)) {
     const headings = combineHeaderRows(above, cells);
     if (scoreHeaderRow(headings) >= scoreHeaderRow(cells) + 1)
       return { rowIndex: rowIndex - 1, rowCount: 2, headings };

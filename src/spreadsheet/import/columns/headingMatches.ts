@@ -1,4 +1,5 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import { removeBrackets } from '../cellText';
 import { normalizeHeading } from '../headers';
 import type { CellType } from './cellTypes';
@@ -10,27 +11,45 @@ const UNIT_SUFFIX_PATTERN = / (in )?((h+ )?m+ ss?|h+ mm|min sec|s|sec|second|min
 
 export type HeadingMatch = { field: ColumnField; score: number; isExact: boolean; cellTypes?: CellType[] };
 
-const MATCHERS = Object.entries(HEADING_RULES).flatMap(([field, rules]) =>
-  rules.map(([score, pattern, cellTypes]) => ({
-    field: field as ColumnField,
-    score,
-    cellTypes,
-    isExact: !pattern.includes('.*'),
-    pattern: new RegExp(`^(?:${pattern})$`),
-  })),
-);
+/** Compiled on first use, since Hermes compiles a pattern as soon as it is constructed. */
+const getPatterns = once(() => {
+  const matchers = Object.entries(HEADING_RULES).flatMap(([field, rules]) =>
+    rules.map(([score, source, cellTypes]) => ({
+      field: field as ColumnField,
+      score,
+      cellTypes,
+      isExact: !source.includes('.*'),
+      pattern: new RegExp(`^(?:${source})$`),
+    })),
+  );
+  const exactSources = matchers
+    .filter(({ isExact }) => isExact)
+    .map(({ pattern }) => pattern.source.slice(1, -1));
+  return { matchers, anyExactPattern: new RegExp(`^(?:${exactSources.join('|')})$`) };
+});
+
+function canBeHeading(text: string): boolean {
+  return text.length <= MAX_HEADING_LENGTH && /[a-z#]/i.test(text.normalize('NFKC'));
+}
+
+/** Returns the form of `heading`, with or without its brackets and unit, that is known word for word. */
+function findExactKey(heading: string): string | undefined {
+  const isSuperseded = /\((old|previous|original|last|was|cover|understudy)\b/i.test(heading);
+  const keys = uniq(isSuperseded ? [heading] : [heading, removeBrackets(heading)]).map(normalizeHeading);
+  return uniq(keys.flatMap((key) => [key, key.replace(UNIT_SUFFIX_PATTERN, '')])).find((key) =>
+    getPatterns().anyExactPattern.test(key),
+  );
+}
+
+export function isKnownHeading(text: string): boolean {
+  return canBeHeading(text) && findExactKey(text) !== undefined;
+}
 
 /** Lists the rules that `heading` matches, whatever its cells hold. */
 export function listHeadingMatches(heading: string): HeadingMatch[] {
-  if (heading.length > MAX_HEADING_LENGTH || !/[a-z#№]/i.test(heading.normalize('NFKC'))) return [];
-  const fullKey = normalizeHeading(heading);
-  const isSuperseded = /\((old|previous|original|last|was|cover|understudy)\b/i.test(heading);
-  const shortKey = isSuperseded ? fullKey : normalizeHeading(removeBrackets(heading));
-  const key =
-    [fullKey, shortKey]
-      .flatMap((text) => [text, text.replace(UNIT_SUFFIX_PATTERN, '')])
-      .find((text) => MATCHERS.some(({ isExact, pattern }) => isExact && pattern.test(text))) ?? fullKey;
-  return MATCHERS.filter(({ pattern }) => pattern.test(key));
+  if (!canBeHeading(heading)) return [];
+  const key = findExactKey(heading) ?? normalizeHeading(heading);
+  return getPatterns().matchers.filter(({ pattern }) => pattern.test(key));
 }
 
 /** Returns the likeliest field of a heading that is known word for word. */

@@ -55,7 +55,11 @@ function isTotalsRow(row: Row, texts: readonly string[], columns: Columns): bool
       const field = columns.fields[index];
       const isFirstWord = text === texts.find((other) => /[a-z]/i.test(other));
       const isUnnamed = columns.getText(row, 'performer') === '' || field === 'performer';
-      return isTotalLabel(text) && (field === 'step' || (isFirstWord && isUnnamed));
+      return (
+        isTotalLabel(text) &&
+        unquoteLiteral(text) === null &&
+        (field === 'step' || (isFirstWord && isUnnamed))
+      );
     })
   );
 }

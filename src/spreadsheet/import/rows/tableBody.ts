@@ -1,4 +1,5 @@
 import { truncateText } from '../../../format/text';
+import { MAX_CHANGE_COUNT } from '../../../production/limits';
 import type { Row } from '../columns/columns';
 import { isHeaderRow, NO_HEADER_ROW, readHeader, type Header } from '../columns/headerRow';
 import { findExactField } from '../columns/headingMatches';
@@ -88,14 +89,16 @@ export function readTableBody(table: Table, header: Header): TableBody {
     header.rowIndex !== NO_HEADER_ROW && !headings.some((heading) => /^cue.order$/i.test(heading));
   const rows: Row[] = [];
   let targetIndexes: number[] | null = null;
+  let laterHeaderCount = 0;
   for (let index = header.rowIndex + header.rowCount; index < allRows.length; index += 1) {
     const row = allRows[index];
     if (isEmptyRow(row.cells)) continue;
     const isOtherHeader = canHaveOtherHeaders && headings.length < MAX_COLUMN_COUNT && isHeaderRow(row.cells);
-    if (isOtherHeader || getRowKey(row.cells) === headerKey) {
+    if (laterHeaderCount < MAX_CHANGE_COUNT && (isOtherHeader || getRowKey(row.cells) === headerKey)) {
       const laterHeader = readHeader(table.rows, index);
       targetIndexes = alignHeadings(headings, nameColumns(laterHeader));
       index = laterHeader.rowIndex + laterHeader.rowCount - 1;
+      laterHeaderCount += 1;
     } else {
       rows.push(targetIndexes ? moveColumns(row, targetIndexes) : row);
     }

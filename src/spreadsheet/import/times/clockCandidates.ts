@@ -68,6 +68,7 @@ function listHourReadings({ cells, windowsSec, isSheetShifted }: ClockEvidence):
   const hasLongWindows = median(windowsSec) > MAX_MEDIAN_WINDOW_SEC;
   if (isTooLate || (isMachineFormatted && (hasLongWindows || (isSheetShifted && !isEvening))))
     return ['shifted', unshifted];
+  if (isTimeOfDay && hasMeridiem && !isMachineFormatted && firstSec >= MATINEE_SEC) return ['timeOfDay'];
   return isTimeOfDay || hasMeridiem ? [unshifted, 'shifted'] : ['written'];
 }
 

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import { formatCount, joinParts } from '../../../format/text';
 import { removeBrackets } from '../cellText';
@@ -55,7 +56,12 @@ function listClockReadings(texts: readonly string[], range: PlausibleRange): Rea
   const maxSec = isConverted ? range.maxSec / 2 : range.maxSec;
   if (wholeMinuteClocks.length === clocks.length && median(clocks.map((clock) => clock.writtenSec)) > maxSec)
     return ['shifted', 'written'];
-  return wholeMinuteClocks.some(({ writtenSec }) => writtenSec > range.maxSec) ? ['written', 'shifted'] : [];
+  const longClocks = wholeMinuteClocks.filter(({ writtenSec }) => writtenSec > range.maxSec);
+  if (longClocks.length === 0) return [];
+  const areOthersShort = difference(clocks, longClocks).every(
+    ({ writtenSec }) => writtenSec < range.maxSec / 4,
+  );
+  return isConverted && areOthersShort ? ['shifted', 'written'] : ['written', 'shifted'];
 }
 
 /** Lists the readings of a column of numbers that have no unit, likeliest first. */
