@@ -68,10 +68,16 @@ test('with the later changes that overlap them, they need no scroll', async ({ a
   expect(await listScrolledTaps(app, 42)).toEqual([]);
 });
 
-test('an unplanned change can be timed in a show with no changes', async ({ app }) => {
-  await openRunThrough(app, buildProduction([]));
+test('a run carries on after every change has been deleted', async ({ app }) => {
+  const production = buildProduction();
+  await openRunThrough(app, production);
   await tapAtTimes(app, [
     [0, 'Start the clock'],
+    [2, /^Next exit/],
+  ]);
+  await app.seedProduction({ ...production, changes: [] });
+  await tapAtTimes(app, [
+    [4, 'Return to the run-through'],
     [5, 'Unplanned change'],
     [35, 'Entrance Unplanned 1'],
   ]);

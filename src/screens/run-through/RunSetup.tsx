@@ -47,8 +47,8 @@ export function RunSetup({ production }: { production: Production }): ReactEleme
     <Screen title={RUN_SCREEN_TITLE} subtitle={production.title}>
       <ScrollArea>
         <Text>
-          Start the show clock, then tap Exit and Entrance for each change. Tap a name to mend a tap or skip
-          that change. The plan stays as it is until you choose what to apply at the end.
+          Start the show clock. Tap the large button as performers exit, and Entrance as each goes back on.
+          Tap a name to mend a tap. The plan stays as it is until you choose what to apply.
         </Text>
         <SelectField
           label="Start from"

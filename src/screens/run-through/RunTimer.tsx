@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWakeLock } from '../../commands/useWakeLock';
 import { Screen } from '../../components/Screen';
 import { indexMarks } from '../../rehearsal/runMarks';
@@ -24,11 +25,10 @@ import { RunTimerRow } from './RunTimerRow';
 import { ShowClock } from './ShowClock';
 import { getFullyVisibleRange } from './visibleRange';
 
-const LIST_PADDING = { paddingHorizontal: 0 };
-
 export function RunTimer({ production, run }: RunProps): ReactElement {
   useWakeLock();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const listRef = useRef<FlashListRef<RunRow>>(null);
   const rows = listRunRows(production, run);
@@ -80,7 +80,7 @@ export function RunTimer({ production, run }: RunProps): ReactElement {
         />
       )}
       ItemSeparatorComponent={undefined}
-      contentContainerStyle={LIST_PADDING}
+      contentContainerStyle={{ paddingBottom: isWide ? insets.bottom : 0 }}
       ListEmptyComponent={
         <EmptyState
           icon="stopwatch-outline"
