@@ -1,6 +1,6 @@
 import { partition, sortBy } from 'es-toolkit/array';
 import { patchChanges, saveChange } from '../edits/changes';
-import { getNextCueOrder } from '../edits/cueOrder';
+import { findAdjacentChanges, findImpliedCueOrder } from '../edits/cueOrder';
 import type { EditContext } from '../edits/edit';
 import type { Production, QuickChange } from '../production/schema';
 import type { MeasuredWindow } from './measuredWindows';
@@ -37,11 +37,8 @@ function insertUnplannedChange(
   { measuredChange, startSec }: MeasuredWindow,
   context: EditContext,
 ): Production {
-  const next = production.changes.find(
-    ({ windowStartSec }) => windowStartSec !== null && windowStartSec > startSec,
-  );
-  const cueOrder = next?.cueOrder ?? getNextCueOrder(production);
-  const section = production.changes.filter((change) => change.cueOrder < cueOrder).at(-1)?.section ?? '';
+  const cueOrder = findImpliedCueOrder(production, startSec);
+  const section = findAdjacentChanges(production, cueOrder).previous?.section ?? '';
   return saveChange(production, { ...measuredChange, cueOrder, section }, context);
 }
 

@@ -27,7 +27,7 @@ export const markTimesFormSchema = v.pipe(
   ),
 );
 
-export type MarkTimesFormValues = v.InferInput<typeof markTimesFormSchema>;
+type MarkTimesFormValues = v.InferInput<typeof markTimesFormSchema>;
 export type TypedMarkTimes = v.InferOutput<typeof markTimesFormSchema>;
 
 export function createMarkTimesFormValues({ exit, entrance }: ChangeMarks = {}): MarkTimesFormValues {

@@ -19,7 +19,7 @@ export function copyPlannedWindow({ windowStartSec, windowLengthSec }: QuickChan
   return { windowStartSec, windowLengthSec };
 }
 
-export type ChangeProgress = 'waiting' | 'offstage' | 'measured' | 'skipped';
+type ChangeProgress = 'waiting' | 'offstage' | 'measured' | 'skipped';
 
 export function getChangeProgress({ exit, entrance, skip }: ChangeMarks = {}): ChangeProgress {
   if (skip) return 'skipped';

@@ -2,7 +2,7 @@
 export const MIN_SET_BACK_MS = 3000;
 
 /** `uptimeMs` is monotonic, but stops while the device sleeps. */
-export type ClockSample = { wallMs: number; uptimeMs: number };
+type ClockSample = { wallMs: number; uptimeMs: number };
 
 /** `nowMs` is the wall clock plus `offsetMs`, the total by which it has been set back since launch. */
 export type ClockReading = { nowMs: number; offsetMs: number };

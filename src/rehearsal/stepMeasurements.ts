@@ -15,7 +15,7 @@ export function getAttemptTotalMs(attempt: Attempt): number {
   return attempt.totalMs ?? sumBy(attempt.steps, (step) => step.measuredMs);
 }
 
-export function isWholeAttempt(attempt: Attempt): boolean {
+function isWholeAttempt(attempt: Attempt): boolean {
   return attempt.steps.length === 0;
 }
 

@@ -3,7 +3,7 @@ import { listStepLanes } from '../schedule/stepLanes';
 import { groupSteps } from '../schedule/stepTimes';
 
 /** Sequences of step indexes that start together, one for each person at work. */
-export type StepPhase = number[][];
+type StepPhase = number[][];
 
 /**
  * Splits `steps` into phases that run one after another. The owned steps of a group are one phase,
