@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/layout';
-import { Notice } from '../ui/Notice';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import type { Tone } from '../ui/theme';
+import { TONE_COLORS, type Tone } from '../ui/theme';
 import { useDialogs } from '../ui/useDialogs';
 
 const MAX_INLINE_ITEM_COUNT = 4;
@@ -17,7 +16,7 @@ type Props<Item> = {
   totalCount?: number;
 };
 
-/** A notice with one line for each of `items`. A long list is abbreviated and opens in full on a tap. */
+/** A card with one line for each of `items`. A long list is abbreviated and opens in full on a tap. */
 export function ListNotice<Item>({
   title,
   tone,
@@ -38,8 +37,10 @@ export function ListNotice<Item>({
   }
 
   return (
-    <Column gap="xs">
-      <Notice tone={tone} text={title} />
+    <Card>
+      <Text variant="strong" color={TONE_COLORS[tone].foreground}>
+        {title}
+      </Text>
       {items.slice(0, MAX_INLINE_ITEM_COUNT).map((item, index) => (
         <Text key={index} variant="caption" color="muted">
           {describeItem(item)}
@@ -48,6 +49,6 @@ export function ListNotice<Item>({
       {items.length > MAX_INLINE_ITEM_COUNT && (
         <Button variant="plain" label="Show all" aria-label={`Show all: ${title}`} onPress={showAll} />
       )}
-    </Column>
+    </Card>
   );
 }

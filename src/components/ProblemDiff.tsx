@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatClock } from '../format/showClock';
 import { formatCount } from '../format/text';
 import { getChangeName } from '../production/changeNames';
 import type { Production } from '../production/schema';
@@ -35,7 +36,7 @@ function NewProblems({ previous, next, verb }: Props & { verb: 'gained' | 'clear
         items={pairs}
         totalCount={pairCount}
         describeItem={(pair) =>
-          `${describePair(next, pair)} · ${describeResource(next, pair)}, ${pair.overlapSec} s`
+          `${describePair(next, pair)} · ${describeResource(next, pair)}, ${formatClock(pair.overlapSec)}`
         }
       />
       <ListNotice

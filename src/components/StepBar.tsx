@@ -19,7 +19,7 @@ function getPlacement(
 type Props = { timing: Timing; spans?: readonly Interval[]; hidesWalks?: boolean };
 
 /** Segments are the steps, pale ones the walks, the track is the window, and the part beyond it is hatched. */
-export function StepBar({ timing, spans = timing.stepSpans, hidesWalks }: Props): ReactElement {
+export function StepBar({ timing, spans, hidesWalks }: Props): ReactElement {
   const styles = useStyles();
   const { leadSec, totalSec, walkInSec, walkOutSec, windowLengthSec, isOverrun } = timing;
   const workEndSec = leadSec + totalSec;
@@ -29,7 +29,7 @@ export function StepBar({ timing, spans = timing.stepSpans, hidesWalks }: Props)
       {walkInSec && !hidesWalks ? (
         <View style={[styles.part, styles.walk, getPlacement(timing, 0, walkInSec)]} />
       ) : null}
-      {spans.map(({ startSec, endSec }, index) =>
+      {(spans ?? timing.stepSpans).map(({ startSec, endSec }, index) =>
         endSec > startSec ? (
           <View
             key={index}

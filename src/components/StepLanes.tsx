@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getOwnerName } from '../production/changeNames';
-import { getRecordName } from '../production/records';
 import { SELF_OWNER_ID, type Production, type Step } from '../production/schema';
+import { getLaneName } from '../schedule/laneNames';
 import { listStepLanes } from '../schedule/stepLanes';
 import type { Timing } from '../schedule/timing';
 import { Column, Row } from '../ui/layout';
@@ -21,16 +20,13 @@ type Props = {
 export function StepLanes({ production, performerId, steps, timing }: Props): ReactElement {
   const lanes = listStepLanes(steps);
   if (lanes.every((lane) => lane.ownerId === null)) return <StepBar timing={timing} />;
-  const performer = getRecordName(production, 'performer', performerId);
   const walkingLane = lanes.find((lane) => lane.ownerId === SELF_OWNER_ID) ?? lanes.at(-1);
   return (
     <Column aria-hidden gap="none">
       {lanes.map((lane) => (
         <Row key={lane.ownerId}>
           <Text variant="small" color="muted" numberOfLines={1} style={styles.name}>
-            {(lane.ownerId === SELF_OWNER_ID && performer) ||
-              getOwnerName(production, lane.ownerId) ||
-              'Anyone'}
+            {getLaneName(production, performerId, lane.ownerId)}
           </Text>
           <Column grows>
             <StepBar

@@ -3,6 +3,9 @@ import { SELF_OWNER_ID, type ChangeFields, type Step } from './schema';
 /** Step ids are unique only within a change. As UUIDs they would be a third of a stored document. */
 export const STEP_ID_LENGTH = 12;
 
+/** The one step of a change that is known only by its total time. */
+export const WHOLE_CHANGE_DESCRIPTION = 'Whole change';
+
 export type StepContent = Pick<Step, 'description' | 'durationSec'> & Partial<Step>;
 
 /** Creates a step with a new id. */
