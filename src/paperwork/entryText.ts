@@ -1,7 +1,7 @@
 import { formatClock } from '../format/showClock';
 import { formatList, joinParts, MAX_LISTED_ITEM_COUNT } from '../format/text';
 import { SELF_OWNER_ID } from '../production/schema';
-import { describeTeam } from '../schedule/staffing';
+import { describeTeam, getStaffingProblem } from '../schedule/staffing';
 import { formatTotal } from '../schedule/timingText';
 import type { SheetEntry } from './sheetEntry';
 
@@ -27,6 +27,8 @@ export function describeSides({ exitArea, entranceArea }: SheetEntry): string {
  * who works alone. `readerId` is a dresser of the team, SELF_OWNER_ID, or null for any reader.
  */
 export function describeCrew({ change, dressers }: SheetEntry, readerId: string | null): string {
+  // A missing team is among the entry's marks.
+  if (getStaffingProblem(change) === 'noDresser') return '';
   const team = describeTeam(dressers, change.isSelfChange);
   if (readerId === null || dressers.length === 0) return team;
   if (readerId === SELF_OWNER_ID) return `with ${team}`;

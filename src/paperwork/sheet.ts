@@ -42,7 +42,7 @@ export type Sheet = {
   parts: SheetPart[];
 };
 
-export type SheetOptions = {
+type SheetOptions = {
   /** The result of `advanceLog` for this production. Without it the sheet is the first revision. */
   log?: RevisionLog | null;
   /** Applies to TRACK_SHEET_TYPES. */

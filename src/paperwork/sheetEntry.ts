@@ -14,7 +14,7 @@ import type { Timing } from '../schedule/timing';
 import { describeTurn } from '../schedule/turns';
 
 /** `cumulativeSec` is null from the first untimed step onward. */
-export type NumberedStep = Step & { number: number; cumulativeSec: number | null };
+type NumberedStep = Step & { number: number; cumulativeSec: number | null };
 
 /** `ownerName` is empty for a step that names nobody. */
 export type SheetStep = NumberedStep & { ownerName: string };

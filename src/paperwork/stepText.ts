@@ -6,7 +6,7 @@ import type { SheetStep } from './sheetEntry';
 import type { TrackOwner } from './tracks/trackOrder';
 
 /** `isOwn` marks the steps that name the reader. */
-export type StepPhrase = { text: string; isOwn: boolean };
+type StepPhrase = { text: string; isOwn: boolean };
 
 function joinDescriptions(steps: readonly SheetStep[]): string {
   return steps.map((step) => step.description).join(', ');

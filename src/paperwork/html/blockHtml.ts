@@ -1,8 +1,9 @@
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
 import { describeLooks } from '../../production/looks';
+import { describeTeam } from '../../schedule/staffing';
 import { describeBuffer, describeTotals } from '../../schedule/timingText';
-import { describeCrew, describePerformer, describeSides, describeStation } from '../entryText';
+import { describePerformer, describeSides, describeStation } from '../entryText';
 import type { ChangeRow } from '../parts/sheetRows';
 import { describeRevisionMark } from '../revisions/revisionMarks';
 import type { Sheet, SheetLine, SheetPart } from '../sheet';
@@ -31,7 +32,7 @@ function renderChange(sheet: Sheet, part: SheetPart, row: ChangeRow): Html {
 <p><b class="key">${describePerformer(entry)}</b> ${renderMarks(entry)}</p>
 <p>${joinParts([describeLooks(entry), describeSides(entry)])}</p>
 <p><span class="label">Station</span> ${describeStation(entry)}</p>
-<p><span class="label">Dressers</span> ${describeCrew(entry, null)}</p>
+<p><span class="label">Dressers</span> ${describeTeam(entry.dressers, change.isSelfChange)}</p>
 ${renderParagraph('turn', entry.turnText)}${renderNotes(entry)}
 </div><div>${renderStepTable(entry, part.readerId)}</div></div>
 ${alerts.map((alert) => buildHtml`<p class="alert">${alert}</p>`)}

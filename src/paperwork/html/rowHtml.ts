@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math';
 import { formatOptionalClock } from '../../format/showClock';
 import { describeLooks } from '../../production/looks';
-import { getStaffingProblem } from '../../schedule/staffing';
 import { describeBuffer } from '../../schedule/timingText';
 import {
   describeCrew,
@@ -50,9 +49,7 @@ function renderWork(sheet: Sheet, part: SheetPart, entry: SheetEntry): Html[] | 
   const { readerId } = part;
   if (sheet.type === 'stations')
     return entry.pieces.map((piece) => buildHtml`<span class="piece">${CHECKBOX}${piece}</span> `);
-  // An empty team is among the marks already.
-  if (readerId === null)
-    return getStaffingProblem(entry.change) === 'noDresser' ? '' : describeCrew(entry, null);
+  if (readerId === null) return describeCrew(entry, null);
   if (hasStepTable(sheet, part, entry)) return '';
   return summarizeSteps(entry.steps, readerId).map(({ text, isOwn }) =>
     isOwn ? buildHtml`<b>${text}</b>` : buildHtml`${text}`,

@@ -37,7 +37,7 @@ export function listDifferences({ production, parts }: Sheet): string[] {
 }
 
 /** `headings` names the people or stations. */
-export type AffectedSheet = { type: SheetType; headings: string[] };
+type AffectedSheet = { type: SheetType; headings: string[] };
 
 /** Lists whose tracks and station sheets have marks that have not gone out yet. */
 export function listAffectedSheets(production: Production, log: RevisionLog): AffectedSheet[] {

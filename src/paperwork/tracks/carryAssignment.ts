@@ -3,12 +3,19 @@ import { lruMemoize } from 'reselect';
 import { listPresentDressers } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { listCarries, type Carry } from '../../schedule/costumes';
-import { getTimedBooking, listFreeSlots, reserveWalk, type FreeSlot, type Route } from './freeSlots';
+import {
+  getTimedBooking,
+  listFreeSlots,
+  reserveWalk,
+  type FreeSlot,
+  type ReservedWalk,
+  type Route,
+} from './freeSlots';
 
 const MAX_LOOKS_PER_TRIP = 3;
 
 /** One walk of a dresser with `lookCount` looks. */
-export type Trip = FreeSlot & { dresserId: string; lookCount: number };
+type Trip = ReservedWalk & { dresserId: string; lookCount: number };
 
 /** `trip` is null when nobody has time, or when `isTimed` is false and so nobody is known to. */
 export type AssignedCarry = Carry & { trip: Trip | null; isTimed: boolean };
@@ -33,8 +40,8 @@ function canJoinTrip(trip: Trip, route: Route): boolean {
     trip.lookCount < MAX_LOOKS_PER_TRIP &&
     trip.startSec >= route.startSec &&
     trip.endSec <= route.endSec &&
-    trip.origin?.stationId === route.origin?.stationId &&
-    trip.destination?.stationId === route.destination?.stationId
+    trip.origin.stationId === route.origin.stationId &&
+    trip.destination.stationId === route.destination.stationId
   );
 }
 

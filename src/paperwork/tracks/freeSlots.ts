@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit/array';
 import type { Production, QuickChange } from '../../production/schema';
 import { findFirstStartIndex, type Interval } from '../../schedule/intervals';
 import { getBooking, type Booking } from '../../schedule/schedule';
@@ -5,11 +6,20 @@ import { getDresserWalkSec } from '../../schedule/walks';
 import { listTrackChanges } from './trackOrder';
 import { isTurnUntimed } from './transition';
 
-/** An interval that starts at the station of `origin` and ends at that of `destination`. Null is anywhere. */
-export type Route = Interval & { origin: QuickChange | null; destination: QuickChange | null };
+/** An interval in which to get from the station of `origin` to that of `destination`. */
+export type Route = Interval & { origin: QuickChange; destination: QuickChange };
 
-/** Time in which a dresser has no work. `stopIndex` is the change of their track before it, or -1. */
-export type FreeSlot = Route & { stopIndex: number };
+/** `stopIndex` is the change of the dresser's track that the walk follows, or -1. */
+export type ReservedWalk = Route & { stopIndex: number };
+
+/** Time in which a dresser has no work. */
+export type FreeSlot = Interval & {
+  /** The work that they may be coming from. There are two when an earlier change outlasts the previous one. */
+  releases: Pick<Booking, 'change' | 'releaseSec'>[];
+  /** Where they must be at `endSec`. Null after their last work. */
+  destination: QuickChange | null;
+  stopIndex: number;
+};
 
 /** Returns null when it is not known when `change` is worked. */
 export function getTimedBooking(production: Production, change: QuickChange): Booking | null {
@@ -30,38 +40,31 @@ export function listFreeSlots(production: Production, dresserId: string): FreeSl
     const startSec = lastReleased?.releaseSec ?? 0;
     const endSec = next?.startSec ?? Infinity;
     if (startSec > endSec) continue;
-    slots.push({
-      startSec,
-      endSec,
-      origin: lastReleased?.change ?? null,
-      destination: next?.change ?? null,
-      stopIndex,
-    });
+    const releases = uniq(compact([previous, lastReleased]));
+    slots.push({ startSec, endSec, releases, destination: next?.change ?? null, stopIndex });
   }
   return slots;
 }
 
 /**
- * Removes from `slots` the earliest walk along `request` that lies inside its interval and leaves time
- * to reach its origin and to go on to the next work. Returns that walk, or null if there is none.
+ * Removes from `slots` the earliest walk along `route` that leaves time to reach its origin and to go on
+ * to the next work. Returns that walk, or null if there is none.
  */
-export function reserveWalk(production: Production, slots: FreeSlot[], request: Route): FreeSlot | null {
-  const getLegSec = (from: QuickChange | null, to: QuickChange | null): number =>
-    from && to ? getDresserWalkSec(production, from.stationId, to.stationId) : 0;
-  const { origin, destination } = request;
+export function reserveWalk(production: Production, slots: FreeSlot[], route: Route): ReservedWalk | null {
+  const getLegSec = (from: QuickChange, to: QuickChange | null): number =>
+    to ? getDresserWalkSec(production, from.stationId, to.stationId) : 0;
+  const { origin, destination } = route;
   const walkSec = getLegSec(origin, destination);
-  const firstIndex = Math.max(0, findFirstStartIndex(slots, request.startSec) - 1);
-  for (let index = firstIndex; index < slots.length && slots[index].startSec <= request.endSec; index += 1) {
+  const firstIndex = Math.max(0, findFirstStartIndex(slots, route.startSec) - 1);
+  for (let index = firstIndex; index < slots.length && slots[index].startSec <= route.endSec; index += 1) {
     const slot = slots[index];
-    const startSec = Math.max(request.startSec, slot.startSec + getLegSec(slot.origin, origin));
+    const arrivalsSec = slot.releases.map(({ change, releaseSec }) => releaseSec + getLegSec(change, origin));
+    const startSec = Math.max(route.startSec, ...arrivalsSec);
     const endSec = startSec + walkSec;
-    if (endSec > request.endSec || endSec + getLegSec(destination, slot.destination) > slot.endSec) continue;
-    slots.splice(
-      index,
-      1,
-      { ...slot, endSec: startSec, destination: origin },
-      { ...slot, startSec: endSec, origin: destination },
-    );
+    if (endSec > route.endSec || endSec + getLegSec(destination, slot.destination) > slot.endSec) continue;
+    const slotBefore = { ...slot, endSec: startSec, destination: origin };
+    const slotAfter = { ...slot, startSec: endSec, releases: [{ change: destination, releaseSec: endSec }] };
+    slots.splice(index, 1, slotBefore, slotAfter);
     return { startSec, endSec, origin, destination, stopIndex: slot.stopIndex };
   }
   return null;

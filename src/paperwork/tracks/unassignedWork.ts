@@ -4,7 +4,7 @@ import { getStaffingProblem } from '../../schedule/staffing';
 import type { SheetScope } from '../sheetScope';
 import { assignCarries, type AssignedCarry } from './carryAssignment';
 
-export type UnassignedWork = { changes: QuickChange[]; carries: AssignedCarry[] };
+type UnassignedWork = { changes: QuickChange[]; carries: AssignedCarry[] };
 
 /** Finds what needs a resource of `type` and has none. Any dresser may pick up work that has no dresser. */
 export function findUnassignedWork(

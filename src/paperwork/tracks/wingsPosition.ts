@@ -10,7 +10,7 @@ type Anchor = v.InferOutput<typeof anchorSchema>;
 
 /** Format 1 stored only the id of the change. */
 export const wingsPositionSchema = v.union([anchorSchema, v.string()]);
-export type WingsPosition = v.InferOutput<typeof wingsPositionSchema>;
+type WingsPosition = v.InferOutput<typeof wingsPositionSchema>;
 
 export function createWingsPosition(production: Production, change: QuickChange, type: ResourceType): Anchor {
   return { changeId: change.id, cueOrder: change.cueOrder, dueSec: getDueSec(production, change, type) };

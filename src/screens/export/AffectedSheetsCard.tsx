@@ -10,10 +10,15 @@ import { Column } from '../../ui/layout';
 import { OptionRow } from '../../ui/OptionRow';
 import { Text } from '../../ui/Text';
 
-type Props = { production: Production; log: RevisionLog; onSelect: (type: SheetType) => void };
+type Props = {
+  production: Production;
+  log: RevisionLog;
+  selectedType: SheetType | null;
+  onSelect: (type: SheetType) => void;
+};
 
 /** Whose sheets differ from the ones they have. A tap sets up the export of just those. */
-export function AffectedSheetsCard({ production, log, onSelect }: Props): ReactElement | null {
+export function AffectedSheetsCard({ production, log, selectedType, onSelect }: Props): ReactElement | null {
   const affectedSheets = listAffectedSheets(production, log);
   if (affectedSheets.length === 0) return null;
   return (
@@ -25,7 +30,7 @@ export function AffectedSheetsCard({ production, log, onSelect }: Props): ReactE
         {affectedSheets.map(({ type, headings }) => (
           <OptionRow
             key={type}
-            icon="print-outline"
+            icon={type === selectedType ? 'checkmark-circle' : 'print-outline'}
             label={SHEET_TITLES[type]}
             detail={formatList(headings)}
             onPress={() => onSelect(type)}

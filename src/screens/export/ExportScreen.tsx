@@ -63,6 +63,7 @@ export function ExportScreen(): ReactElement {
         <AffectedSheetsCard
           production={production}
           log={log}
+          selectedType={settings.isChangedOnly && settings.filter === null ? sheet.type : null}
           onSelect={(pdfType) =>
             updateSettings({ format: 'pdf', pdfType, filter: null, isChangedOnly: true })
           }
