@@ -5,7 +5,7 @@ import { buildSmallShow, launchApp, pressControl, readStoredProduction } from '.
 test('going to the background writes a debounced edit at once', async () => {
   const services = await launchApp(buildSmallShow());
   await pressControl('Reorder');
-  await pressControl('Move LX 8 down');
+  await pressControl('Move LX 8 (Performer 1) down');
   expect(readStoredProduction(services).changes[0].cueLabel).toBe('LX 8');
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
@@ -16,7 +16,7 @@ test('going to the background writes a debounced edit at once', async () => {
 test('leaving the production writes a debounced edit at once', async () => {
   const services = await launchApp(buildSmallShow());
   await pressControl('Reorder');
-  await pressControl('Move LX 8 down');
+  await pressControl('Move LX 8 (Performer 1) down');
   await pressControl('Back');
   await pressControl('Back');
   expect(readStoredProduction(services).changes[0].cueLabel).toBe('LX 14');

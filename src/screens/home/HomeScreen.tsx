@@ -17,6 +17,7 @@ import { FieldFailureBanner } from './FieldFailureBanner';
 import { HeaderActions } from './HeaderActions';
 import { RunThroughBanner } from './RunThroughBanner';
 import { TabBar } from './TabBar';
+import { TabLayout } from './TabLayout';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactElement | null {
         key={productionId}
         backBehavior="none"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Changes" component={ChangesTab} />

@@ -35,7 +35,6 @@ export function ProductionsScreen({ navigation }: ScreenProps<'Productions'>): R
       }
     >
       <ReceivedFileHandler />
-      <RecoveryBanner />
       {isEmpty ? (
         <ScrollArea>
           <EmptyLibrary />
@@ -43,6 +42,8 @@ export function ProductionsScreen({ navigation }: ScreenProps<'Productions'>): R
       ) : (
         <ProductionGrid />
       )}
+      {/* Below the list, because it appears after the first paint and must not move a card. */}
+      <RecoveryBanner />
       <Footer>{!isEmpty && <NewProductionButtons />}</Footer>
     </Screen>
   );
