@@ -1,6 +1,5 @@
 import { previewEdit, type Edit } from '../edits/edit';
-import { formatCount, formatList } from '../format/text';
-import { findNewProblems } from '../schedule/problemDiff';
+import { summarizeNewProblems } from '../schedule/problemDiffText';
 import { selectProduction } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';
 import { Button } from '../ui/Button';
@@ -21,16 +20,11 @@ export function useConfirmNewProblems(): ConfirmNewProblems {
     const preview = previewEdit(production, edit);
     // Committing a rejected edit shows the reason.
     if (!preview.ok) return true;
-    const { overruns, pairCount, warnings } = findNewProblems(production, preview.value);
-    const counts = [
-      overruns.length > 0 && formatCount(overruns.length, 'overrun'),
-      pairCount > 0 && formatCount(pairCount, 'conflict'),
-      warnings.length > 0 && formatCount(warnings.length, 'warning'),
-    ].filter(Boolean);
-    if (counts.length === 0) return true;
+    const summary = summarizeNewProblems(production, preview.value);
+    if (summary === '') return true;
     const isConfirmed = await showOverlay<boolean>((close) => (
       <Dialog
-        title={`This brings ${formatList(counts)}`}
+        title={`This brings ${summary}`}
         onDismiss={close}
         buttons={
           <>

@@ -2,7 +2,9 @@ import { approveAll, buildProduction } from '../support/builders';
 import { expect, test } from './fixtures';
 import { pasteCells } from './importSteps';
 
-const production = approveAll(buildProduction([{ performer: 'Ada' }, { performer: 'Bo' }, { performer: 'Cy' }]));
+const production = approveAll(
+  buildProduction([{ performer: 'Ada' }, { performer: 'Bo' }, { performer: 'Cy' }]),
+);
 
 async function readChanges(app) {
   await expect(app.getControl('Add change')).toBeVisible();
@@ -18,7 +20,12 @@ test.beforeEach(async ({ app }) => {
 
 test('an update keeps a missing change and untouched approvals', async ({ app }) => {
   await app.tap('Update');
-  expect(await readChanges(app)).toEqual(['QC 1 15 draft', 'QC 2 60 approved', 'QC 2a 45 draft', 'QC 3 60 approved']);
+  expect(await readChanges(app)).toEqual([
+    'QC 1 15 draft',
+    'QC 2 60 approved',
+    'QC 2a 45 draft',
+    'QC 3 60 approved',
+  ]);
 });
 
 test('a ticked missing change is deleted', async ({ app }) => {
@@ -28,15 +35,17 @@ test('a ticked missing change is deleted', async ({ app }) => {
 });
 
 test('unticking a change takes its overrun out of the preview', async ({ app }) => {
-  await expect(app.getText('1 overrun gained')).toBeVisible();
+  await expect(app.getControl('Brings 1 overrun and 1 short team')).toBeVisible();
   await app.tap(/^QC 1 \(Ada\), Length: 1:00 → 0:15/, 'checkbox');
-  await expect(app.getText('1 overrun gained')).toBeHidden();
+  await expect(app.getControl('Brings 1 short team')).toBeVisible();
 });
 
 test('an update is one undo step', async ({ app }) => {
   await app.tap('Update');
   await app.tap('Undo: Updated from the sheet: 1 added, 1 changed');
-  await expect.poll(() => readChanges(app)).toEqual(['QC 1 60 approved', 'QC 2 60 approved', 'QC 3 60 approved']);
+  await expect
+    .poll(() => readChanges(app))
+    .toEqual(['QC 1 60 approved', 'QC 2 60 approved', 'QC 3 60 approved']);
 });
 
 test('the rows can be added as new changes instead', async ({ app }) => {

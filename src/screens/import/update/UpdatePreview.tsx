@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useCommitEdit } from '../../../commands/useCommitEdit';
 import type { Edit } from '../../../edits/edit';
-import { formatCount, joinParts } from '../../../format/text';
+import { joinParts } from '../../../format/text';
 import type { Production } from '../../../production/schema';
 import { applyUpdate } from '../../../spreadsheet/update/applyUpdate';
 import {
@@ -15,7 +15,9 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import { Footer } from '../../../ui/Footer';
 import { Column, Row } from '../../../ui/layout';
 import { List } from '../../../ui/List';
+import { ScrollArea } from '../../../ui/ScrollArea';
 import { SectionHeading } from '../../../ui/SectionHeading';
+import { SplitView } from '../../../ui/SplitView';
 import { Text } from '../../../ui/Text';
 import { UpdateEffects } from './UpdateEffects';
 import { UpdateItemCard } from './UpdateItemCard';
@@ -31,10 +33,14 @@ type Props = {
   onDone: () => void;
 };
 
-function describeCounts(items: readonly UpdateItem[]): string {
+function describeCounts(items: readonly UpdateItem[], removalWord: 'missing' | 'deleted'): string {
   const { added, changed, removed } = countUpdates(items);
   return joinParts(
-    [added > 0 && `${added} added`, changed > 0 && `${changed} changed`, removed > 0 && `${removed} deleted`],
+    [
+      added > 0 && `${added} added`,
+      changed > 0 && `${changed} changed`,
+      removed > 0 && `${removed} ${removalWord}`,
+    ],
     ', ',
   );
 }
@@ -42,14 +48,13 @@ function describeCounts(items: readonly UpdateItem[]): string {
 /** Lists the differences between a production and a sheet, and saves the ticked ones as one edit. */
 export function UpdatePreview({ production, plan, header, onAddInstead, onDone }: Props): ReactElement {
   const commitEdit = useCommitEdit();
+  const isWide = useIsWide();
   /** The user's choices by item key. The other items have their default. */
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
-  // A tick is painted before the preview of the whole show is recomputed.
-  const deferredChoices = useDeferredValue(choices);
-  const listAccepted = (source: typeof choices): UpdateItem[] =>
-    plan.items.filter((item) => source.get(item.key) ?? isAcceptedByDefault(item));
-  const acceptedItems = listAccepted(choices);
+  const acceptedItems = plan.items.filter((item) => choices.get(item.key) ?? isAcceptedByDefault(item));
   const acceptedKeys = listKeys(acceptedItems);
+  // A tick is painted before the preview of the whole show is recomputed.
+  const deferredKeys = useDeferredValue(acceptedKeys);
   const hasDifferences = plan.items.length > 0;
 
   function setAccepted(items: readonly UpdateItem[], isAccepted: boolean): void {
@@ -57,7 +62,7 @@ export function UpdatePreview({ production, plan, header, onAddInstead, onDone }
   }
 
   function saveUpdate(): void {
-    const description = joinParts(['Updated from the sheet', describeCounts(acceptedItems)], ': ');
+    const description = joinParts(['Updated from the sheet', describeCounts(acceptedItems, 'deleted')], ': ');
     const edit: Edit = (current, context) => applyUpdate(current, plan, acceptedKeys, context);
     if (commitEdit(description, edit, { hasToast: true })) onDone();
   }
@@ -88,30 +93,35 @@ export function UpdatePreview({ production, plan, header, onAddInstead, onDone }
     );
   }
 
+  const effects = hasDifferences && (
+    <UpdateEffects production={production} plan={plan} acceptedKeys={deferredKeys} isCollapsible={!isWide} />
+  );
+  const list = (
+    <List
+      data={listUpdateRows(plan.items)}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <Column gap="xs">
+          {header}
+          <Text role="heading" variant="heading">
+            {describeCounts(plan.items, 'missing') ||
+              (hasDifferences ? 'No change differs.' : 'Nothing differs.')}
+          </Text>
+          <Text color="muted">
+            {hasDifferences
+              ? 'Tick what to take from the sheet.'
+              : 'This production already matches the sheet.'}
+          </Text>
+          {!isWide && effects}
+        </Column>
+      }
+    />
+  );
+
   return (
     <>
-      <List
-        data={listUpdateRows(plan.items)}
-        getItemType={(row) => row.type}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          <Column>
-            {header}
-            <Text>
-              This production already has {plan.matchCount} of the sheet’s{' '}
-              {formatCount(plan.content.changes.length, 'change')}.{' '}
-              {hasDifferences ? 'Tick what to take from the sheet.' : 'Nothing differs.'}
-            </Text>
-            {hasDifferences && (
-              <UpdateEffects
-                production={production}
-                plan={plan}
-                acceptedKeys={listKeys(listAccepted(deferredChoices))}
-              />
-            )}
-          </Column>
-        }
-      />
+      <SplitView main={list} side={isWide && effects && <ScrollArea>{effects}</ScrollArea>} />
       <Footer>
         <ButtonRow>
           <Button grows label="Add as new instead" onPress={onAddInstead} />
