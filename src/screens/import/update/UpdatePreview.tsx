@@ -17,7 +17,7 @@ import { Column, Row } from '../../../ui/layout';
 import { List } from '../../../ui/List';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { SectionHeading } from '../../../ui/SectionHeading';
-import { SplitView } from '../../../ui/SplitView';
+import { SplitView, useIsWide } from '../../../ui/SplitView';
 import { Text } from '../../../ui/Text';
 import { UpdateEffects } from './UpdateEffects';
 import { UpdateItemCard } from './UpdateItemCard';
