@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import * as fc from 'fast-check';
 import { resolveNames } from '../../src/production/changeNames';
 import { planUpdate } from '../../src/spreadsheet/update/updatePlan';
@@ -14,28 +15,21 @@ const ROW_EDITS = {
   steps: (row) => ({ ...row, steps: [...row.steps, { description: 'Check mic', durationSec: 3 }] }),
 };
 
-function toRow({
-  cueLabel,
-  windowStartSec,
-  windowLengthSec,
-  performer,
-  fromLook,
-  toLook,
-  station,
-  dressers,
-  steps,
-}) {
-  const plainSteps = steps.map(({ description, durationSec }) => ({ description, durationSec }));
+const ROW_KEYS = [
+  'cueLabel',
+  'windowStartSec',
+  'windowLengthSec',
+  'performer',
+  'fromLook',
+  'toLook',
+  'station',
+  'dressers',
+];
+
+function toRow(change) {
   return {
-    cueLabel,
-    windowStartSec,
-    windowLengthSec,
-    performer,
-    fromLook,
-    toLook,
-    station,
-    dressers,
-    steps: plainSteps,
+    ...pick(change, ROW_KEYS),
+    steps: change.steps.map((step) => pick(step, ['description', 'durationSec'])),
   };
 }
 

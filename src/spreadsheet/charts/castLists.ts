@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 import { normalizeName } from '../../format/text';
-import { splitNames } from './chartCells';
+import { splitCast } from './chartCells';
 import { createAppearanceCounter } from './chartLimits';
 
 /** Captures the exceptions, if any. */
@@ -9,19 +9,19 @@ const WHOLE_CAST_PATTERN =
 
 /** True for a cell that names several people. */
 export function isCastList(cell: string): boolean {
-  return WHOLE_CAST_PATTERN.test(cell) || splitNames(cell).length > 1;
+  return WHOLE_CAST_PATTERN.test(cell) || splitCast(cell).length > 1;
 }
 
 /** Lists the names in each of `cells`, with "All" and "All but Bex" written out. */
 export function readCasts(cells: readonly string[]): string[][] {
-  const casts = cells.map((cell) => (WHOLE_CAST_PATTERN.test(cell) ? [] : splitNames(cell)));
+  const casts = cells.map((cell) => (WHOLE_CAST_PATTERN.test(cell) ? [] : splitCast(cell)));
   const company = uniqBy(casts.flat(), normalizeName).filter((name) => !WHOLE_CAST_PATTERN.test(name));
   const countAppearances = createAppearanceCounter();
   return casts.map((names, index) => {
     const match = [cells[index], ...names].map((text) => WHOLE_CAST_PATTERN.exec(text)).find(Boolean);
     countAppearances((match ? company : names).length);
     if (!match) return names;
-    const absentKeys = new Set(splitNames(match[1] ?? '').map(normalizeName));
+    const absentKeys = new Set(splitCast(match[1] ?? '').map(normalizeName));
     return absentKeys.size === 0 ? company : company.filter((name) => !absentKeys.has(normalizeName(name)));
   });
 }

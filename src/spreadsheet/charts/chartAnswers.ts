@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { normalizeName } from '../../format/text';
 import type { Appearance, Chart } from './chart';
-import { splitNames } from './chartCells';
+import { splitCast } from './chartCells';
 
 /** What the user has said about a chart. */
 export type ChartAnswers = {
@@ -54,7 +54,7 @@ export function setCastingText(answers: ChartAnswers, character: string, text: s
 export function listCastAppearances(chart: Chart, answers: ChartAnswers): Appearance[] {
   return listAppearances(chart, answers).flatMap((appearance) =>
     appearance.performer === ''
-      ? splitNames(getCastingText(answers, appearance.character)).map((performer) => ({
+      ? splitCast(getCastingText(answers, appearance.character)).map((performer) => ({
           ...appearance,
           performer,
         }))

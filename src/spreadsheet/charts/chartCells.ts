@@ -1,6 +1,6 @@
 import { splitParts, truncateText } from '../../format/text';
 import { MAX_LENGTH } from '../../production/limits';
-import { isPlaceholder } from '../import/cellText';
+import { isDitto, isPlaceholder, splitOutsideBrackets } from '../import/cellText';
 
 /** Returns the fraction of the non-empty `cells` that satisfy `predicate`, or 0 if all are empty. */
 export function getFilledFraction(cells: readonly string[], predicate: (cell: string) => boolean): number {
@@ -21,11 +21,9 @@ export function isAbsence(cell: string): boolean {
   return /^\(?([-–—_.☐□]*|0|n|no|false|n\/a|none|off|off[- ]?stage|v[./]?o\.?|o[./]s\.?)\)?$/i.test(cell);
 }
 
-/** True for a cell that repeats the one before it. */
-export function isDitto(cell: string): boolean {
-  return /^(["“”″〃→↓=…]+|''|-+>|same( as (above|before|last|previous))?|as (above|before)|ditto|cont(inued|'d|\.)?)$/i.test(
-    cell,
-  );
+/** True for a cell that repeats the one before it: a ditto mark, an arrow or "cont.". */
+export function isContinuation(cell: string): boolean {
+  return isDitto(cell) || /^([→↓=…]+|-+>|same as last|cont(inued|'d|\.)?)$/i.test(cell);
 }
 
 /** True for x, ✓, • or "yes", also with a remark: "X (asleep)". */
@@ -57,16 +55,8 @@ export function splitCellLooks(cell: string): string[] {
   return splitParts(separated, '\n');
 }
 
-/** Splits at each match of the global pattern `separator` that is outside brackets. */
-function splitOutsideBrackets(text: string, separator: RegExp): string[] {
-  const separated = text
-    .split(/(\([^()]*\))/)
-    .map((part, index) => (index % 2 === 1 ? part : part.replace(separator, '\n')));
-  return splitParts(separated.join(''), '\n');
-}
-
-export function splitNames(cell: string): string[] {
-  return splitOutsideBrackets(cell, /[,;/&+|•·]| and /gi).filter((name) => !isPlaceholder(name));
+export function splitCast(cell: string): string[] {
+  return splitOutsideBrackets(cell, /[,;/&+|•·\n]| and /gi).filter((name) => !isPlaceholder(name));
 }
 
 /** Splits a cell into one piece a line. Commas separate pieces only in a cell of one line. */
@@ -74,16 +64,14 @@ export function splitPieces(cell: string): string[] {
   // Long enough that the overflow of the garment notes is still reported.
   const text = truncateText(cell, 2 * MAX_LENGTH.garmentNotes);
   const pieces = text.includes('\n') ? splitParts(text, '\n') : splitOutsideBrackets(text, /[,;]/g);
-  return pieces
-    .map((piece) => piece.replace(/^[-•*] /, ''))
-    .filter((piece) => !isPlaceholder(piece) && !isDitto(piece));
+  return pieces.map((piece) => piece.replace(/^[-•*] /, '')).filter((piece) => !isPlaceholder(piece));
 }
 
 /** Replaces each empty cell and ditto mark with the value before it. */
 export function fillForward(cells: readonly string[]): string[] {
   let previous = '';
   return cells.map((cell) => {
-    if (cell !== '' && !isDitto(cell)) previous = cell;
+    if (cell !== '' && !isContinuation(cell)) previous = cell;
     return previous;
   });
 }

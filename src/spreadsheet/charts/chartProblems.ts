@@ -3,7 +3,7 @@ import { findChartTerm } from './headingTerms';
 
 /** Names the rows and columns that were skipped. Totals and running numbers need no mention. */
 export function describeUnusedHeadings(headings: readonly string[]): string[] {
-  const notable = headings.filter((heading) => {
+  const notable = [...new Set(headings)].filter((heading) => {
     const term = findChartTerm(heading);
     return heading !== '' && term !== 'total' && term !== 'number';
   });

@@ -17,6 +17,7 @@ test.each([
     'costume descriptions',
     'Actor|Role|Scene|Costume description\nKit|Ella|1|Rags\nKit|Ella|2|Gown\nKit|Ella|3|Cloak',
   ],
+  ['several actors in a row', 'Actor|Scene|Costume\nKit|1|Rags\nKit & Tom|2|Gown\nKit|3|Cloak'],
   ['an actor written once', 'Actor|Scene|Costume\nKit|1|Rags\n|2|Gown\n"|3|Cloak\nTom|1|Suit'],
   ['an actor above their rows', 'Actor|Scene|Costume\nTom\n|3|Suit\nKit\n|1|Rags\n|2|Gown\n|3|Cloak'],
   [

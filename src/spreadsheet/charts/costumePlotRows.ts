@@ -1,6 +1,7 @@
-import { joinParts } from '../../format/text';
+import { joinParts, normalizeName } from '../../format/text';
+import { appendToGroup } from '../../schedule/grouping';
 import type { Part } from './chart';
-import { countDistinct, isAbsence, isDitto, splitPieces } from './chartCells';
+import { countDistinct, isAbsence, isContinuation, splitPieces } from './chartCells';
 import { getActHeading } from './grid';
 import { findChartTerm } from './headingTerms';
 import { findColumn, findLengthColumn, type ListColumn, type ListTable } from './listTable';
@@ -76,7 +77,7 @@ export function readCostumePlotRows(table: ListTable, columns: CostumePlotColumn
   table.rows.forEach((cells, index) => {
     const getCell = (column: ListColumn | undefined): string => column?.cells[index] ?? '';
     const getCellOr = (column: ListColumn | undefined, fallback: string): string =>
-      getCell(column) === '' || isDitto(getCell(column)) ? fallback : getCell(column);
+      getCell(column) === '' || isContinuation(getCell(column)) ? fallback : getCell(column);
     const firstCell = cells.find(Boolean) ?? '';
     const actHeading = getActHeading(cells);
     if (actHeading) previous = { ...previous, act: actHeading };
@@ -106,4 +107,13 @@ export function readCostumePlotRows(table: ListTable, columns: CostumePlotColumn
     rows.push(previous);
   });
   return rows;
+}
+
+export function groupPlotRows(
+  rows: readonly CostumePlotRow[],
+  field: 'performer' | 'scene',
+): Map<string, CostumePlotRow[]> {
+  const groups = new Map<string, CostumePlotRow[]>();
+  for (const row of rows) appendToGroup(groups, normalizeName(row[field]), row);
+  return groups;
 }

@@ -1,6 +1,6 @@
 import { isPlaceholder } from '../import/cellText';
 import type { Appearance, Chart } from './chart';
-import { countDistinct, isDitto, isMostly, splitCellLooks, splitPieces } from './chartCells';
+import { countDistinct, isContinuation, isMostly, splitCellLooks, splitPieces } from './chartCells';
 import { createAppearanceCounter } from './chartLimits';
 import { findChartTerm, type ChartTerm } from './headingTerms';
 import { listPartCells, type MatrixColumn, type MatrixLayout } from './matrixLayout';
@@ -37,7 +37,7 @@ function readCellLooks(cells: readonly string[]): string[][] {
   let currentLook: string | undefined;
   return cells.map((cell) => {
     if (cell === '') return [];
-    if (isDitto(cell) || /^[x✓✔•]$/i.test(cell)) return [currentLook ?? UNDECIDED_LOOK];
+    if (isContinuation(cell) || /^[x✓✔•]$/i.test(cell)) return [currentLook ?? UNDECIDED_LOOK];
     const looks = splitCellLooks(cell).map((look) => (isPlaceholder(look) ? UNDECIDED_LOOK : look));
     currentLook = looks.at(-1) ?? currentLook;
     return looks;

@@ -1,7 +1,7 @@
 import { countBy, maxBy, partition } from 'es-toolkit/array';
 import { isAbsence, isMark, isMostly, isNumberMark, isSymbolMark } from './chartCells';
 import { getColumn, type Grid } from './grid';
-import { findChartTerm, isPlotHeading } from './headingTerms';
+import { findChartTerm, isPersonTerm, isPlotHeading } from './headingTerms';
 import { classifyRows, type MatrixRow, type RowType } from './matrixRows';
 import { isIntervalName, isNumberedScene } from './sceneNames';
 
@@ -38,12 +38,18 @@ function clearAbsences(columns: readonly MatrixColumn[]): MatrixColumn[] {
   });
 }
 
-function canBeScene({ index, heading, cells }: MatrixColumn): boolean {
-  if (index === 0 || heading === '') return false;
-  // Lettered scenes include P and Q, which also abbreviate page and cue.
-  if (/^[a-z]$/i.test(heading) && index >= MAX_NAME_COLUMN_COUNT) return true;
-  // A song may be called "Time" or "Changes".
-  return (findChartTerm(heading) === undefined && !isPlotHeading(heading)) || isMostly(cells, isSymbolMark);
+function listSceneCandidates(columns: readonly MatrixColumn[]): MatrixColumn[] {
+  const terms = columns.map((column) => findChartTerm(column.heading));
+  return columns.filter(({ index, heading, cells }) => {
+    if (index === 0 || heading === '') return false;
+    // Lettered scenes include P and Q, which also abbreviate page and cue.
+    if (/^[a-z]$/i.test(heading) && index >= MAX_NAME_COLUMN_COUNT) return true;
+    const term = terms[index];
+    if (term === undefined) return !isPlotHeading(heading);
+    // A number may be called "Dance", "Company" or "Time".
+    const isTitle = term === 'title' || (isPersonTerm(term) && terms.indexOf(term) < index);
+    return isMostly(cells, isSymbolMark) || (isTitle && terms.slice(1, index).includes(undefined));
+  });
 }
 
 type CellType = 'symbol' | 'number' | 'text';
@@ -90,7 +96,7 @@ export function findMatrixLayout(grid: Grid): MatrixLayout | null {
   const headedRows = classifyRows(grid);
   const nameRows = NAME_ROW_TYPES.flatMap((type) => headedRows.find((row) => row.type === type) ?? []);
   if (nameRows.length === 0) return null;
-  const candidates = clearAbsences(listColumns(headedRows, nameRows)).filter(canBeScene);
+  const candidates = listSceneCandidates(clearAbsences(listColumns(headedRows, nameRows)));
   const cellType = getChartCellType(candidates);
   const sceneIndexes = new Set(
     candidates

@@ -125,6 +125,11 @@ describe.each([
       'a count of scenes',
       'Actor|Hut|Wood|Ball|Road|Scenes\nKit|Puck|Snug||Puck|3\nTom|Flute|Flute|Mote|Mote|4',
     ],
+    [
+      'flags between the scenes',
+      'Actor|1.1|QC|1.2|2.1|2.2\nKit|Puck|Y|Snug||Puck\nTom|Flute||Flute|Mote|Mote',
+    ],
+    ['numbers called Dance and Company', `Actor|Opening|Dance|Company|Finale\n${LOOKS}`],
     ['unheaded totals', `Actor|1.1|1.2|2.1|2.2\n${LOOKS}\n|2|2|1|2`],
     [
       'counts under other headings',
@@ -289,4 +294,9 @@ test.each([
     'Kit: Sailors > Snow',
     'Tom: Robots > Snow',
   ]);
+});
+
+test('numbered scenes across make a chart under any corner cell', () => {
+  const proposal = proposeFromSheet('Henry V|Sc 1|Sc 2\nKit|Chorus|Boy\nTom|Nym|Gower');
+  expect(listLookChanges(proposal)).toEqual(['Kit: Chorus > Boy', 'Tom: Nym > Gower']);
 });

@@ -68,7 +68,7 @@ export function readMatrix(block: Block): Chart | null {
   const cornerTerm = findCornerTerm(block);
   const [across, down] = [false, true].map((isTransposed) => {
     const layout = findMatrixLayout(isTransposed ? transposeGrid(block.grid) : block.grid);
-    const score = layout && scoreMatrixLayout(layout);
+    const score = layout && scoreMatrixLayout(layout, isTransposed);
     if (!layout || score === null) return null;
     const chart = readLayout(layout, block.section);
     const matchesCorner = cornerTerm !== undefined && isPersonTerm(cornerTerm) !== isTransposed;

@@ -69,7 +69,12 @@ function isList({ rows, nameRow, otherColumns }: MatrixLayout): boolean {
   return hasListRow || hasSceneColumn || isHeaderless || isPlotHeading(nameRow.cells[0]);
 }
 
-function isChart(layout: MatrixLayout, partCells: readonly string[][], features: Features): boolean {
+function isChart(
+  layout: MatrixLayout,
+  partCells: readonly string[][],
+  features: Features,
+  isTransposed: boolean,
+): boolean {
   const { rows, nameRow, otherColumns, hasMarks } = layout;
   const hasNames = otherColumns.some((column) => !isMostly(column.cells, isUntitledScene));
   if (!hasNames || isList(layout)) return false;
@@ -77,6 +82,8 @@ function isChart(layout: MatrixLayout, partCells: readonly string[][], features:
   const hasPlotHeading =
     rows.some((row) => row.type === 'plot') || otherColumns.some((column) => isPlotHeading(column.heading));
   if (hasPlotHeading && !features.hasNumberedScenes) return false;
+  // No list has numbers for headings, though many have them in the first column.
+  if (features.hasNumberedScenes && !isTransposed && !hasMarks) return true;
 
   const hasKnownCorner = nameRow.type !== 'unheaded' || nameRow.cells[0] === '';
   const isSparse = partCells.filter((cells) => cells.includes('')).length * 2 >= partCells.length;
@@ -86,10 +93,10 @@ function isChart(layout: MatrixLayout, partCells: readonly string[][], features:
 }
 
 /** Rates the evidence that `layout` is a chart, read the right way round. Returns null if it is not one. */
-export function scoreMatrixLayout(layout: MatrixLayout): number | null {
+export function scoreMatrixLayout(layout: MatrixLayout, isTransposed: boolean): number | null {
   const partCells = listPartCells(layout);
   const features = findFeatures(layout, partCells);
-  if (!isChart(layout, partCells, features)) return null;
+  if (!isChart(layout, partCells, features, isTransposed)) return null;
   return sumBy(Object.keys(features) as (keyof Features)[], (name) =>
     features[name] ? FEATURE_WEIGHTS[name] : 0,
   );

@@ -1,7 +1,7 @@
 import { normalizeName } from '../../format/text';
 import { isPlaceholder } from '../import/cellText';
 import type { Part } from './chart';
-import { countDistinct, splitNames } from './chartCells';
+import { countDistinct, splitCast } from './chartCells';
 import { findChartTerm, findIsPerformerFirst } from './headingTerms';
 
 /** Bounds the backtracking of the patterns below. Two valid names are much shorter. */
@@ -70,7 +70,7 @@ export function listPartPerformers(parts: readonly Part[]): string[][] {
   const knownKeys = new Set(parts.map((part) => normalizeName(part.performer)));
   return parts.map(({ performer }) => {
     if (isPlaceholder(performer)) return [''];
-    const names = splitNames(performer);
+    const names = splitCast(performer);
     const isList = names.length > 2 || names.some((name) => knownKeys.has(normalizeName(name)));
     return isList ? names : [performer];
   });

@@ -10,7 +10,7 @@ import { readMatrix } from './matrixReader';
 import { readRunningOrder } from './runningOrderReader';
 import { isNumberedScene } from './sceneNames';
 
-/** A chart may have a stray "Dresser" column, or a song called "Changes". */
+/** A chart may have a stray "Dresser" column. */
 const MAX_PLOT_HEADING_FRACTION = 0.2;
 
 function isPlotHeader(headerRow: readonly string[]): boolean {
