@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { QuickChange } from '../production/schema';
 import type { Timing } from '../schedule/timing';
 import { Icon } from '../ui/Icon';
+import { useSafeWidth } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACE } from '../ui/theme';
 import { BufferBadge, STATUS_LABELS } from './changeParts';
@@ -10,6 +11,14 @@ import type { ChangeRowText } from './changeRowText';
 import { StepBar } from './StepBar';
 
 const LEADING_WIDTH = 76;
+/** In points per unit of font scale. */
+const MIN_COLUMNS_WIDTH = 350;
+
+/** True on a small phone or with large text, where three columns would break words. */
+export function useIsNarrow(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return useSafeWidth() / fontScale < MIN_COLUMNS_WIDTH;
+}
 
 /** Belongs inside a Text, with which it shares one native view. */
 export function InlineMarks({
@@ -42,12 +51,13 @@ export function TotalBar({ timing }: { timing: Timing }): ReactElement {
   return <StepBar timing={timing} spans={[{ startSec: 0, endSec: timing.totalSec }]} />;
 }
 
-type Props = { change: QuickChange; text: ChangeRowText; timing: Timing };
+type Props = { change: QuickChange; text: ChangeRowText; timing: Timing; isNarrow: boolean };
 
-/** A change in three lines of three columns: when, who and where, and how long. With large text each line wraps. */
-export function ChangeLines({ change, text, timing }: Props): ReactElement {
+/** A change in three lines of three columns: when, who and where, and how long. With `isNarrow`, a text that does not fit takes its own line. */
+export function ChangeLines({ change, text, timing, isNarrow }: Props): ReactElement {
   const { cueLabel, status } = change;
   const { start, performer, looks, station, team, totals, dangerMarks, warningMarks, hasLongMarks } = text;
+  const middleStyle = isNarrow ? styles.unbrokenMiddle : styles.middle;
   const marks = <InlineMarks dangerMarks={dangerMarks} warningMarks={warningMarks} />;
   return (
     <>
@@ -55,7 +65,7 @@ export function ChangeLines({ change, text, timing }: Props): ReactElement {
         <Text variant="strong" style={styles.leading}>
           {cueLabel}
         </Text>
-        <Text variant="strong" style={styles.middle}>
+        <Text variant="strong" style={middleStyle}>
           {`${performer}  `}
           {!hasLongMarks && marks}
         </Text>
@@ -65,16 +75,18 @@ export function ChangeLines({ change, text, timing }: Props): ReactElement {
         <Text variant="caption" color="muted" style={styles.leading}>
           {start}
         </Text>
-        <Text style={[styles.middle, styles.looks]}>{looks}</Text>
-        <View style={styles.bar}>
-          <TotalBar timing={timing} />
-        </View>
+        <Text style={[middleStyle, styles.looks]}>{looks}</Text>
+        {!isNarrow && (
+          <View style={styles.bar}>
+            <TotalBar timing={timing} />
+          </View>
+        )}
       </View>
       <View style={styles.line}>
         <Text variant="caption" color={status === 'approved' ? 'accent' : 'muted'} style={styles.leading}>
           {formatStatus(status)}
         </Text>
-        <Text variant="caption" color="muted" style={styles.middle}>
+        <Text variant="caption" color="muted" style={middleStyle}>
           {team === '' ? station : `${station} · ${team}`}
         </Text>
         <Text variant="caption" color="muted">
@@ -95,6 +107,7 @@ const styles = StyleSheet.create({
   leading: { minWidth: LEADING_WIDTH },
   marks: { marginLeft: LEADING_WIDTH + SPACE.sm },
   middle: { flexGrow: 1, flexBasis: 96 },
+  unbrokenMiddle: { flexGrow: 1 },
   looks: { fontSize: 14 },
   bar: { width: 68 },
 });

@@ -104,6 +104,17 @@ test.describe('with three changes', () => {
     await expect(app.getControl('Reorder')).toBeDisabled();
   });
 
+  test('a record in Setup leads to all its changes, each time', async ({ app }) => {
+    await app.tap('Approved 1', 'radio');
+    for (let visitCount = 0; visitCount < 2; visitCount += 1) {
+      await app.openTab('Setup');
+      await app.tap(/2 changes/);
+      await expect(getRows(app)).toHaveText([/^QC 1/, /^QC 2/]);
+      await app.tap('Stop showing only Ann');
+      await expect(getRows(app)).toHaveCount(3);
+    }
+  });
+
   test('a dragged cue keeps its new order after a reload', async ({ app }) => {
     await app.tap('Reorder');
     await app.dragByTouch(app.getControl('Drag QC 1 (Ann)'), 0, 125);

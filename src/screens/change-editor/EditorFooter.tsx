@@ -30,7 +30,7 @@ export function EditorFooter({
   const Container = isPane ? ActionBar : Footer;
   return (
     <Container>
-      <LiveTotals hasRoomForLanes={!isKeyboardVisible} />
+      <LiveTotals hasRoomForLanes={!isKeyboardVisible} isLarge={isTall} />
       {hasButtons && revertsApproval && (
         <Row wraps spreads gap="none" style={styles.reapproval}>
           <Text role="status" variant="caption" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

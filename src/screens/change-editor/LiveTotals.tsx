@@ -32,7 +32,9 @@ function Figure({ label, value, children }: FigureProps): ReactElement {
   );
 }
 
-export function LiveTotals({ hasRoomForLanes }: { hasRoomForLanes: boolean }): ReactElement {
+type Props = { hasRoomForLanes: boolean; isLarge: boolean };
+
+export function LiveTotals({ hasRoomForLanes, isLarge }: Props): ReactElement {
   const { production } = useChangeForm();
   const change = usePreviewChange();
   const timing = computePreviewTiming(production, change);
@@ -56,7 +58,7 @@ export function LiveTotals({ hasRoomForLanes }: { hasRoomForLanes: boolean }): R
         {change.waitSec ? <Figure label="Wait" value={formatClock(change.waitSec)} /> : null}
         <Figure label="Window" value={formatOptionalClock(timing.windowLengthSec, '–')} />
         <Figure label="Buffer" value={describeBuffer(timing)}>
-          <BufferBadge isLarge timing={timing} />
+          <BufferBadge isLarge={isLarge} timing={timing} />
         </Figure>
       </Row>
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../../components/ChangeLines';
 import type { Production, QuickChange } from '../../production/schema';
 import { useIsAfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { Button } from '../../ui/Button';
@@ -42,6 +43,7 @@ export function ChangeList({
 }: Props): ReactElement {
   const isAfterFirstPaint = useIsAfterFirstPaint();
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const width = useSafeWidth();
   const { fontScale } = useWindowDimensions();
   const columns = isWide ? selectColumns(width / fontScale) : undefined;
@@ -54,6 +56,7 @@ export function ChangeList({
         <ChangeRow
           change={item.change}
           columns={columns}
+          isNarrow={isNarrow}
           isOpen={item.key === openChangeId}
           isSelected={selectedIds?.includes(item.key)}
           onPress={onPress}

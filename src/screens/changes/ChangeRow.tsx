@@ -16,6 +16,7 @@ type Props = {
   change: QuickChange;
   /** Undefined outside a table. */
   columns: TableColumn[] | undefined;
+  isNarrow: boolean;
   isOpen: boolean;
   /** When defined, the row is a checkbox. */
   isSelected: boolean | undefined;
@@ -23,7 +24,7 @@ type Props = {
 };
 
 /** It reads the production itself, so that an edit does not re-render the list cell around every row. */
-export function ChangeRow({ change, columns, isOpen, isSelected, onPress }: Props): ReactElement {
+export function ChangeRow({ change, columns, isNarrow, isOpen, isSelected, onPress }: Props): ReactElement {
   const styles = useStyles();
   const production = useProduction();
   const text = describeChangeRow(production, change);
@@ -50,7 +51,7 @@ export function ChangeRow({ change, columns, isOpen, isSelected, onPress }: Prop
       {columns ? (
         <TableCells columns={columns} change={change} text={text} timing={timing} />
       ) : (
-        <ChangeLines change={change} text={text} timing={timing} />
+        <ChangeLines change={change} text={text} timing={timing} isNarrow={isNarrow} />
       )}
     </Touchable>
   );
