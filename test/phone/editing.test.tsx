@@ -1,5 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
-import { launchApp, pressControl, typeText } from './phoneDriver';
+import { screen, waitFor } from '@testing-library/react-native';
+import { approveAll, buildProduction } from '../support/builders';
+import { launchApp, pressControl, readStoredProduction, typeText } from './phoneDriver';
 
 async function addRecord(type, name) {
   await pressControl(`New ${type}`);
@@ -40,4 +41,17 @@ test('a change is entered, approved and exported', async () => {
       ),
     }),
   );
+});
+
+test('a step that was typed before Return to draft and Undo is still saved', async () => {
+  const services = await launchApp(approveAll(buildProduction()));
+  await pressControl(/^QC 1, /);
+  await pressControl('Add step');
+  await typeText('Step 2 description', 'Gloves');
+  await typeText('Step 2 seconds', '7');
+  await pressControl('Return to draft');
+  await pressControl('Undo');
+  await pressControl('Save and approve');
+  await screen.findByRole('button', { name: /^QC 1, .*Total 0:27.*Approved$/ });
+  expect(readStoredProduction(services).changes[0].steps).toMatchObject([{}, { description: 'Gloves' }]);
 });
