@@ -1,4 +1,4 @@
-import { countTimes, isTotalLabel, splitSteps } from '../import/cells/stepText';
+import { countTimes, hasTrailingNumber, isTotalLabel, splitSteps } from '../import/cells/stepText';
 import { isFormulaError, isPlaceholder } from '../import/cellText';
 import { isFillerText } from '../import/rows/rowText';
 import { quoteLiteral, unquoteLiteral } from '../workbookFormat';
@@ -16,6 +16,7 @@ export function protectStepDescription(description: string, isTimed: boolean): s
   return protectText(
     description,
     isSplit ||
+      hasTrailingNumber(description) ||
       countTimes(description) > 0 ||
       isTotalLabel(description) ||
       isPlaceholder(description) ||

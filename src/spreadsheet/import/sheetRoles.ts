@@ -111,7 +111,8 @@ function selectCharts(sheets: readonly SheetAnalysis[]): Table[] {
 function analyzeSheet(table: Table, isOnlySheet: boolean): SheetAnalysis {
   const recordLayout = isOnlySheet ? null : findRecordSheetLayout(table);
   const isRecordList =
-    recordLayout !== null && (recordLayout.type === 'walks' || scorePlot(table) < MIN_PLOT_SCORE);
+    recordLayout !== null &&
+    (!recordLayout.hasOtherColumns || recordLayout.type === 'walks' || scorePlot(table) < MIN_PLOT_SCORE);
   const isExported = resolveLayout(table).columns.format !== 'other';
   const chart = isRecordList || isExported ? null : recognizeChart(table.rows);
   return { table, chart, recordLayout, role: isRecordList && !table.isHidden ? 'records' : 'unused' };

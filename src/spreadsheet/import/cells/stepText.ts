@@ -30,6 +30,11 @@ export function countTimes(text: string): number {
   return /\d/.test(text) ? (text.slice(0, MAX_LIST_LENGTH).match(TIME_PATTERN)?.length ?? 0) : 0;
 }
 
+/** True for "Pins (4)", where the number could be seconds. */
+export function hasTrailingNumber(text: string): boolean {
+  return /[([:=–-] ?\d[\d.:]{0,8}[)\]]?$/.test(text);
+}
+
 /** True for the label of a sum or a difference, which is not a step. */
 export function isTotalLabel(text: string): boolean {
   return /^\W*(sub-?)?total (for|of) |\btotal\W*$|^\W*((grand|sub|change|steps?|running|qc?\W*\d*|act \w+) ?-?)?(totals?|tot|sum|altogether|in all|overall|buffer|spare|slack|margin|time (left|spare|to spare|available|needed|taken))( (for |of )?(the )?(time|secs?|seconds|changes?|steps?|duration|needed|act \w+|qc? ?\d+))*[\W\d]*(s|secs?|seconds)?\W*$/i.test(
@@ -38,7 +43,7 @@ export function isTotalLabel(text: string): boolean {
 }
 
 /** Separates the time at the start or end of one step from its description. */
-export function parseStep(item: string): StepText {
+function parseStep(item: string): StepText {
   for (const pattern of countTimes(item) > 0 ? TIMED_STEP_PATTERNS : []) {
     const groups = pattern.exec(item)?.groups;
     if (!groups || (LEADING_ATTRIBUTE_PATTERN.test(item) && item.endsWith(groups.text))) continue;

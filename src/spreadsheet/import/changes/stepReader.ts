@@ -5,7 +5,7 @@ import { splitParts } from '../../../format/text';
 import { SELF_NAME } from '../../../production/changeNames';
 import { LIMIT_MESSAGES, MAX_LENGTH, MAX_STEP_COUNT, STEP_DURATION_RANGE } from '../../../production/limits';
 import { isSelfText, splitNames } from '../cells/peopleText';
-import { countTimes, isTotalLabel, splitSteps, type StepText } from '../cells/stepText';
+import { countTimes, hasTrailingNumber, isTotalLabel, splitSteps, type StepText } from '../cells/stepText';
 import { isPlaceholder, isSameText } from '../cellText';
 import type { Row } from '../columns/columns';
 import { quoteText } from '../importLog';
@@ -32,11 +32,7 @@ function readStep(
       descriptionCell,
       `The time inside ${quoteText(descriptionCell.text)} is not counted.`,
     );
-  else if (
-    !descriptionCell.isLiteral &&
-    durationCell.text === '' &&
-    /[([:=–-] ?\d[\d.:]*[)\]]?$/.test(descriptionCell.text)
-  )
+  else if (!descriptionCell.isLiteral && durationCell.text === '' && hasTrailingNumber(descriptionCell.text))
     reader.reportProblem(
       descriptionCell,
       `The number in ${quoteText(descriptionCell.text)} is not counted as a time.`,

@@ -67,6 +67,7 @@ export type RecordSheetLayout = {
   type: RecordSheetType;
   headerRowIndex: number;
   columnIndexes: Record<string, number>;
+  hasOtherColumns: boolean;
 };
 
 function matchHeadings(keys: readonly string[], { columns }: Definition): Record<string, number> {
@@ -93,9 +94,10 @@ export function findRecordSheetLayout({ name, rows }: Table): RecordSheetLayout 
       const columnIndexes = matchHeadings(keys, definition);
       const indexes = Object.values(columnIndexes);
       const matchCount = indexes.filter((index) => index !== -1).length;
-      const isMatch = definition.sheetName.test(name) || (matchCount > 1 && matchCount === headingCount);
+      const hasOtherColumns = matchCount < headingCount;
+      const isMatch = definition.sheetName.test(name) || (matchCount > 1 && !hasOtherColumns);
       if (isMatch && !indexes.slice(0, definition.requiredCount).includes(-1))
-        return { type: type as RecordSheetType, headerRowIndex, columnIndexes };
+        return { type: type as RecordSheetType, headerRowIndex, columnIndexes, hasOtherColumns };
     }
   }
   return null;

@@ -128,7 +128,7 @@ export function resolveDoubtfulRows(allGroups: RowGroup[], context: SheetContext
     'marked as cut',
     false,
     (row) =>
-      !isExportedRow(row, columns) &&
+      columns.format === 'other' &&
       row.cells.some((text) => /^\W*(cut|deleted|cancell?ed)( (at|in) \w+)?\W*$|\(cut\)$/i.test(text)),
   );
   groups = omitRows(groups, findRepeatedChanges(groups, columns), context);

@@ -55,11 +55,7 @@ function isTotalsRow(row: Row, texts: readonly string[], columns: Columns): bool
       const field = columns.fields[index];
       const isFirstWord = text === texts.find((other) => /[a-z]/i.test(other));
       const isUnnamed = columns.getText(row, 'performer') === '' || field === 'performer';
-      return (
-        isTotalLabel(text) &&
-        unquoteLiteral(text) === null &&
-        (field === 'step' || (isFirstWord && isUnnamed))
-      );
+      return isTotalLabel(text) && (field === 'step' || (isFirstWord && isUnnamed));
     })
   );
 }
@@ -67,7 +63,7 @@ function isTotalsRow(row: Row, texts: readonly string[], columns: Columns): bool
 function classifyLoneCell(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
   const index = row.cells.findIndex(Boolean);
   const [text, field] = [row.cells[index], columns.fields[index]];
-  if (field === 'notes' || (field === 'step' && columns.format !== 'other')) return { type: 'data' };
+  if (field === 'notes') return { type: 'data' };
   if (isSectionHeading(text)) return readSectionHeading(text);
   if (field === 'step' || field === 'section') return { type: 'data' };
   if (hasRemarkOpening(text) || isFootnote(text)) return { type: 'skipped', reason: 'a remark' };
@@ -106,7 +102,10 @@ export function classifyRow(row: Row, columns: Columns, cueShapes: ReadonlySet<s
   const texts = row.cells.filter(Boolean);
   const [first] = texts;
   if (columns.format === 'appWorkbook' && texts.length === 1 && columns.getText(row, 'cueLabel') === first)
-    return { type: 'act', text: first === NO_SECTION_HEADING ? '' : (unquoteLiteral(first) ?? first) };
+    return { type: 'act', text: first === NO_SECTION_HEADING ? '' : first };
+  const step = columns.getText(row, 'step');
+  if (columns.format !== 'other' && step !== '' && (!isTotalLabel(step) || unquoteLiteral(step) !== null))
+    return { type: 'data' };
   const isUnused = row.cells.every(
     (text, index) => isFillerText(text) || (columns.fields[index] === 'cueOrder' && /^\d+$/.test(text)),
   );

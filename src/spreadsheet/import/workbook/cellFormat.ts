@@ -54,6 +54,7 @@ export function formatCellValue(value: CellValue, numberFormat: string): string 
   if (value instanceof Date) return formatDate(value, numberFormat);
   if (typeof value === 'number') return formatNumber(value, numberFormat);
   const text = String(value ?? '');
+  if (numberFormat === '@') return text;
   // ODS stores a time as an ISO 8601 duration.
   const [, hours, minutes, seconds] = ISO_DURATION_PATTERN.exec(text)?.map(Number) ?? [];
   return hours === undefined
