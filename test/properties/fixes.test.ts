@@ -60,10 +60,12 @@ function assertForEveryFix(assertFix) {
   fc.assert(
     fc.property(productionArbitrary, (previous) => {
       const offers = [
-        ...listPairs(getConflicts(previous).groups).map((pair) => ({
-          pair,
-          ...getConflictAdvice(previous, pair, false),
-        })),
+        ...listPairs(getConflicts(previous).groups).flatMap((pair) =>
+          [false, true].map((needsDecision) => ({
+            pair,
+            ...getConflictAdvice(previous, pair, needsDecision),
+          })),
+        ),
         ...getSchedule(previous).understaffed.map((change) => getStaffingAdvice(previous, change)),
       ];
       for (const { pair, fixes } of offers) {

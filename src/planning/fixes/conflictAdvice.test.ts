@@ -34,6 +34,13 @@ describe('a turn', () => {
     expect(listWaits(applyFirstFix(production))).toEqual([null, 30]);
   });
 
+  test('is not offered a second time along with a larger station', () => {
+    const change = { windowStartSec: 600, dressers: [], isSelfChange: true };
+    expect(listFixLabels(buildProduction([change, change, change]))).toEqual([
+      'Performer 1 first, then Performer 2',
+    ]);
+  });
+
   test('is not offered for two changes of one performer', () => {
     const production = buildProduction([
       { performer: 'Ada' },

@@ -1,4 +1,5 @@
 import { joinParts } from '../../format/text';
+import { findChange } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import type { ConflictPair } from '../../schedule/conflicts';
 import { createTurnFix, listResourceFixes } from './conflictFixes';
@@ -11,6 +12,10 @@ const NO_FIX_MESSAGES = { station: 'No other station is free.', dresser: 'Nobody
 /** `changes` are those to draw, with the turns that `note` speaks of. */
 export type ConflictAdvice = { note: string; changes: QuickChange[]; fixes: Fix[] };
 
+function setsTurn(production: Production, { patches }: Fix): boolean {
+  return patches.some(({ id, waitSec }) => waitSec !== findChange(production, id)?.waitSec);
+}
+
 /** With `needsDecision` no turn is offered, because it would only pass the conflict on to a neighbor. */
 export function getConflictAdvice(
   production: Production,
@@ -19,8 +24,15 @@ export function getConflictAdvice(
 ): ConflictAdvice {
   const fixes = listResourceFixes(production, pair);
   const order = needsDecision ? undefined : findTurnOrder(production, pair);
-  if (order)
-    return { note: 'In turn they fit.', changes: order, fixes: [createTurnFix(production, order), ...fixes] };
+  if (order) {
+    // A fix that needs a turn as well is pointless where a turn alone is enough.
+    const alternatives = fixes.filter((fix) => !setsTurn(production, fix));
+    return {
+      note: 'In turn they fit.',
+      changes: order,
+      fixes: [createTurnFix(production, order), ...alternatives],
+    };
+  }
   const shortfall = findTurnShortfall(production, pair);
   const note = joinParts(
     [

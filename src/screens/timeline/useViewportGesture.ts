@@ -45,6 +45,8 @@ export function useViewportGesture(
     onUpdate: ({ scaleChange }) => {
       'worklet';
       const { startSec, endSec } = liveViewport.get() ?? viewport;
+      // Two fingers on one point give a ratio of 0 or NaN.
+      if (!scaleChange) return;
       const insetSec = ((endSec - startSec) * (1 - 1 / scaleChange)) / 2;
       liveViewport.set({ startSec: startSec + insetSec, endSec: endSec - insetSec });
     },
