@@ -7,6 +7,7 @@ import { renameProduction } from '../../src/edits/productions';
 import { createRecord, deleteRecord, saveRecord } from '../../src/edits/recordEdits';
 import { shiftWindows } from '../../src/edits/shift';
 import { getRecords, RECORD_TYPES } from '../../src/production/records';
+import { SELF_OWNER_ID } from '../../src/production/schema';
 import { applyMeasuredDurations, createAttempt, setAttempts } from '../../src/rehearsal/attempts';
 import { buildProduction, listIds } from './builders';
 
@@ -79,6 +80,22 @@ const CHANGE_EDITS = {
     saveChange(production, copyChangeFields(production, change, context.createId), context),
   copyToPerformers: (production, change, _, context) =>
     copyToPerformers(production, change, listIds(production.performers), context),
+  takeTurn: (production, change, { number }, context) =>
+    saveChange(production, { ...change, waitSec: number }, context),
+  setExitArea: (production, change, { number }, context) =>
+    saveChange(
+      production,
+      { ...change, exitAreaId: pickItem(production.areas, number)?.id ?? null },
+      context,
+    ),
+  shareSteps(production, change, { number }, context) {
+    const steps = change.steps.map((step, index) => ({
+      ...step,
+      ownerId: pickItem([SELF_OWNER_ID, ...change.dresserIds], number + index),
+      isWithPrevious: true,
+    }));
+    return saveChange(production, { ...change, steps }, context);
+  },
   approve: (production, change, _, context) => setStatus(production, [change.id], 'approved', context),
   delete: (production, change) => deleteChanges(production, [change.id]),
   move: (production, change, { number }) =>
@@ -107,6 +124,10 @@ const PRODUCTION_EDITS = {
       createRecord(type, context.createId(), text, pickItem(production.performers, number)?.id),
       context,
     ),
+  markDresserOut(production, { number }, context) {
+    const dresser = pickItem(production.dressers, number);
+    return dresser ? saveRecord(production, 'dresser', { ...dresser, isOut: true }, context) : production;
+  },
   deleteRecord: (production, { type, number }, context) =>
     deleteRecord(production, type, pickItem(getRecords(production, type), number)?.id, context),
   reassignLook(production, { index, number }, context) {

@@ -2,6 +2,8 @@ import { findOverloads, getOverlapSec, isOverlapping, type Interval } from '../.
 import { isYieldDue, type Model, type Placement, type Task } from './model';
 import { createPlacement, listWaitingStarts, scanNeighbors } from './placement';
 const MAX_PASS_COUNT = 6;
+/** Reached only when hundreds of changes overlap. The plan is valid wherever the passes stop. */
+const MAX_SHORTENING_WORK = 10_000_000;
 
 /** Counts the conflicts that `task` would have during `interval`. Infinite if that would double-book a dresser. */
 function countConflicts(model: Model, task: Task, interval: Interval): number {
@@ -105,10 +107,11 @@ function* shareNewWork(model: Model): Generator<number, void> {
 /** Removes what the search changed for no gain. Returns the wait of each task, which is null for no turn. */
 export function* tidyPlan(model: Model): Generator<number, (number | null)[]> {
   yield* shareNewWork(model);
+  const endWorkCount = model.workCount + MAX_SHORTENING_WORK;
   for (let pass = 0, isChanged = true; isChanged && pass < MAX_PASS_COUNT; pass += 1) {
     isChanged = false;
     for (const task of model.tasks) {
-      if (task.isMovable && shortenWait(model, task)) isChanged = true;
+      if (task.isMovable && model.workCount < endWorkCount && shortenWait(model, task)) isChanged = true;
       if (isYieldDue(model)) yield 1;
     }
   }
