@@ -13,7 +13,7 @@ import { SearchField } from '../ui/TextField';
 import { SPACE } from '../ui/theme';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
-const ROW_HEIGHT = 48;
+const MIN_ROW_HEIGHT = 48;
 /** How many options show above the selected one when a long list opens. */
 const LEADING_ROW_COUNT = 2;
 
@@ -125,7 +125,7 @@ export function PickerDialog({
       )}
       {isLong ? (
         // A fixed height keeps the search field still while the matches change.
-        <View style={[styles.longList, { height: Math.min(windowHeight, options.length * ROW_HEIGHT) }]}>
+        <View style={[styles.longList, { height: Math.min(windowHeight, options.length * MIN_ROW_HEIGHT) }]}>
           <List
             {...listProps}
             initialScrollIndex={initialIndex}

@@ -27,13 +27,9 @@ function isSecondTap(first: Tap, second: Tap): boolean {
  * Returns false for every tap after the first in a quick series on one spot.
  * `event` is the release, and `startMs` the time of the matching press-in, if known.
  */
-export function acceptTap(
-  event: GestureResponderEvent | undefined,
-  isRepeatable = false,
-  startMs?: number,
-): boolean {
+export function acceptTap(event: GestureResponderEvent, isRepeatable = false, startMs?: number): boolean {
   // A press from a keyboard or screen reader has no coordinates.
-  if (!event?.nativeEvent.pageX) return true;
+  if (!event.nativeEvent.pageX) return true;
   const endMs = getEventTimeMs(event);
   const { pageX, pageY } = event.nativeEvent;
   const previousTap = lastTap;

@@ -1,14 +1,29 @@
 import { buildProduction } from '../support/builders';
 import { expect, test } from './fixtures';
 
-test('a picker of 1,000 options finds one by its words, and reopens at it', async ({ app }) => {
-  await app.seedProduction(
-    buildProduction(Array.from({ length: 1000 }, (_, index) => ({ windowStartSec: index * 30 }))),
-  );
+/** Finds cue `cueNumber` by two words in reverse order, picks it, and opens the picker again. */
+async function reopenPicker(app, optionCount, cueNumber) {
+  const changes = Array.from({ length: optionCount }, (_, index) => ({ windowStartSec: index * 30 }));
+  await app.seedProduction(buildProduction(changes));
   await app.tap('Shift times');
   await app.tap(/^First cue after/);
-  await app.getControl('Search', 'searchbox').fill('900 qc');
-  await app.tap(/^QC 900, /, 'radio');
+  await app.getControl('Search', 'searchbox').fill(`${cueNumber} qc`);
+  await app.tapLocator(getOption(app, cueNumber));
   await app.tap(/^First cue after/);
-  await expect(app.getControl(/^QC 900, /, 'radio')).toBeInViewport();
-});
+}
+
+function getOption(app, cueNumber) {
+  return app.getControl(new RegExp(`^QC ${cueNumber}, `), 'radio');
+}
+
+for (const [optionCount, cueNumber, otherCueNumber] of [
+  [1000, 900, 905],
+  [47, 47, 36],
+  [12, 12, 3],
+]) {
+  test(`a picker reopens at option ${cueNumber} of ${optionCount}, with no blank rows`, async ({ app }) => {
+    await reopenPicker(app, optionCount, cueNumber);
+    await expect(getOption(app, cueNumber)).toBeInViewport();
+    await expect(getOption(app, otherCueNumber)).toBeInViewport();
+  });
+}

@@ -59,11 +59,20 @@ describe('a render error', () => {
     expect(screen.getByLabelText('Time to add')).toHaveDisplayValue('2:00');
   });
 
+  test('in one tab leaves the other tabs usable', async () => {
+    mockFailingText = 'Wings view';
+    await launchApp(buildSmallShow());
+    await pressControl('Run Sheet', 'tab');
+    expect(screen.getByText('Something went wrong')).toBeVisible();
+    await pressControl('Changes', 'tab');
+    expect(screen.getByRole('button', { name: 'Add change' })).toBeVisible();
+  });
+
   test('in the first screen offers a backup of any production', async () => {
     mockFailingText = 'Productions';
     const services = renderApp(buildSmallShow());
     await pressControl('Share a backup file');
-    await pressControl(/^(Test show|.* production)$/);
+    await pressControl(/^(Test show|Unnamed production)$/);
     await expectSharedBackup(services);
   });
 

@@ -5,10 +5,11 @@ import { serializeDocument } from '../../src/production/serialization';
 import { approveAll, buildProduction } from '../support/builders';
 import { createMemoryServices, createMemoryStorage } from '../support/memoryServices';
 
+/** Presses as a screen reader does, with no coordinates, so the tap guard never intervenes. */
 export async function pressControl(name, role = 'button') {
   const [control] = await screen.findAllByRole(role, { name });
   await act(async () => {
-    fireEvent.press(control);
+    fireEvent.press(control, { nativeEvent: {} });
   });
 }
 
