@@ -1,9 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '../../src/app/App';
 import { parseDocument } from '../../src/production/document';
 import { serializeDocument } from '../../src/production/serialization';
 import { approveAll, buildProduction } from '../support/builders';
 import { createMemoryServices, createMemoryStorage } from '../support/memoryServices';
+
+// The presets' own window is 750 points wide, which the app lays out as a tablet.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 /** Presses as a screen reader does, with no coordinates, so the tap guard never intervenes. */
 export async function pressControl(name, role = 'button') {
