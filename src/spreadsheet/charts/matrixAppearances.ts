@@ -12,7 +12,7 @@ import { isUntitledScene } from './sceneNames';
 const UNDECIDED_LOOK = 'To be decided';
 
 /** The columns that describe the parts. `names` is not empty. */
-export type PartColumns = { names: MatrixColumn[]; look?: MatrixColumn; pieces?: MatrixColumn };
+type PartColumns = { names: MatrixColumn[]; look?: MatrixColumn; pieces?: MatrixColumn };
 
 /** True when the cells number or letter each performer's costumes: 1, 1, 2 or A, B, A. */
 function hasLookCodes(cells: readonly string[]): boolean {

@@ -6,7 +6,7 @@ import { readSceneLengths } from './sceneLengths';
 import { isActName, isIntervalName, isNumberedScene, parseSceneName } from './sceneNames';
 
 /** The cells that describe one scene. `isUsed` is true when somebody is on in it. */
-export type SceneCells = { name: string; act: string; page: string; length: string; isUsed: boolean };
+type SceneCells = { name: string; act: string; page: string; length: string; isUsed: boolean };
 
 type SceneList = {
   scenes: Scene[];
