@@ -1,18 +1,8 @@
 import { describeProduction } from '../../scripts/describeProduction';
 import { buildProduction } from '../support/builders';
-import { getSamplePath, importSample } from '../support/samples';
+import { importSample } from '../support/samples';
 import { expect, test } from './fixtures';
-
-async function pasteCells(app, text) {
-  await app.tap('Import a spreadsheet');
-  await app.fillField('Pasted cells', text);
-  await app.tap('Read pasted cells');
-}
-
-async function pickSample(app, fileName) {
-  await app.tap('Import a spreadsheet');
-  await app.pickFile('Choose a file', getSamplePath(fileName));
-}
+import { pasteCells, pickSample } from './importSteps';
 
 /** Accepts the preview and returns the stored production, with names in place of ids. */
 async function finishImport(app) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { CellStyle, WriteSheet } from 'hucre/xlsx';
 import type { Production } from '../../production/schema';
 import { loadXlsxModule } from '../lazyModules';
@@ -7,6 +8,10 @@ import { protectText } from './literalText';
 import { buildRecordSheets } from './recordSheets';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const LINE_HEIGHT_POINTS = 15;
+/** A row can be at most 409 points high. */
+const MAX_LINE_COUNT = 27;
 
 /** The format "@" makes a spreadsheet keep what is typed: 112.10 and 0:45 stay text, and =1 is no formula. */
 const TEXT_STYLE: CellStyle = { numFmt: '@', alignment: { vertical: 'top', wrapText: true } };
@@ -35,6 +40,22 @@ function encodeValue(value: string | number): string | number | null {
   return typeof value === 'number' ? value : value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') || null;
 }
 
+/** LibreOffice does not fit a row to its wrapped text when it opens the file. */
+function listTallRows(
+  rows: readonly SheetRow[],
+  widths: readonly number[],
+): [rowIndex: number, { height: number }][] {
+  return rows.flatMap(({ type, values }, rowIndex) => {
+    const lineCounts = values.map((value, index) =>
+      sumBy(String(value).split('\n'), (line) => Math.ceil(line.length / widths[index]) || 1),
+    );
+    const lineCount = Math.min(MAX_LINE_COUNT, Math.max(...lineCounts));
+    return lineCount > 1 && type !== 'section'
+      ? [[rowIndex, { height: lineCount * LINE_HEIGHT_POINTS }]]
+      : [];
+  });
+}
+
 /** `widths` are in characters, by heading. */
 function buildSheet(
   name: string,
@@ -46,6 +67,7 @@ function buildSheet(
   return {
     name,
     columns: Object.values(widths).map((width) => ({ width, style: TEXT_STYLE })),
+    rowDefs: new Map(listTallRows(rows, Object.values(widths))),
     freezePane: { rows: 1, columns: frozenColumnCount },
     rows: rows.map(({ type, values }) =>
       values.map((value) => ({

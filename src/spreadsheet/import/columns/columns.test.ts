@@ -214,6 +214,12 @@ test('a later header can have its columns in another order', async () => {
   });
 });
 
+test('a change whose names are also headings is not a header', async () => {
+  expect(
+    await readChanges('Cue,Actor,From,To\nQ3,Orla,Maid,Queen\nFinale,Child,Student,Dancer'),
+  ).toHaveLength(2);
+});
+
 test('a column that is not recognized is reported', async () => {
   expect((await inspectContent('Cue,Actor,Pal\nQ3,Orla,Pim')).problems).toEqual([
     expect.stringContaining('“Pal” go to the notes'),

@@ -3,7 +3,7 @@ import { joinParts, truncateText } from '../../../format/text';
 import { isSectionHeading } from '../cellText';
 import { isUnitText } from '../headers';
 import { isEmptyRow } from '../table';
-import { isKnownHeading } from './headingMatches';
+import { findExactField, isKnownHeading } from './headingMatches';
 
 export const MAX_HEADER_ROW_INDEX = 40;
 /** The `rowIndex` of a table whose first row is data. */
@@ -35,7 +35,12 @@ export function isHeaderRow(cells: readonly string[]): boolean {
   if (texts.length < 2 || texts.some((text) => /^\w{0,2} ?\d/.test(text))) return false;
   // This runs for every row, so it stops as soon as a third of the cells are unknown.
   let unknownCount = 0;
-  return texts.every((text) => isKnownHeading(text) || (unknownCount += 1) * 3 < texts.length);
+  for (const text of texts) {
+    if (!isKnownHeading(text)) unknownCount += 1;
+    if (unknownCount * 3 >= texts.length) return false;
+  }
+  // A change from Student to Dancer has known headings too, but they all name one field.
+  return new Set(texts.flatMap((text) => findExactField(text) ?? [])).size * 2 > texts.length;
 }
 
 function isSubheaderRow(cells: readonly string[], upperCells: readonly string[]): boolean {

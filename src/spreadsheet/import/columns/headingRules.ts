@@ -1,40 +1,30 @@
 import type { CellType } from './cellTypes';
 import type { ColumnField } from './columnFields';
+import {
+  AVAILABLE,
+  CHANGE,
+  ENTRANCE,
+  EXIT,
+  FROM,
+  LOCATION,
+  LOOK,
+  LOOK_VERB,
+  matchKeyword,
+  NEEDED,
+  PAGE,
+  PERFORMER,
+  SCENE,
+  SIDE,
+  STEP,
+  TIME,
+  TO,
+} from './headingWords';
 
 /**
  * A score from 1 to 100 that ranks rival columns, a pattern for a whole normalized heading, and the cell
  * types that the rule is limited to. A pattern that contains `.*` matches by keyword.
  */
 export type HeadingRule = [score: number, pattern: string, cellTypes?: CellType[]];
-
-const EXIT = '(exit|exiting|off|out|leave|offstage|off stage|(goe|come|coming) off|last exit)';
-const ENTRANCE =
-  '((next |re ?)?(entrance|enter|entering|entry|ent)|on|in|onstage|on stage|return|back|(back|next|due|goe) (on|in)( ?stage)?|due|due back)';
-const CHANGE = '(qc|(quick ?|costume |fast )?change|changing)';
-const SCENE = '(scene|sc|song|dance|routine|musical no)';
-const PAGE = '(page|pgs?|pp?)';
-const PERFORMER =
-  '(performer|actor|actress|dancer|singer|artiste?|student|pupil|child|player|talent|skater|model|person|(cast|company) member)';
-const LOOK = '(look|costume|outfit|character|role|wardrobe|dress|clothe|garment|item|piece)';
-const LOOK_VERB = `(${CHANGE}|come|coming|going|goe|get|take|taking|put|putting|what come|what goe)`;
-const FROM =
-  '(from|out of|off|out|old|current|previous|prev|before|outgoing|start|starting|exit|first|1st|last|1|a)';
-const TO = '(to|into|in to|on|in|new|next|after|incoming|end|ending|entrance|enter|second|2nd|2|b)';
-const LOCATION = '(location|loc|place|position|area|spot|room|site|space|zone|side|wing)';
-const SIDE = '(side|wing|via|door|location|position|sl sr|l r)';
-const STEP = '(step|action|task)';
-const TIME = '(time|timing|sec|second|min|minute|duration|dur|length)';
-const AVAILABLE =
-  '(available|avail|allowed|allowance|allott?ed|allocated|given|window|gap|turnaround|between|limit)';
-const NEEDED = '(needed|need|required|req|reqd|take|taken|estimated?|est|actual|rehearsed|timed|measured)';
-
-/** Words that make a heading about something other than its keyword, as in "Actor notes". */
-const OTHER_SUBJECT =
-  '(note|comment|count|size|phone|email|call|understudy|cover|old|previous|original|preset|storage|rack|spare|buffer)';
-
-function containing(keyword: string, exception = OTHER_SUBJECT): string {
-  return `(?!.*\\b(${OTHER_SUBJECT}|${exception})\\b).*\\b${keyword}\\b.*`;
-}
 
 const NUMBERS: CellType[] = ['integer', 'decimal'];
 const DURATIONS: CellType[] = ['duration', 'empty', ...NUMBERS];
@@ -51,11 +41,11 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       90,
       '(qc|lx|lq)( no| id| cue| q)?|(light|lighting|sound|exit|start|sm|change) (cue|q)( no)?|label|cue (line|point)',
     ],
-    [70, containing('cue', ENTRANCE)],
+    [70, matchKeyword('cue', ENTRANCE)],
     [65, `((act|exit|off|after|from|end of) )?${SCENE}( no| name| title| off| out| ${SCENE}| ${PAGE})*`],
     [60, `((script|exit|off|score) )?${PAGE}( no| off| out| ${SCENE})?`],
     [55, `${CHANGE}( name)?|when|after|during|moment`],
-    [50, containing(`(${SCENE}|${PAGE})`, `${ENTRANCE}|next|${TIME}|${LOCATION}`)],
+    [50, matchKeyword(`(${SCENE}|${PAGE})`, `${ENTRANCE}|next|${TIME}|${LOCATION}`)],
     [45, `(${CHANGE} )?(no|id|ref)`],
     [40, 'exit( line)?|act', ['text', ...NUMBERS]],
   ],
@@ -77,8 +67,8 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       CLOCKS,
     ],
     [75, `(${CHANGE} |approx )?(time|timing)|time of change`, ['clock']],
-    [70, containing('(start|exit|leave)', `${SCENE}|${PAGE}|cue|line`), CLOCKS],
-    [45, containing('(off|out|offstage)'), ['clock']],
+    [70, matchKeyword('(start|exit|leave)', `${SCENE}|${PAGE}|cue|line`), CLOCKS],
+    [45, matchKeyword('(off|out|offstage)'), ['clock']],
     [35, 'exit', NUMBERS],
     [25, '.*', ['clock']],
   ],
@@ -88,15 +78,15 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     [90, `(time )?${ENTRANCE}( time| at| by)?|to|until|ready( by)?`, CLOCKS],
     [
       70,
-      containing('(entrance|enter|entry|return)', `${SCENE}|${PAGE}|cue|line|to|until|till|before`),
+      matchKeyword('(entrance|enter|entry|return)', `${SCENE}|${PAGE}|cue|line|to|until|till|before`),
       CLOCKS,
     ],
-    [45, containing('(on|onstage|back|due|ready)'), ['clock']],
+    [45, matchKeyword('(on|onstage|back|due|ready)'), ['clock']],
     [35, 'entrance', NUMBERS],
   ],
   length: [
     [100, `(${CHANGE} )?(${TIME} )?${AVAILABLE}( ${TIME})?`],
-    [95, containing(AVAILABLE, 'start|end'), TIMES],
+    [95, matchKeyword(AVAILABLE, 'start|end'), TIMES],
     [
       92,
       `${TIME} off ?stage|off ?stage (${TIME}|for)|off for|how long off|${TIME} (to|until|till|before) ${ENTRANCE}|(time )?((we|they) )?(have|has|got)`,
@@ -108,19 +98,19 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     [60, '(approx )?(time|timing)', [...DURATIONS, 'text', 'timedSteps']],
     [
       40,
-      containing(`(${TIME}|long)`, `${SCENE}|${NEEDED}|${STEP}|no|act|show|run|running|total|walk|left`),
+      matchKeyword(`(${TIME}|long)`, `${SCENE}|${NEEDED}|${STEP}|no|act|show|run|running|total|walk|left`),
       ['duration', ...NUMBERS],
     ],
-    [25, containing('\\w+', `${TIME}|total|walk|margin|slack|difference`), ['duration']],
+    [25, matchKeyword('\\w+', `${TIME}|total|walk|margin|slack|difference`), ['duration']],
   ],
   timeNeeded: [
     [98, `(${CHANGE} )?(${TIME} )?${NEEDED}( ${CHANGE})?( ${TIME})?|dressing time`, TIMES],
-    [85, containing(NEEDED, `dresser|crew|hand|people|helper|by|${AVAILABLE}|${EXIT}|start`), TIMES],
+    [85, matchKeyword(NEEDED, `dresser|crew|hand|people|helper|by|${AVAILABLE}|${EXIT}|start`), TIMES],
     [58, `${CHANGE} ${TIME}|${TIME} (to|for|of) ${CHANGE}|duration|how long|total( ${TIME})?`, DURATIONS],
   ],
   performer: [
     [100, `${PERFORMER}( name| character| role)?|name of ${PERFORMER}`],
-    [85, containing(PERFORMER, `no|${EXIT}|${ENTRANCE}|dresser|${STEP}`), NAMES],
+    [85, matchKeyword(PERFORMER, `no|${EXIT}|${ENTRANCE}|dresser|${STEP}`), NAMES],
     [75, 'who( change| is changing| changing)?|(first|given|full|cast) name|forename|played by'],
     [70, 'name'],
     [65, 'cast|people'],
@@ -136,7 +126,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     [70, 'off|out|before|old|current|outgoing', NAMES],
     [
       60,
-      containing('(from|out of)', `to|into|${TIME}|${SCENE}|${PAGE}|${ENTRANCE}|exit|hired|borrowed`),
+      matchKeyword('(from|out of)', `to|into|${TIME}|${SCENE}|${PAGE}|${ENTRANCE}|exit|hired|borrowed`),
       NAMES,
     ],
   ],
@@ -147,7 +137,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     ],
     [80, 'to|into|in to|become|add|will wear'],
     [70, 'on|in|new|incoming', NAMES],
-    [60, containing('into', `from|${TIME}|${SCENE}`), NAMES],
+    [60, matchKeyword('into', `from|${TIME}|${SCENE}`), NAMES],
   ],
   looks: [
     [
@@ -163,21 +153,21 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       `(${CHANGE} )?(station|booth)|(${CHANGE}|backstage|offstage) (${LOCATION}|where|at)|${LOCATION} of ${CHANGE}`,
     ],
     [80, 'where'],
-    [75, containing(`(station|booth|where|${CHANGE} ${LOCATION})`)],
+    [75, matchKeyword(`(station|booth|where|${CHANGE} ${LOCATION})`)],
     [60, `${LOCATION}|stage side|side of stage|sl sr|sr sl`],
-    [45, containing('location', `${SCENE}|set|story|${EXIT}|${ENTRANCE}|${LOOK}`)],
+    [45, matchKeyword('location', `${SCENE}|set|story|${EXIT}|${ENTRANCE}|${LOOK}`)],
     [35, 'dressing room'],
-    [25, containing('\\w+', `${EXIT}|${ENTRANCE}|set|strike|prop`), ['location']],
+    [25, matchKeyword('\\w+', `${EXIT}|${ENTRANCE}|set|strike|prop`), ['location']],
   ],
   exitArea: [
     [100, `${EXIT} ${SIDE}|side ${EXIT}`],
     [90, `${EXIT}( to| at)?|from`, LOCATIONS],
-    [85, containing('(exit|leave)'), LOCATIONS],
+    [85, matchKeyword('(exit|leave)'), LOCATIONS],
   ],
   entranceArea: [
     [100, `${ENTRANCE} ${SIDE}|side ${ENTRANCE}`],
     [90, `${ENTRANCE}( from| at)?|to`, LOCATIONS],
-    [85, containing('(entrance|enter|entry|return)'), LOCATIONS],
+    [85, matchKeyword('(entrance|enter|entry|return)'), LOCATIONS],
   ],
   dressers: [
     [100, 'dresser( team| name| no)?( \\d+| [a-d])?|(dressed|assisted|helped) by'],
@@ -188,7 +178,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     ],
     [
       85,
-      containing(
+      matchKeyword(
         '(dresser|helper|helping|assisting|who (is )?dressing)',
         `no|how|${STEP}|duty|dutie|job|instruction|${LOCATION}|station|cue`,
       ),
