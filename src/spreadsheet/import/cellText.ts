@@ -41,7 +41,7 @@ export function isActHeading(text: string): boolean {
   return ACT_PATTERN.test(text);
 }
 
-export function isSceneHeading(text: string): boolean {
+function isSceneHeading(text: string): boolean {
   return SCENE_PATTERN.test(text);
 }
 

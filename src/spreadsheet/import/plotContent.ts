@@ -17,7 +17,7 @@ import { mergeNearTwins } from './twinQuestions';
 /** A sheet under the user's choices. */
 export type SheetSource = SheetAnalysis & { layout: SheetLayout; log: ImportLog };
 
-export const EMPTY_CONTENT: ImportContent = {
+const EMPTY_CONTENT: ImportContent = {
   changes: [],
   records: {},
   providedFields: [],
