@@ -1,6 +1,7 @@
-import { appendApproval, findReapprovalOffer } from '../edits/approval';
+import { appendApproval, listRevertedChanges } from '../edits/approval';
 import { previewEdit, type Edit } from '../edits/edit';
 import { formatCount } from '../format/text';
+import { listApprovableDrafts } from '../production/completeness';
 import type { QuickChange } from '../production/schema';
 import { selectProduction } from '../store/selectors';
 import { useAppStore } from '../store/storeHooks';
@@ -8,7 +9,7 @@ import type { Answer } from '../ui/QuestionDialog';
 import { useDialogs } from '../ui/useDialogs';
 import { listApprovalDetails } from './approvalDetails';
 
-type OfferReapproval = (edit: Edit, options?: { includesOtherDrafts: boolean }) => Promise<Edit | null>;
+type OfferReapproval = (edit: Edit) => Promise<Edit | null>;
 
 /**
  * If `edit` returns approved changes to draft, asks whether to approve them again. Resolves to one
@@ -17,36 +18,26 @@ type OfferReapproval = (edit: Edit, options?: { includesOtherDrafts: boolean }) 
 export function useOfferReapproval(): OfferReapproval {
   const store = useAppStore();
   const dialogs = useDialogs();
-  return async (edit, options) => {
+  return async (edit) => {
     const previous = selectProduction(store.getState());
     const preview = previewEdit(previous, edit);
     // Committing a rejected edit shows its error.
     if (!preview.ok) return edit;
     const next = preview.value;
-    const offer = findReapprovalOffer(previous, next, options?.includesOtherDrafts ?? false);
-    if (!offer) return edit;
-    const { reverted, reapprovable, drafts, approvable } = offer;
+    const reverted = listRevertedChanges(previous, next);
+    if (reverted.length === 0) return edit;
+    const reapprovable = listApprovableDrafts(reverted);
 
     const answers: Answer<QuickChange[]>[] = [{ label: 'Leave in draft', value: [], variant: 'secondary' }];
-    if (approvable.length > reapprovable.length) {
-      answers.push({
-        label: `Approve ${formatCount(approvable.length, 'complete draft')}`,
-        value: approvable,
-        variant: reapprovable.length > 0 ? 'secondary' : 'primary',
-      });
-    }
     if (reapprovable.length > 0)
       answers.push({
         label: `Re-approve ${formatCount(reapprovable.length, 'change')}`,
         value: reapprovable,
       });
     const selected = await dialogs.askQuestion({
-      title:
-        reverted.length > 0
-          ? `${formatCount(reverted.length, 'approved change')} will return to draft`
-          : 'Approve the drafts too?',
+      title: `${formatCount(reverted.length, 'approved change')} will return to draft`,
       message: 'Drafts are left off the run sheet until they are approved.',
-      details: listApprovalDetails(next, drafts),
+      details: listApprovalDetails(next, reverted),
       answers,
     });
     return selected ? appendApproval(edit, selected) : null;

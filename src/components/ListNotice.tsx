@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { TONE_COLORS, type Tone } from '../ui/theme';
+import { SPACE, TONE_COLORS, type Tone } from '../ui/theme';
 import { useDialogs } from '../ui/useDialogs';
 
 const MAX_INLINE_ITEM_COUNT = 4;
@@ -14,6 +15,8 @@ type Props<Item> = {
   items: readonly Item[];
   describeItem: (item: Item) => string;
   totalCount?: number;
+  /** Controls that act on the items. */
+  children?: ReactNode;
 };
 
 /** A card with one line for each of `items`. A long list is abbreviated and opens in full on a tap. */
@@ -23,6 +26,7 @@ export function ListNotice<Item>({
   items,
   describeItem,
   totalCount,
+  children,
 }: Props<Item>): ReactElement | null {
   const dialogs = useDialogs();
   if (items.length === 0) return null;
@@ -47,8 +51,17 @@ export function ListNotice<Item>({
         </Text>
       ))}
       {items.length > MAX_INLINE_ITEM_COUNT && (
-        <Button variant="plain" label="Show all" aria-label={`Show all: ${title}`} onPress={showAll} />
+        <Button
+          variant="plain"
+          label="Show all"
+          aria-label={`Show all: ${title}`}
+          onPress={showAll}
+          style={styles.showAll}
+        />
       )}
+      {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ showAll: { alignSelf: 'flex-start', margin: -SPACE.sm } });

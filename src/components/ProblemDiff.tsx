@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { formatClock } from '../format/showClock';
 import { formatCount } from '../format/text';
 import { getChangeName } from '../production/changeNames';
 import type { Production } from '../production/schema';
-import { describePair, describeResource } from '../schedule/conflictText';
+import { describeConflict } from '../schedule/conflictText';
 import { findNewProblems } from '../schedule/problemDiff';
 import { getTiming } from '../schedule/schedule';
 import { describeBuffer } from '../schedule/timingText';
@@ -35,9 +34,7 @@ function NewProblems({ previous, next, verb }: Props & { verb: 'gained' | 'clear
         tone={tone}
         items={pairs}
         totalCount={pairCount}
-        describeItem={(pair) =>
-          `${describePair(next, pair)} · ${describeResource(next, pair)}, ${formatClock(pair.overlapSec)}`
-        }
+        describeItem={(pair) => describeConflict(next, pair)}
       />
       <ListNotice
         title={`${formatCount(understaffed.length, 'change')} ${isGain ? 'left' : 'no longer'} short of dressers`}

@@ -1,7 +1,7 @@
 import { approveAll, buildProduction, context, editChange } from '../../test/support/builders';
 import { SELF_OWNER_ID } from '../production/schema';
 import { listApprovalIssues } from '../schedule/changeIssues';
-import { approveChanges } from './approval';
+import { appendApproval, approveChanges, listRevertedChanges } from './approval';
 import { saveRecord } from './recordEdits';
 
 const production = approveAll(
@@ -81,4 +81,13 @@ test('a look of another performer is rejected', () => {
   expect(() => editChange(production, 1, { toLookId: change.toLookId })).toThrow(
     'Both looks must belong to the chosen performer',
   );
+});
+
+test('an edit and its re-approval are one edit', () => {
+  const edit = (current) => editChange(current, 0, { windowStartSec: 1 });
+  const reverted = listRevertedChanges(production, edit(production));
+  expect(appendApproval(edit, reverted)(production, context).changes[0]).toMatchObject({
+    windowStartSec: 1,
+    status: 'approved',
+  });
 });

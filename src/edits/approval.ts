@@ -1,4 +1,4 @@
-import { describeApprovalBlock, isApprovable, listApprovableDrafts } from '../production/completeness';
+import { describeApprovalBlock, isApprovable } from '../production/completeness';
 import { indexChangesById } from '../production/records';
 import type { ChangeFields, Production, QuickChange } from '../production/schema';
 import { ValidationError } from '../production/validationError';
@@ -36,31 +36,12 @@ export function approveChanges(
   );
 }
 
-/** What the user may approve along with an edit. */
-export type ReapprovalOffer = {
-  /** Approved before the edit and drafts after it. */
-  reverted: QuickChange[];
-  /** The complete ones among `reverted`. */
-  reapprovable: QuickChange[];
-  /** The drafts on offer, complete or not. */
-  drafts: QuickChange[];
-  /** The complete ones among `drafts`. */
-  approvable: QuickChange[];
-};
-
-/** Returns null when the edit from `previous` to `next` leaves nothing to ask about. */
-export function findReapprovalOffer(
-  previous: Production,
-  next: Production,
-  includesOtherDrafts: boolean,
-): ReapprovalOffer | null {
+/** Lists the changes that are approved in `previous` and drafts in `next`. */
+export function listRevertedChanges(previous: Production, next: Production): QuickChange[] {
   const previousChanges = indexChangesById(previous);
-  const allDrafts = next.changes.filter((change) => change.status === 'draft');
-  const reverted = allDrafts.filter((change) => previousChanges.get(change.id)?.status === 'approved');
-  const drafts = includesOtherDrafts ? allDrafts : reverted;
-  const approvable = listApprovableDrafts(drafts);
-  if (reverted.length === 0 && approvable.length === 0) return null;
-  return { reverted, reapprovable: listApprovableDrafts(reverted), drafts, approvable };
+  return next.changes.filter(
+    (change) => change.status === 'draft' && previousChanges.get(change.id)?.status === 'approved',
+  );
 }
 
 /** Returns one edit that runs `edit` and then approves `changes`, so that both are one undo step. */

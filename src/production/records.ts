@@ -1,4 +1,4 @@
-import { joinParts, normalizeName } from '../format/text';
+import { normalizeName } from '../format/text';
 import { memoizeByIdentity, memoizeByLists } from './memoize';
 import { listReferencedIds } from './references';
 import type { Dresser, NamedRecord, Production, QuickChange, RecordOfType, RecordType } from './schema';
@@ -50,17 +50,6 @@ export function getRecordName<Type extends RecordType>(
   id: string | null,
 ): string {
   return findRecord(production, type, id)?.name ?? '';
-}
-
-/** Formats the fields of `record` other than its name as one line. */
-export function describeRecord(production: Production, record: NamedRecord): string {
-  if ('role' in record) return record.role;
-  if ('locationNote' in record) return record.locationNote;
-  if (!('performerId' in record)) return '';
-  return joinParts([
-    getRecordName(production, 'performer', record.performerId),
-    ...record.garmentNotes.split('\n'),
-  ]);
 }
 
 export const indexChangesById = memoizeByLists(['changes'], ({ changes }) => {

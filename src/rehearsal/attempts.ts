@@ -3,7 +3,7 @@ import type { EditContext } from '../edits/edit';
 import type { Attempt } from '../production/attemptSchema';
 import { MAX_ATTEMPT_COUNT } from '../production/limits';
 import type { Production, QuickChange } from '../production/schema';
-import { createStep } from '../production/steps';
+import { createStep, WHOLE_CHANGE_DESCRIPTION } from '../production/steps';
 import { getTiming } from '../schedule/schedule';
 import type { Timing } from '../schedule/timing';
 import type { Venue } from '../schedule/walks';
@@ -12,7 +12,10 @@ import { listStepStartsMs } from './stepPhases';
 import { roundToSeconds } from './stopwatch';
 
 /** The one step of a change that is known only by its total. */
-const WHOLE_CHANGE_STEP = createStep({ description: 'Whole change', durationSec: null }, () => 'whole');
+const WHOLE_CHANGE_STEP = createStep(
+  { description: WHOLE_CHANGE_DESCRIPTION, durationSec: null },
+  () => 'whole',
+);
 
 export function createWholeAttempt(change: QuickChange, totalMs: number, recordedAt: string): Attempt {
   const { windowLengthSec, isUnrehearsed } = change;

@@ -31,3 +31,8 @@ export function describeChangeConflicts(production: Production, change: QuickCha
 export function describePair(production: Production, { changeA, changeB }: ConflictPair): string {
   return formatChangeNames(production, [changeA, changeB]);
 }
+
+/** Formats "Q4 (Ada) and Q5 (Bo) · Dresser: Kim, 0:30". */
+export function describeConflict(production: Production, pair: ConflictPair): string {
+  return `${describePair(production, pair)} · ${describeResource(production, pair)}, ${formatClock(pair.overlapSec)}`;
+}

@@ -13,11 +13,8 @@ export function isOverlapping(first: Interval, second: Interval): boolean {
 /** A connected component of the overlap graph, with the interval that it spans. */
 export type OverlapGroup<Item> = Interval & { items: Item[] };
 
-/** Finds the components of at least `minSize` among `items`, which must be sorted by start. */
-export function findOverlapGroups<Item extends Interval>(
-  items: readonly Item[],
-  minSize = 2,
-): OverlapGroup<Item>[] {
+/** Finds the components of two or more among `items`, which must be sorted by start. */
+export function findOverlapGroups<Item extends Interval>(items: readonly Item[]): OverlapGroup<Item>[] {
   const groups: OverlapGroup<Item>[] = [];
   let firstIndex = 0;
   while (firstIndex < items.length) {
@@ -25,7 +22,7 @@ export function findOverlapGroups<Item extends Interval>(
     let endIndex = firstIndex + 1;
     for (; endIndex < items.length && items[endIndex].startSec < endSec; endIndex += 1)
       endSec = Math.max(endSec, items[endIndex].endSec);
-    if (endIndex - firstIndex >= minSize)
+    if (endIndex - firstIndex > 1)
       groups.push({ startSec: items[firstIndex].startSec, endSec, items: items.slice(firstIndex, endIndex) });
     firstIndex = endIndex;
   }

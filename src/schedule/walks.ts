@@ -3,7 +3,7 @@ import { findRecord } from '../production/records';
 import type { ChangeFields, Production, QuickChange, Walk } from '../production/schema';
 
 /** A dresser's walk between two stations, when no entered time applies. */
-export const DEFAULT_DRESSER_WALK_SEC = 10;
+const DEFAULT_DRESSER_WALK_SEC = 10;
 
 /** The lists that walking times depend on. */
 export const VENUE_LISTS = ['stations', 'walks'] as const;

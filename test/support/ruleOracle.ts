@@ -2,7 +2,7 @@
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
-export function computeExpectedTotalSec(steps) {
+function computeExpectedTotalSec(steps) {
   const groups = [];
   for (const step of steps) {
     if (!step.isWithPrevious) groups.push([]);

@@ -2,7 +2,7 @@ import { computeExpectedBooking } from './ruleOracle';
 
 const SHOW_LENGTH_SEC = 400;
 
-export function listActiveChangesBySecond(production) {
+function listActiveChangesBySecond(production) {
   const bookings = production.changes.flatMap((change) => computeExpectedBooking(production, change) ?? []);
   return Array.from({ length: SHOW_LENGTH_SEC }, (_, second) =>
     bookings

@@ -5,7 +5,7 @@ import { listCarries } from '../../schedule/costumes';
 import { getSchedule } from '../../schedule/schedule';
 import { getWarnings } from '../../schedule/warnings';
 import { describeWarning } from '../../schedule/warningText';
-import { createSampleProduction } from '../../spreadsheet/import/sampleProduction';
+import { createSampleProduction } from './sampleProduction';
 
 const production = createSampleProduction(context);
 

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
-import { appendApproval, findReapprovalOffer } from '../../edits/approval';
+import { appendApproval, listRevertedChanges } from '../../edits/approval';
 import type { Edit } from '../../edits/edit';
 import { formatCount } from '../../format/text';
+import { listApprovableDrafts } from '../../production/completeness';
 import type { Production } from '../../production/schema';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
@@ -28,7 +29,7 @@ export function PlanActions({ production, planned, edit, absentName, description
         <Button label="Close" onPress={() => navigation.goBack()} />
       </Footer>
     );
-  const reapprovable = findReapprovalOffer(production, planned, false)?.reapprovable ?? [];
+  const reapprovable = listApprovableDrafts(listRevertedChanges(production, planned));
   const finalEdit = reapproves ? appendApproval(edit, reapprovable) : edit;
   const isAbsence = absentName !== '';
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { CueListNotice } from '../../components/CueListNotice';
 import { ListNotice } from '../../components/ListNotice';
+import { formatWindow } from '../../format/showClock';
 import { formatCount } from '../../format/text';
 import { evaluatePlan } from '../../planning/planCost';
 import { getChangeName } from '../../production/changeNames';
 import type { Production, QuickChange } from '../../production/schema';
 import { countProblems } from '../../schedule/changeIssues';
 import { getConflicts, listPairs } from '../../schedule/conflicts';
-import { describePair, describeResource } from '../../schedule/conflictText';
+import { describeConflict } from '../../schedule/conflictText';
 import { getSchedule, getTiming } from '../../schedule/schedule';
 import { getStaffingProblem } from '../../schedule/staffing';
 import { describeBuffer } from '../../schedule/timingText';
@@ -31,6 +31,8 @@ export function RemainingProblems({ previous, next, children }: Props): ReactEle
   const neverStaffed = understaffed.filter((change) => change.teamSize === 0);
   const incomplete = unchecked.filter((change) => getStaffingProblem(change) !== 'noDresser');
   const nameChange = (change: QuickChange): string => getChangeName(next, change);
+  const describeStart = (change: QuickChange): string =>
+    `${nameChange(change)} · ${formatWindow(change.windowStartSec, change.windowLengthSec)}`;
   const describeTiming = (change: QuickChange): string =>
     `${nameChange(change)} · ${describeBuffer(getTiming(next, change))}`;
   const formatChangeCount = (changes: readonly QuickChange[]): string =>
@@ -41,17 +43,17 @@ export function RemainingProblems({ previous, next, children }: Props): ReactEle
   return (
     <>
       <SectionHeading>Still wrong afterwards</SectionHeading>
-      <CueListNotice
-        production={next}
+      <ListNotice
         tone="danger"
         title={`${formatChangeCount(unstaffed)} left with nobody`}
-        changes={unstaffed}
+        items={unstaffed}
+        describeItem={describeStart}
       />
-      <CueListNotice
-        production={next}
+      <ListNotice
         tone="danger"
         title={`${formatChangeCount(shortHanded)} short-handed`}
-        changes={shortHanded}
+        items={shortHanded}
+        describeItem={describeStart}
       />
       <ListNotice
         tone="danger"
@@ -64,9 +66,7 @@ export function RemainingProblems({ previous, next, children }: Props): ReactEle
         title={formatCount(pairCount, 'conflict')}
         items={listPairs(groups, MAX_LISTED_PAIR_COUNT)}
         totalCount={pairCount}
-        describeItem={(pair) =>
-          `${describePair(next, pair)} · ${describeResource(next, pair)}, ${pair.overlapSec} s`
-        }
+        describeItem={(pair) => describeConflict(next, pair)}
       />
       <ListNotice
         tone="warning"
@@ -75,11 +75,11 @@ export function RemainingProblems({ previous, next, children }: Props): ReactEle
         describeItem={describeTiming}
       />
       {countProblems(next) + madeTight.length > neverStaffed.length && children}
-      <CueListNotice
-        production={next}
+      <ListNotice
         tone="warning"
         title={`${formatChangeCount(neverStaffed)} with no dresser planned`}
-        changes={neverStaffed}
+        items={neverStaffed}
+        describeItem={describeStart}
       />
       <ListNotice
         tone="warning"
@@ -87,11 +87,11 @@ export function RemainingProblems({ previous, next, children }: Props): ReactEle
         items={warnings}
         describeItem={(warning) => describeWarning(next, warning)}
       />
-      <CueListNotice
-        production={next}
+      <ListNotice
         tone="neutral"
         title={`${formatChangeCount(incomplete)} not fully checked`}
-        changes={incomplete}
+        items={incomplete}
+        describeItem={describeStart}
       />
     </>
   );

@@ -1,6 +1,5 @@
 import { intersection } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { Row } from '../../../ui/layout';
 import { ListNotice } from '../../../components/ListNotice';
 import { listChangeOptions } from '../../../components/pickerOptions';
 import { usePicker } from '../../../components/usePicker';
@@ -8,8 +7,8 @@ import { formatWindow } from '../../../format/showClock';
 import { formatCount, joinParts } from '../../../format/text';
 import { getChangeName } from '../../../production/changeNames';
 import type { Production, QuickChange } from '../../../production/schema';
-import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
+import { Row } from '../../../ui/layout';
 
 type Props = {
   production: Production;
@@ -38,19 +37,18 @@ export function EmptiedWindows({ production, changes, deletedIds, onChange }: Pr
   }
 
   return (
-    <Card>
-      <ListNotice
-        title={`${formatCount(changes.length, 'window is', 'windows are')} left with no time`}
-        tone="warning"
-        items={changes}
-        describeItem={(change) =>
-          joinParts([
-            getChangeName(production, change),
-            formatWindow(change.windowStartSec, change.windowLengthSec),
-            selectedIds.includes(change.id) ? 'will be deleted' : 'will be kept, untimed',
-          ])
-        }
-      />
+    <ListNotice
+      title={`${formatCount(changes.length, 'window is', 'windows are')} left with no time`}
+      tone="warning"
+      items={changes}
+      describeItem={(change) =>
+        joinParts([
+          getChangeName(production, change),
+          formatWindow(change.windowStartSec, change.windowLengthSec),
+          selectedIds.includes(change.id) ? 'will be deleted' : 'will be kept, untimed',
+        ])
+      }
+    >
       <Row wraps role="radiogroup" aria-label="Windows with no time">
         <Chip label="Keep untimed" isSelected={isAllKept} onPress={() => onChange([])} />
         <Chip label="Delete" isSelected={isAllDeleted} onPress={() => onChange(changeIds)} />
@@ -58,6 +56,6 @@ export function EmptiedWindows({ production, changes, deletedIds, onChange }: Pr
           <Chip label="Delete some" isSelected={!isAllKept && !isAllDeleted} onPress={pickDeletedIds} />
         )}
       </Row>
-    </Card>
+    </ListNotice>
   );
 }

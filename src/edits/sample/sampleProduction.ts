@@ -1,13 +1,13 @@
-import { approveChanges } from '../../edits/approval';
-import type { EditContext } from '../../edits/edit';
-import { appendNamedChanges } from '../../edits/namedChanges';
-import { applyNamedRecords } from '../../edits/namedRecords';
-import { createProduction } from '../../edits/productions';
-import { SAMPLE_CHANGES } from '../../edits/sample/sampleChanges';
-import { SAMPLE_RECORDS } from '../../edits/sample/sampleRecords';
 import { listApprovableDrafts } from '../../production/completeness';
 import type { Production } from '../../production/schema';
 import { hasApprovalIssues } from '../../schedule/changeIssues';
+import { approveChanges } from '../approval';
+import type { EditContext } from '../edit';
+import { appendNamedChanges } from '../namedChanges';
+import { applyNamedRecords } from '../namedRecords';
+import { createProduction } from '../productions';
+import { SAMPLE_CHANGES } from './sampleChanges';
+import { SAMPLE_RECORDS } from './sampleRecords';
 
 /** The changes that have nothing wrong are approved. */
 export function createSampleProduction(context: EditContext): Production {
