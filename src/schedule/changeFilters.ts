@@ -8,7 +8,7 @@ import { getStaffingProblem } from './staffing';
 const PERMANENT_FILTERS = ['All', 'Overrun', 'Conflicted', 'Draft', 'Approved'] as const;
 /** Offered only while some change has that mark. */
 const MARK_FILTERS = ['No dresser', 'Short-handed', 'Back to back', 'Not rehearsed'] as const;
-export type ChangeFilter = (typeof PERMANENT_FILTERS | typeof MARK_FILTERS)[number];
+type ChangeFilter = (typeof PERMANENT_FILTERS | typeof MARK_FILTERS)[number];
 
 /** Everything that narrows the list of changes. */
 export type ChangeCriteria = {

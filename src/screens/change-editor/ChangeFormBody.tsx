@@ -20,7 +20,7 @@ import { AddStepControls } from './steps/AddStepControls';
 import { StepRow, type StepPosition } from './steps/StepRow';
 import type { EditorFocus } from './useEditorFocus';
 
-/** As many steps as fit under the summary on a phone. The list mounts the rest after the first paint. */
+/** As many steps as fit under the summary on a phone. The list mounts the rest in later batches. */
 const INITIAL_STEP_COUNT = 6;
 
 function listStepPositions({ steps }: ChangeFormValues): StepPosition[] {

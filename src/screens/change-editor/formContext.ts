@@ -4,7 +4,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { toPreviewChange, type ChangeFormValues, type FormEdit } from '../../edits/change-form/formValues';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
 
-export type ChangeForm = {
+type ChangeForm = {
   production: Production;
   /** Undefined for a change that has not been saved. */
   stored: QuickChange | undefined;
@@ -12,7 +12,7 @@ export type ChangeForm = {
   editForm: (edit: FormEdit) => void;
 };
 
-export type FormStatus = {
+type FormStatus = {
   hasUnsavedEdits: boolean;
   /** True when the change is approved and saving the form would return it to draft. */
   revertsApproval: boolean;

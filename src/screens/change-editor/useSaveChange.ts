@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { listApprovalDetails } from '../../commands/approvalDetails';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { setStatus } from '../../edits/approval';
@@ -9,7 +10,9 @@ import { getChangeName } from '../../production/changeNames';
 import { describeApprovalBlock, isApprovable } from '../../production/completeness';
 import { findChange } from '../../production/records';
 import type { ChangeFields, Production, QuickChange } from '../../production/schema';
+import { countDocumentBytes } from '../../production/serialization';
 import { useDialogs } from '../../ui/useDialogs';
+import { runAfterPaint } from '../../ui/waitForPaint';
 
 export type OnSaved = (change: QuickChange, saved: Production) => unknown;
 
@@ -34,6 +37,9 @@ function describeSave(production: Production, fields: ChangeFields, approves: bo
 export function useSaveChange(production: Production): SaveChange {
   const dialogs = useDialogs();
   const commitEdit = useCommitEdit();
+
+  // Serializes and caches the other changes while the user edits, so that the first Save does not have to.
+  useEffect(() => runAfterPaint(() => countDocumentBytes(production)), [production]);
 
   async function confirmCueOrder(fields: ChangeFields): Promise<boolean> {
     const duplicate = findCueOrderDuplicate(production.changes, fields);
