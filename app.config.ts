@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.quickchangeplanning.planner';
 /** AsyncStorage's default of 6 MB holds only a few large productions. */
@@ -37,25 +37,6 @@ const ANDROID_MIME_TYPES = [
   ...DOCUMENT_TYPES.flatMap(({ mimeTypes }) => mimeTypes),
   'application/octet-stream',
 ];
-
-/** Kotlin for `MainActivity.onCreate`. The manifest can express neither statement. */
-const ON_CREATE_CODE = `
-    // Phones stay upright, and tablets rotate.
-    if (resources.configuration.smallestScreenWidthDp < 600) {
-      requestedOrientation = android.content.pm.ActivityInfo.SCREEN_ORIENTATION_PORTRAIT
-    }
-    // A recreated activity gets its original intent again, which would open a received file twice.
-    if (savedInstanceState != null || (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0) {
-      intent.setData(null)
-    }`;
-
-const withOnCreateCode: ConfigPlugin = (baseConfig) =>
-  withMainActivity(baseConfig, (activityConfig) => {
-    const { modResults } = activityConfig;
-    if (modResults.contents.includes(ON_CREATE_CODE)) return activityConfig;
-    const contents = modResults.contents.replace(/super\.onCreate\(\w+\)/, (call) => call + ON_CREATE_CODE);
-    return { ...activityConfig, modResults: { ...modResults, contents } };
-  });
 
 const withStorageSize: ConfigPlugin = (baseConfig) =>
   withGradleProperties(baseConfig, (gradleConfig) => {
@@ -128,4 +109,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOnCreateCode(withStorageSize(config));
+export default withStorageSize(config);

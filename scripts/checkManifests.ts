@@ -54,9 +54,6 @@ for (const value of ['android.intent.action.VIEW', 'android.intent.category.DEFA
   assert.ok(viewFilter.includes(`"${value}"`), `The intent filter for content:// lacks ${value}`);
 assert.match(appManifest, /android:launchMode="singleTask"/);
 assert.doesNotMatch(appManifest, /android:screenOrientation="portrait"/);
-const mainActivity = readFiles('android/app/src', /MainActivity\.kt$/);
-assert.match(mainActivity, /smallestScreenWidthDp < 600/);
-assert.match(mainActivity, /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY/);
 
 const privacyManifest = readFiles('ios', /PrivacyInfo\.xcprivacy$/);
 assert.match(privacyManifest, /NSPrivacyTracking<\/key>\s*<false\/>/);
