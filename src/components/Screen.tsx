@@ -12,10 +12,18 @@ import { NotSavedBanner } from './NotSavedBanner';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
 
-type Props = { title: string; subtitle?: string; actions?: ReactNode; isRoot?: boolean; children: ReactNode };
+type Props = {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Shown with the toast, where it neither covers nor moves a control. */
+  banners?: ReactNode;
+  isRoot?: boolean;
+  children: ReactNode;
+};
 
 /** The frame of every screen. Its last child should be a Footer or the tab bar, which pad the bottom inset. */
-export function Screen({ title, subtitle, actions, isRoot, children }: Props): ReactElement {
+export function Screen({ title, subtitle, actions, banners, isRoot, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
@@ -54,7 +62,16 @@ export function Screen({ title, subtitle, actions, isRoot, children }: Props): R
         </Column>
         {actions}
       </Row>
-      <MessageHost banner={<NotSavedBanner />}>{children}</MessageHost>
+      <MessageHost
+        banner={
+          <>
+            {banners}
+            <NotSavedBanner />
+          </>
+        }
+      >
+        {children}
+      </MessageHost>
     </KeyboardInsetView>
   );
 }

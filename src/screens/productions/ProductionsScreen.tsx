@@ -26,6 +26,7 @@ export function ProductionsScreen({ navigation }: ScreenProps<'Productions'>): R
     <Screen
       isRoot
       title="Productions"
+      banners={<RecoveryBanner />}
       actions={
         <IconButton
           label="About"
@@ -42,8 +43,6 @@ export function ProductionsScreen({ navigation }: ScreenProps<'Productions'>): R
       ) : (
         <ProductionGrid />
       )}
-      {/* Below the list, because it appears after the first paint and must not move a card. */}
-      <RecoveryBanner />
       <Footer>{!isEmpty && <NewProductionButtons />}</Footer>
     </Screen>
   );
