@@ -29,6 +29,8 @@ export type SheetPart = Pick<PartContent, 'heading' | 'subheading' | 'readerId'>
   /** The revision that the marks and `removedNames` compare with. */
   baseline: number;
   removedNames: string[];
+  /** True when the title or venue differs. That alone is no reason to hand a part out again. */
+  isHeaderChanged: boolean;
 };
 
 /** Everything that the PDF and its preview say. They only lay it out. */
@@ -96,6 +98,7 @@ export function buildSheet(
       lines: listLines(content, type, comparison),
       baseline: comparison?.baseline ?? FIRST_REVISION,
       removedNames: comparison?.removedNames ?? [],
+      isHeaderChanged: comparison?.isHeaderChanged ?? false,
     };
   });
   const isTrackSheet = TRACK_SHEET_TYPES.includes(type);

@@ -23,3 +23,7 @@ test('a new substitute exists only in the copy', () => {
     ['Kim'],
   ]);
 });
+
+test('the copy has its own creation time, so that its backup cannot replace the original', () => {
+  expect(createCopy([]).createdAt).toBe(NOON_CONTEXT.now);
+});

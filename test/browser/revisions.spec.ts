@@ -39,6 +39,19 @@ test('a second export has the same marks', async ({ app, page }) => {
   await expect(getPrinted(page, '.revised')).toHaveText([/QC 1/]);
 });
 
+test('tonight’s copy is marked against the sheets that the crew has', async ({ app, page }) => {
+  await app.tap('Back');
+  await app.openTab('Conflicts');
+  await app.tap('A dresser is out');
+  await app.tap('Kim', 'radio');
+  await app.tap('Make a copy for tonight');
+  await app.openTab('Run Sheet');
+  await app.tap('Export');
+  await app.tap(/^Dresser Tracks, /);
+  await app.tap('Share PDF');
+  await expect(getPrinted(page, '.revised')).toHaveText([/New\s+QC 1/]);
+});
+
 for (const [answer, expectedRows] of [
   ['Not yet', [/QC 1/, /QC 2/]],
   ['Yes, it went out', [/QC 2/]],

@@ -16,10 +16,21 @@ const MAX_ROW_NAME_LENGTH = 110;
 /** Every other sheet prints a selection of the rows of these. */
 const LOGGED_SHEET_TYPES: readonly SheetType[] = ['plot', 'presets', ...TRACK_SHEET_TYPES];
 
+function updateHeaderHistory(
+  previous: RevisionLog['header'],
+  { title, venue }: Production,
+  revision: number,
+): RevisionLog['header'] {
+  const hash = hashContent(JSON.stringify([title, venue]));
+  if (!previous) return { hash, changedIn: FIRST_REVISION };
+  return previous.hash === hash ? previous : { hash, changedIn: revision };
+}
+
 function buildNextLog(previous: RevisionLog | null, production: Production): RevisionLog {
   const revision = previous ? previous.revision + 1 : FIRST_REVISION;
   const log: RevisionLog = {
     revision,
+    header: updateHeaderHistory(previous?.header, production, revision),
     changes: {},
     lists: {},
     names: { ...previous?.names },
@@ -48,8 +59,9 @@ function buildNextLog(previous: RevisionLog | null, production: Production): Rev
   return log;
 }
 
-function hasDifferences({ revision, changes, lists }: RevisionLog): boolean {
+function hasDifferences({ revision, header, changes, lists }: RevisionLog): boolean {
   return (
+    header?.changedIn === revision ||
     Object.values(changes).some(([, revisions]) => Object.values(revisions).includes(revision)) ||
     Object.values(lists).some(
       ({ rows, removals }) =>

@@ -25,6 +25,8 @@ const issueSchema = v.object({ baseline: revision, issued: revision });
 
 export const revisionLogSchema = v.object({
   revision,
+  /** The hash of the title and venue, and the revision in which it last changed. */
+  header: v.optional(v.object({ hash: v.string(), changedIn: revision })),
   changes: v.record(key, changeHistorySchema),
   lists: v.record(key, listHistorySchema),
   /** By row key, so that a row can be named after it is removed. */

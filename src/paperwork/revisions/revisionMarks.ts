@@ -19,6 +19,7 @@ export type PartComparison = {
   baseline: number;
   getMark: (row: SheetRow) => RevisionMark | null;
   removedNames: string[];
+  isHeaderChanged: boolean;
 };
 
 const NEW_MARK: RevisionMark = { status: 'New', aspects: [] };
@@ -68,7 +69,12 @@ export function comparePart(
     .map(createChangeRow)
     .filter((row) => listAspects(getLogKey(row)).includes(APPROVAL_LABEL))
     .map((row) => `${getRowName(production, row)}, back in draft`);
-  return { baseline, getMark, removedNames: [...removedNames, ...withdrawnNames] };
+  return {
+    baseline,
+    getMark,
+    removedNames: [...removedNames, ...withdrawnNames],
+    isHeaderChanged: (log.header?.changedIn ?? baseline) > baseline,
+  };
 }
 
 /** Formats "New" or "Changed: Start, Dressers". */

@@ -9,7 +9,10 @@ import type { RevisionLog } from './revisionLog';
 import { describeRevisionMark } from './revisionMarks';
 
 /** Formats "Since revision 2: 1 new, 3 changed, 1 removed". Returns an empty string on a first issue. */
-export function summarizeRevision(sheet: Sheet, { baseline, lines, removedNames }: SheetPart): string {
+export function summarizeRevision(
+  sheet: Sheet,
+  { baseline, lines, removedNames, isHeaderChanged }: SheetPart,
+): string {
   if (baseline === sheet.revision) return '';
   const counts = {
     new: lines.filter(({ mark }) => mark?.status === 'New').length,
@@ -17,15 +20,18 @@ export function summarizeRevision(sheet: Sheet, { baseline, lines, removedNames 
     removed: removedNames.length,
   };
   const summary = joinParts(
-    Object.entries(counts).map(([label, count]) => count > 0 && `${count} ${label}`),
+    [
+      ...Object.entries(counts).map(([label, count]) => count > 0 && `${count} ${label}`),
+      isHeaderChanged && 'title or venue changed',
+    ],
     ', ',
   );
   return summary ? `Since revision ${baseline}: ${summary}` : `Same as revision ${baseline}`;
 }
 
-/** Lists each new, changed and removed row of `sheet` as a sentence. */
+/** Lists each new, changed and removed row of `sheet`, and then a changed header. */
 export function listDifferences({ production, parts }: Sheet): string[] {
-  return parts.flatMap(({ heading, lines, removedNames }) => {
+  const rowDifferences = parts.flatMap(({ heading, lines, removedNames }) => {
     const differences = [
       ...lines.flatMap(({ row, mark }) =>
         mark ? joinParts([getRowName(production, row), describeRevisionMark(mark)]) : [],
@@ -34,6 +40,9 @@ export function listDifferences({ production, parts }: Sheet): string[] {
     ];
     return differences.map((difference) => joinParts([parts.length > 1 && heading, difference], ': '));
   });
+  return parts.some((part) => part.isHeaderChanged)
+    ? [...rowDifferences, 'Title or venue · Changed']
+    : rowDifferences;
 }
 
 /** `headings` names the people or stations. */

@@ -81,6 +81,22 @@ describe('the revision number', () => {
   });
 });
 
+describe.each([{ title: 'Hamlet' }, { venue: 'The Studio' }])('after a rename to %j', (details) => {
+  const renamed = { ...original, ...details };
+
+  test('the revision number goes up', () => {
+    expect(createPrinter().exportSheet(renamed).revision).toBe(2);
+  });
+
+  test('the difference is listed once', () => {
+    expect(createPrinter().listMarks(renamed)).toEqual(['Title or venue · Changed']);
+  });
+
+  test('no track is affected', () => {
+    expect(createPrinter().listAffected(renamed)).toEqual([]);
+  });
+});
+
 describe('tracks mark', () => {
   test.each([
     ['an edited field', withNote, NOTE_MARKS],

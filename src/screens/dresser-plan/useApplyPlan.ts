@@ -17,6 +17,7 @@ type PlanCommands = {
 export function useApplyPlan(production: Production): PlanCommands {
   const navigation = useRootNavigation();
   const existingTitles = useAppSelector(selectTitles);
+  const revisionLog = useAppSelector((state) => state.openProduction.workspace.revisionLog);
   const addProduction = useAddProduction();
   const commitEdit = useCommitEdit();
 
@@ -29,8 +30,9 @@ export function useApplyPlan(production: Production): PlanCommands {
     applyHere: (description, edit) => commitAndLeave(() => commitEdit(description, edit, { hasToast: true })),
     makeTonightsCopy: (absentName, edit) =>
       commitAndLeave(() =>
-        addProduction((context) =>
-          createTonightsCopy(production, { edit, absentName, existingTitles }, context),
+        addProduction(
+          (context) => createTonightsCopy(production, { edit, absentName, existingTitles }, context),
+          { revisionLog },
         ),
       ),
   };

@@ -80,7 +80,7 @@ export function ExportScreen(): ReactElement {
       {exportError !== null && <Notice tone="warning" text={exportError} />}
       <ListNotice
         tone="accent"
-        title={`${formatCount(differences.length, 'difference')} since this sheet’s last issue`}
+        title={`${formatCount(differences.length, 'difference')} since the last issue`}
         items={differences}
         describeItem={String}
       />
