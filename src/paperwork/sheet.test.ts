@@ -76,6 +76,7 @@ test.each([
   ['run', 'Start not timed: conflicts not checked'],
   ['tracks', 'SR: By the desk'],
   ['tracks', 'with Sam'],
+  ['tracks', 'End of sheet · Kim · 3 changes · 1 task'],
   ['tracks', 'Before the show Kim T1 Preset at SR: Ada’s Queen (Crown, Gloves)'],
   ['tracks', 'Next: overlaps this one by 0:15. Move to SL (0:10 walk)'],
   ['tracks', 'Act 2 Sam 2 QC 4'],
@@ -92,6 +93,10 @@ test.each([
 describe.each(SHEET_TYPES)('%s', (type) => {
   test.each(['Revision 1 · Printed 2027-01-08 19:05', SAFETY_REMINDER])('prints %p', (text) => {
     expect(renderText(type)).toContain(text);
+  });
+
+  test('has one end mark for each part', () => {
+    expect(renderText(type).match(/End of sheet/g)).toHaveLength(createSheet(type).parts.length);
   });
 
   test('never prints an untimed total as 0:00', () => {
@@ -114,6 +119,11 @@ test.each(['plot', 'tracks', 'performers', 'stations', 'cards'])('%s marks draft
 
 test.each(['run', 'plot', 'performers', 'stations', 'cards'])('%s says who dresses alone', (type) => {
   expect(renderText(type)).toContain('Dresses self');
+});
+
+test('a carry lists the pieces after the look, where they cannot be read as part of the cue', () => {
+  const show = { ...production, looks: production.looks.map((look) => ({ ...look, garmentNotes: 'Apron' })) };
+  expect(renderText('tracks', { show })).toContain('Carry Ada’s Maid (Apron) from SR to SL');
 });
 
 test('a filtered sheet names its scope', () => {

@@ -9,7 +9,7 @@ import type { PageSetup } from './paper';
 import { summarizeRevision } from './revisions/revisionSummary';
 import { hasRevisionMarks, SHEET_TITLES, type Sheet, type SheetLine, type SheetPart } from './sheet';
 import { describeOmittedDrafts, SAFETY_REMINDER } from './sheetScope';
-import { describePart, describeStationLocations } from './sheetText';
+import { describePart, describeStationLocations, formatEndMark } from './sheetText';
 import { BLOCK_SHEET_TYPES } from './sheetTypes';
 
 function renderHeader(sheet: Sheet, part: SheetPart): Html {
@@ -25,14 +25,15 @@ ${hasStationKey && renderParagraph('locations', describeStationLocations(sheet, 
 <p class="reminder">${SAFETY_REMINDER}</p></header>`;
 }
 
-/** Renders lines that sit side by side. Their heading is in the same block, so it never ends a page. */
+/** Renders lines that sit side by side. A heading or end mark is in their block, so it is never alone on a page. */
 function renderBand(sheet: Sheet, part: SheetPart, lines: readonly SheetLine[]): Html {
   const [{ heading, row }] = lines;
   const renderLine = BLOCK_SHEET_TYPES.includes(sheet.type) ? renderBlock : renderRow;
   // A long change may not fit under the header. Kept whole, it would leave the header alone on its page.
   return buildHtml`<div class="${isLongRow(row) ? 'long' : 'unbroken'}">
 ${heading && buildHtml`<h2>${heading} <small>${part.heading}</small></h2>`}
-<div class="band">${lines.map((line) => renderLine(sheet, part, line))}</div></div>`;
+<div class="band">${lines.map((line) => renderLine(sheet, part, line))}</div>
+${lines.at(-1) === part.lines.at(-1) && renderParagraph('end-mark', formatEndMark(part))}</div>`;
 }
 
 /** Rows are plain blocks, which WebKit keeps whole. The table around them makes Chromium repeat their titles. */

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
-import { joinParts } from '../format/text';
+import { countBy } from 'es-toolkit/array';
+import { formatCount, joinParts } from '../format/text';
 import { memoizeByIdentity } from '../production/memoize';
 import { findRecord } from '../production/records';
 import { SHEET_TITLES, type Sheet, type SheetPart } from './sheet';
@@ -39,4 +40,16 @@ export function describeStationLocations({ production }: Sheet, { lines }: Sheet
   return joinParts(
     stations.map((station) => station?.locationNote && `${station.name}: ${station.locationNote}`),
   );
+}
+
+/** Formats "End of sheet · Kim · 43 changes · 9 tasks". Page numbers count through the file, so they cannot say this. */
+export function formatEndMark({ heading, lines }: SheetPart): string {
+  const counts = countBy(lines, ({ row }) => row.kind);
+  return joinParts([
+    'End of sheet',
+    heading,
+    counts.change > 0 && formatCount(counts.change, 'change'),
+    counts.task > 0 && formatCount(counts.task, 'task'),
+    counts.checkIn > 0 && formatCount(counts.checkIn, 'look'),
+  ]);
 }

@@ -125,3 +125,18 @@ test('a dresser sees the turn and which steps are their own', async ({ app }) =>
   await expect(app.getText('Kit first, then Tom. Tom waits 0:20, until 0:20')).toBeVisible();
   await expect(app.getText(/^\d\. /)).toHaveText(['1. Coat on (You)', '2. Boots on (Sam, with previous)']);
 });
+
+test('the details of conflicts do not push a carry out of view', async ({ app }) => {
+  const overlapping = { windowStartSec: 0, dressers: ['Kim', 'Sam', 'Lee', 'Jo'] };
+  await app.seedProduction(
+    buildProduction([
+      ...Array(3).fill(overlapping),
+      { ...overlapping, performer: 'Ada', fromLook: 'Maid' },
+      { performer: 'Ada', toLook: 'Maid', station: 'SL' },
+    ]),
+  );
+  await openWings(app, 'Kim');
+  await app.tap('Go to a cue');
+  await app.tap(/^QC 4\b/, 'radio');
+  await expect(app.getText(/^Carry Ada’s Maid from SR/)).toBeInViewport({ ratio: 1 });
+});

@@ -24,7 +24,7 @@ import {
 function renderChange(sheet: Sheet, part: SheetPart, row: ChangeRow): Html {
   const entry = getSheetEntry(sheet.production, row.change);
   const { change, timing } = entry;
-  const alerts = [...(sheet.type === 'run' ? entry.conflicts : []), ...entry.missingTimes];
+  const alerts = sheet.type === 'run' ? [...entry.conflicts, ...entry.missingTimes] : [];
   return buildHtml`<div class="title">
 <h3>${change.cueLabel} <span>${formatOptionalClock(change.windowStartSec)}</span></h3>
 <p>${describeTotals(timing)} · <b class="${timing.band}">Buffer ${describeBuffer(timing)}</b></p></div>

@@ -19,6 +19,7 @@ h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 
   padding: 6pt 0 2pt; border-bottom: 1.5pt solid #000; break-after: avoid; }
 h2 small { font-size: 7pt; font-weight: 400; text-align: right; }
 .omitted { border: 1pt solid #000; padding: 2pt 4pt; margin: 3pt 0; }
+.end-mark { font-size: 9.5pt; font-weight: 700; text-align: center; margin-top: 3pt; }
 .reminder { font-size: 7.5pt; font-style: italic; margin-top: 2pt; }
 
 .key { font-size: 1.25em; line-height: 1.15; }
@@ -41,7 +42,7 @@ h2 small { font-size: 7pt; font-weight: 400; text-align: right; }
 
 const ROW_CSS = `
 .frame { table-layout: fixed; }
-.running-title { font-size: 7pt; text-align: right; }
+.running-title { font-size: 9pt; text-align: right; }
 .row { display: flex; border-bottom: 0.5pt solid #000; padding: 3pt 0; }
 .row.titles { font-size: 8pt; padding: 0 0 2pt; }
 .number { flex: none; width: 30pt; padding-left: 2pt; border-left: 3pt solid transparent; white-space: nowrap; }

@@ -35,7 +35,7 @@ export function createPresetRow(production: Production, { lookId, use }: Preset)
     key: `preset ${lookId}`,
     name: `Preset of ${look}`,
     label: 'Preset',
-    text: `${station ? `at ${station}` : 'with no station yet'}: ${look}${formatPieces(production, lookId)}`,
+    text: joinParts([station && `at ${station}`, look + formatPieces(production, lookId)], ': '),
   });
 }
 
@@ -82,7 +82,7 @@ export function createCarryRow(
     key: `carry ${use.id}`,
     name: `Carry of ${look} for ${use.cueLabel}`,
     label: 'Carry',
-    text: `${look} ${route} ${period}${formatPieces(production, lookId)}. ${describeCarrier(production, carry, readerId)}.`,
+    text: `${look}${formatPieces(production, lookId)} ${route} ${period}. ${describeCarrier(production, carry, readerId)}.`,
   });
 }
 

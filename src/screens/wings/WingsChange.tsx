@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { BufferBadge } from '../../components/changeParts';
 import { EntryMarks, EntrySteps, IconLine } from '../../components/sheetEntryParts';
 import { StepLanes } from '../../components/StepLanes';
@@ -23,10 +23,12 @@ type Props = {
   change: QuickChange;
   delivery?: AssignedCarry;
   readerId: string | null;
+  /** The tasks that follow the steps. */
+  children?: ReactNode;
 };
 
-/** Notes come straight after the cue and the performer, since the steps may run off the screen. */
-export function WingsChange({ production, change, delivery, readerId }: Props): ReactElement {
+/** In order of urgency, since it may run off the screen: notes come first, and the details of conflicts last. */
+export function WingsChange({ production, change, delivery, readerId, children }: Props): ReactElement {
   const styles = useStyles();
   const entry = getSheetEntry(production, change);
   const crewText = joinParts([describeCrew(entry, readerId), describeSides(entry)]);
@@ -75,9 +77,8 @@ export function WingsChange({ production, change, delivery, readerId }: Props): 
       />
       <EntrySteps isLarge entry={entry} readerId={readerId} />
       <Text color="muted">{describeTotals(entry.timing)}</Text>
-      {[...entry.conflicts, ...entry.missingTimes].map((alert) => (
-        <Notice key={alert} tone="danger" text={alert} />
-      ))}
+      {children}
+      {entry.conflicts.length > 0 && <Text color="danger">{entry.conflicts.join('\n')}</Text>}
     </>
   );
 }

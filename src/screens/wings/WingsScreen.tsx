@@ -77,15 +77,14 @@ function Wings(): ReactElement {
           />
         )}
         {stop && (
-          <>
-            <WingsChange
-              production={production}
-              change={stop.change}
-              delivery={stop.delivery}
-              readerId={getReaderId(scope.filter)}
-            />
+          <WingsChange
+            production={production}
+            change={stop.change}
+            delivery={stop.delivery}
+            readerId={getReaderId(scope.filter)}
+          >
             <WingsCarries production={production} title="Then" carries={stop.carries} filter={scope.filter} />
-          </>
+          </WingsChange>
         )}
       </ScrollArea>
       <WingsFooter production={production} stop={stop} index={index} onGoToIndex={showStop} />
