@@ -2,11 +2,16 @@ import { readFileSync } from 'node:fs';
 import { completeSearch } from '../../scripts/completeSearch';
 import { describeProduction } from '../../scripts/describeProduction';
 import { addRecords, buildProduction, context, getRecordId, setVenue } from '../../test/support/builders';
-import { computeExpectedPlanCost, listPlanViolations } from '../../test/support/ruleOracle';
+import {
+  computeExpectedPlanCost,
+  listNeedlessPatches,
+  listPlanViolations,
+} from '../../test/support/ruleOracle';
 import { getSamplePath, importSample, readExpected } from '../../test/support/samples';
 import { duplicateProduction } from '../edits/productions';
 import { listChangesUsing } from '../production/records';
 import { getConflicts } from '../schedule/conflicts';
+import { findNewProblems } from '../schedule/problemDiff';
 import { applyPlan, searchPlan } from './plan';
 
 function planProduction(production, absentName = '') {
@@ -40,6 +45,24 @@ test.each(
     );
   },
 );
+
+test.each(['plays/dream-for-eight.csv', 'plays/antony.xlsx', 'farce.csv'])(
+  'the plan for %s touches no change that has no need of it',
+  async (fileName) => {
+    const production = await importSample(fileName);
+    expect(listNeedlessPatches(production, production, planProduction(production).planned, [])).toEqual([]);
+  },
+);
+
+test.each(['ensemble.csv', 'musical.csv'])('turns alone add no warning to %s', async (fileName) => {
+  const production = await importSample(fileName);
+  const planned = applyPlan(
+    production,
+    completeSearch(searchPlan(production, { keepsTeams: true })),
+    context,
+  );
+  expect(findNewProblems(production, planned).warnings).toEqual([]);
+});
 
 test('turns leave the Dream for eight with its one real clash', async () => {
   const { planned } = planProduction(await importSample('plays/dream-for-eight.csv'));
@@ -108,6 +131,11 @@ test.each([
   expect(planProduction(buildProduction(Array(2).fill({ windowStartSec: 0, steps }))).isProvenBest).toBe(
     expected,
   );
+});
+
+test('a plan that leaves an untimed change without its dresser is not proven best', () => {
+  const production = addRecords(buildProduction([{ windowStartSec: null }]), 'dresser', 'Sam');
+  expect(planProduction(production, 'Kim').isProvenBest).toBe(false);
 });
 
 test('the same show under other ids gets the same plan', async () => {

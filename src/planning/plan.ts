@@ -1,14 +1,15 @@
-import { intersection, union } from 'es-toolkit/array';
+import { difference, intersection, union } from 'es-toolkit/array';
 import { patchChanges, type ChangePatch } from '../edits/changes';
 import type { EditContext } from '../edits/edit';
 import { saveRecord } from '../edits/recordEdits';
 import { replaceTeam } from '../edits/teams';
 import { isSameTeam } from '../production/changeFields';
-import type { Production } from '../production/schema';
+import type { Production, QuickChange } from '../production/schema';
+import { getWindow } from '../schedule/schedule';
 import { improvePlan } from './search/annealing';
 import { buildModel } from './search/buildModel';
 import { constructPlan } from './search/construction';
-import { isContested, type Model, type Task } from './search/model';
+import { getWaitSec, isContested, type Model, type Task } from './search/model';
 import { tidyPlan } from './search/tidying';
 
 export type PlanOptions = {
@@ -26,14 +27,22 @@ export type Plan = {
   isProvenBest: boolean;
 };
 
-function createPatch(
-  model: Model,
-  { booking: { change }, placement }: Task,
-  waitSec: number | null,
-): ChangePatch | null {
+/** Lists the changes that lack a dresser, or lose one of `absentIds`, and have no window in which to find another. */
+export function listUnplannableChanges(
+  production: Production,
+  absentIds: readonly string[] = [],
+): QuickChange[] {
+  return production.changes.filter(
+    (change) => !getWindow(change) && difference(change.dresserIds, absentIds).length < change.teamSize,
+  );
+}
+
+function createPatch(model: Model, task: Task): ChangePatch | null {
+  const { change } = task.booking;
+  const waitSec = getWaitSec(task);
   const plannedIds = model.keepsTeams
     ? change.dresserIds
-    : placement.team.map((dresser) => model.dresserIds[dresser]);
+    : task.placement.team.map((dresser) => model.dresserIds[dresser]);
   if (isSameTeam(plannedIds, change.dresserIds))
     return waitSec === change.waitSec ? null : { id: change.id, waitSec };
   return { ...replaceTeam(change, union(intersection(change.dresserIds, plannedIds), plannedIds)), waitSec };
@@ -50,11 +59,14 @@ export function* searchPlan(
   const model = yield* buildModel(production, absentIds, keepsTeams);
   yield* constructPlan(model);
   yield* improvePlan(model);
-  const isProvenBest = !model.tasks.some(isContested);
-  const waitsSec = yield* tidyPlan(model);
+  const isProvenBest =
+    !keepsTeams &&
+    !model.tasks.some(isContested) &&
+    listUnplannableChanges(production, absentIds).length === 0;
+  yield* tidyPlan(model);
   const patches = [...model.tasks]
     .sort((first, second) => first.booking.change.cueOrder - second.booking.change.cueOrder)
-    .flatMap((task) => createPatch(model, task, waitsSec[task.index]) ?? []);
+    .flatMap((task) => createPatch(model, task) ?? []);
   return { patches, absentIds, isProvenBest };
 }
 

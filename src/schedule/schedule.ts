@@ -45,6 +45,11 @@ export function getWindow(change: Pick<ChangeFields, 'windowStartSec' | 'windowL
   return { startSec: change.windowStartSec, endSec: change.windowStartSec + change.windowLengthSec };
 }
 
+/** The booking with any overrun, which counts as time worked. */
+export function getHeldInterval({ startSec, releaseSec }: Booking): Interval {
+  return { startSec, endSec: releaseSec };
+}
+
 export function getResourceIds(change: QuickChange, type: ResourceType): readonly string[] {
   if (type === 'dresser') return change.dresserIds;
   const id = type === 'station' ? change.stationId : change.performerId;

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 import { completeSearch } from '../../scripts/completeSearch';
@@ -7,7 +8,12 @@ import { evaluatePlan } from '../../src/planning/planCost';
 import { diffChange } from '../../src/production/changeFields';
 import { defineProduction } from '../support/arbitraries';
 import { context } from '../support/builders';
-import { computeExpectedPlanCost, listPlanViolations } from '../support/ruleOracle';
+import {
+  computeExpectedPlanCost,
+  listNearConflicts,
+  listNeedlessPatches,
+  listPlanViolations,
+} from '../support/ruleOracle';
 import { defineStagedProduction, TICK_SEC } from '../support/stagedProductions';
 
 function planProduction(production, absentCount = 0, keepsTeams = false) {
@@ -44,6 +50,12 @@ test('a plan changes nothing but turns and teams, and enlarges no team', () =>
     defineStagedProduction({ maxChangeCount: 5 }),
   ));
 
+test('undoing any new turn or team breaks a rule, adds a conflict or raises the cost', () =>
+  checkPlans((production, { plan, planned, absentIds }) => {
+    const unplanned = applyPlan(production, { ...plan, patches: [] }, context);
+    expect(listNeedlessPatches(production, unplanned, planned, absentIds)).toEqual([]);
+  }));
+
 test('evaluatePlan agrees with the independent cost', () =>
   checkPlans(
     (production, { planned, cost }) => expect(evaluatePlan(production, planned).cost).toBe(cost),
@@ -57,6 +69,15 @@ test('turns alone change no team', () => {
       expect(planned.changes.map((change) => change.dresserIds)).toEqual(
         production.changes.map((change) => change.dresserIds),
       );
+    }),
+  );
+});
+
+test('turns alone reduce no conflict to a walk that is too short', () => {
+  fc.assert(
+    fc.property(defineStagedProduction(), (production) => {
+      const { planned } = planProduction(production, 0, true);
+      expect(difference(listNearConflicts(planned), listNearConflicts(production))).toEqual([]);
     }),
   );
 });

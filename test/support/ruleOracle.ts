@@ -47,22 +47,39 @@ export function computeExpectedBooking(production, change) {
 const listBookings = (production) =>
   production.changes.flatMap((change) => computeExpectedBooking(production, change) ?? []);
 
-/** Lists the ways in which `production` breaks the rules that every plan keeps. */
-export function listPlanViolations(production) {
+/** Lists the pairs of bookings that share a dresser and have less than the walk between them. */
+function listDresserClashes(production) {
   const bookings = listBookings(production);
-  const violations = [];
+  const clashes = [];
   bookings.forEach((first, index) => {
-    const { cueLabel, dresserIds, stationId, waitSec } = first.change;
-    if (waitSec > 0 && first.bufferSec < 0) violations.push(`${cueLabel} waits and overruns`);
+    const { cueLabel, dresserIds, stationId } = first.change;
     for (const second of bookings.slice(index + 1)) {
       if (!dresserIds.some((id) => second.change.dresserIds.includes(id))) continue;
       const isSameStation = stationId !== null && stationId === second.change.stationId;
       const walkSec = isSameStation ? 0 : (findEnteredWalkSec(production, first.areaId, second.areaId) ?? 10);
       const gapSec = Math.max(second.startSec - first.releaseSec, first.startSec - second.releaseSec);
-      if (gapSec < walkSec) violations.push(`${cueLabel} and ${second.change.cueLabel} share a dresser`);
+      const isConflict = first.startSec < second.endSec && second.startSec < first.endSec;
+      if (gapSec < walkSec) clashes.push({ name: `${cueLabel} and ${second.change.cueLabel}`, isConflict });
     }
   });
-  return violations;
+  return clashes;
+}
+
+/** Lists the ways in which `production` breaks the rules that every plan keeps. */
+export function listPlanViolations(production) {
+  return [
+    ...listBookings(production)
+      .filter(({ change, bufferSec }) => change.waitSec > 0 && bufferSec < 0)
+      .map(({ change }) => `${change.cueLabel} waits and overruns`),
+    ...listDresserClashes(production).map(({ name }) => `${name} share a dresser`),
+  ];
+}
+
+/** Lists the pairs that one dresser cannot do, although their bookings do not overlap. */
+export function listNearConflicts(production) {
+  return listDresserClashes(production)
+    .filter(({ isConflict }) => !isConflict)
+    .map(({ name }) => name);
 }
 
 /** Admits changes in order of their end, which leaves out the fewest. */
@@ -101,4 +118,44 @@ export function computeExpectedPlanCost(previous, next, absentIds) {
     ),
   );
   return sum(changeCosts) + 10 * sum(crowdedCounts);
+}
+
+/** Lists the pairs of changes that share a second in which their station has more than it holds. */
+function listStationConflicts(production) {
+  const conflicts = new Set();
+  for (const { id, capacity } of production.stations) {
+    const bookings = listBookings(production).filter(({ change }) => change.stationId === id);
+    for (const { startSec } of bookings) {
+      const occupantIds = bookings
+        .filter((booking) => booking.startSec <= startSec && startSec < booking.endSec)
+        .map(({ change }) => change.id);
+      if (occupantIds.length <= capacity) continue;
+      occupantIds.forEach((firstId, index) =>
+        occupantIds.slice(index + 1).forEach((secondId) => conflicts.add(`${firstId} ${secondId}`)),
+      );
+    }
+  }
+  return [...conflicts];
+}
+
+/**
+ * Lists the changes of `next` whose new turn, new team or both could be undone with no violation, no new
+ * conflict and no higher cost. `unplanned` is `previous` without the dressers `absentIds`.
+ */
+export function listNeedlessPatches(previous, unplanned, next, absentIds) {
+  const cost = computeExpectedPlanCost(previous, next, absentIds);
+  const conflicts = new Set(listStationConflicts(next));
+  const isAsGood = (production) =>
+    listPlanViolations(production).length === 0 &&
+    listStationConflicts(production).every((conflict) => conflicts.has(conflict)) &&
+    computeExpectedPlanCost(previous, production, absentIds) <= cost;
+  const getPlanKey = ({ waitSec, dresserIds }) => `${waitSec} ${dresserIds.toSorted()}`;
+  return next.changes
+    .filter((change, index) => {
+      const original = unplanned.changes[index];
+      return [original, { ...original, waitSec: change.waitSec }, { ...change, waitSec: original.waitSec }]
+        .filter((undone) => getPlanKey(undone) !== getPlanKey(change))
+        .some((undone) => isAsGood({ ...next, changes: next.changes.with(index, undone) }));
+    })
+    .map((change) => change.cueOrder);
 }

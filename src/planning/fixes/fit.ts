@@ -1,7 +1,7 @@
 import { findChange } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import { findOverloads, getOverlapSec, isOverlapping, type Interval } from '../../schedule/intervals';
-import { getBooking, getCapacity, getSchedule, type Booking } from '../../schedule/schedule';
+import { getBooking, getCapacity, getHeldInterval, getSchedule, type Booking } from '../../schedule/schedule';
 import { getDresserWalkSec, getLongestDresserWalkSec } from '../../schedule/walks';
 
 /**
@@ -12,11 +12,6 @@ export type Fit = 'free' | 'noWorse' | 'worse';
 
 /** The change `ignoredId` is left out. `capacity` replaces that of the station, which must then have room. */
 export type FitOptions = { ignoredId?: string; capacity?: number };
-
-/** The booking with any overrun, which counts as time worked. */
-function getHeldInterval({ startSec, releaseSec }: Booking): Interval {
-  return { startSec, endSec: releaseSec };
-}
 
 /** Returns the seconds that one dresser would lack to work both bookings and walk between them. */
 function getShortfallSec(production: Production, first: Booking, second: Booking): number {

@@ -53,6 +53,7 @@ function createTask(
     index: model.tasks.length,
     booking,
     isMovable,
+    hasTurn: isMovable || change.waitSec !== null,
     earliestStartSec: isMovable ? startSec - (change.waitSec ?? 0) : startSec,
     currentStartSec: startSec,
     deadlineSec: window.endSec - (timing.walkOutSec ?? 0),

@@ -18,6 +18,8 @@ export type Task = {
   booking: Booking;
   /** False when the change keeps its booking, because its total or a walk is not known. */
   isMovable: boolean;
+  /** Every movable task has a turn during the search. Tidying removes the needless ones. */
+  hasTurn: boolean;
   /** The start with no wait. */
   earliestStartSec: number;
   /** The start with the wait that the change has now. */
@@ -83,6 +85,17 @@ export function isWithinWalk(
   endSec: number,
 ): boolean {
   return startSec < placement.endSec + walkSec && placement.startSec < endSec + walkSec;
+}
+
+/** The part of the placement in which `task` can have a conflict. Without a turn, that excludes an overrun. */
+export function getBookedInterval({ hasTurn, placement, booking }: Task): Interval {
+  return hasTurn ? placement : booking.window;
+}
+
+/** Returns the `waitSec` of the change under its placement. */
+export function getWaitSec(task: Task): number | null {
+  if (!task.hasTurn) return null;
+  return task.isMovable ? task.placement.startSec - task.earliestStartSec : task.booking.change.waitSec;
 }
 
 export function getDurationSec(task: Task, team: readonly number[]): number {

@@ -10,6 +10,7 @@ import {
   type Placement,
   type Task,
 } from './model';
+
 /** Breaks ties in favor of the start that a change has now. Summed over a whole production it stays below 1. */
 const RETIMING_COST = 1 / 1024;
 /** What one scan costs beyond its neighbors, in units of `workCount`. */
