@@ -1,5 +1,5 @@
 import { buildProduction } from '../../test/support/builders';
-import { findNearestBlock, listVisibleLanes, stackBlocks } from './laneLayout';
+import { findNearestBlock, listLabelSlots, listVisibleLanes, stackBlocks } from './laneLayout';
 import { buildLanes } from './lanes';
 import { listProblems } from './problems';
 
@@ -21,6 +21,18 @@ test('overlapping windows are stacked', () => {
     'QC 1': 0,
     'QC 2': 1,
     'QC 3': 0,
+  });
+});
+
+test('a label may extend to the next block of its own row', () => {
+  const [lane] = listDresserLanes(
+    buildProduction([0, 30, 200].map((windowStartSec) => ({ windowStartSec }))),
+  );
+  const slots = listLabelSlots(stackBlocks(lane, WHOLE_SHOW), WHOLE_SHOW);
+  expect(Object.fromEntries(slots.map(({ block, endSec }) => [getLabel(block), endSec]))).toEqual({
+    'QC 1': 200,
+    'QC 2': WHOLE_SHOW.endSec,
+    'QC 3': WHOLE_SHOW.endSec,
   });
 });
 

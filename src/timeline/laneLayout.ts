@@ -31,7 +31,7 @@ export function listVisibleLanes(
 
 export type StackedBlock = Block & { rowIndex: number; isMarked: boolean };
 
-/** `hiddenCount` counts the visible blocks that did not fit in MAX_ROW_COUNT rows. */
+/** `blocks` are sorted by row, then start. `hiddenCount` counts the visible blocks that did not fit in MAX_ROW_COUNT rows. */
 export type LaneRows = { blocks: StackedBlock[]; rowCount: number; hiddenCount: number };
 
 /** `row` must be disjoint and sorted by start. */
@@ -63,6 +63,22 @@ export function stackBlocks(lane: VisibleLane, overscan: Interval): LaneRows {
     if (!visibleBlocks.has(block) && isOverlapping(block, overscan)) insertBlock(block, rows.length);
   }
   return { blocks: rows.flat(), rowCount: rows.length, hiddenCount };
+}
+
+/** The time from the start of `block` to the start of the next in its row, over which its label may extend. */
+type LabelSlot = Interval & { block: StackedBlock };
+
+export function listLabelSlots({ blocks }: LaneRows, viewport: Interval): LabelSlot[] {
+  return blocks
+    .map((block, index) => {
+      const next = blocks.at(index + 1);
+      return {
+        block,
+        startSec: block.startSec,
+        endSec: next?.rowIndex === block.rowIndex ? next.startSec : viewport.endSec,
+      };
+    })
+    .filter(({ block }) => isOverlapping(block, viewport));
 }
 
 export function findNearestBlock(lane: VisibleLane, timeSec: number): Block | undefined {

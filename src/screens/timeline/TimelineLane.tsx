@@ -2,26 +2,27 @@ import { useRef, type ReactElement } from 'react';
 import { Pressable, View, type GestureResponderEvent, type ViewInstance } from 'react-native';
 import { useOpenChange } from '../../commands/useOpenChange';
 import { isOverlapping } from '../../schedule/intervals';
-import { findNearestBlock, stackBlocks, type VisibleLane } from '../../timeline/laneLayout';
+import { findNearestBlock, type LaneRows, type VisibleLane } from '../../timeline/laneLayout';
 import { focusViewport } from '../../timeline/viewport';
 import { acceptTap } from '../../ui/tapGuard';
 import { Text } from '../../ui/Text';
-import { createStyleHook, MIN_TARGET_SIZE, SPACE } from '../../ui/theme';
+import { createStyleHook, SPACE } from '../../ui/theme';
+import { BlockLabels } from './BlockLabels';
 import { BlockLink } from './BlockLink';
 import { LaneBars } from './LaneBars';
 import { PlotArea, type PlotProps } from './PlotArea';
-import type { RowMetrics } from './rowMetrics';
+import { getLaneHeight, type RowMetrics } from './rowMetrics';
 import type { Timeline } from './useTimeline';
 
-type Props = PlotProps & { timeline: Timeline; lane: VisibleLane; metrics: RowMetrics };
+type Props = PlotProps & { timeline: Timeline; lane: VisibleLane; rows: LaneRows; metrics: RowMetrics };
 
 /** While blocks are too small to open, a tap zooms in on the nearest one of this lane. */
-export function TimelineLane({ timeline, lane, metrics, ...plot }: Props): ReactElement {
+export function TimelineLane({ timeline, lane, rows, metrics, ...plot }: Props): ReactElement {
   const styles = useStyles();
   const openChange = useOpenChange();
   const laneRef = useRef<ViewInstance>(null);
   const { scale } = plot;
-  const rows = stackBlocks(lane, scale.overscan);
+  const minHeight = getLaneHeight(rows.rowCount, metrics.rowHeight) + metrics.spareHeight;
   const linkedBlocks = scale.isDetailed
     ? rows.blocks.filter((block) => isOverlapping(block, scale.viewport))
     : [];
@@ -42,9 +43,9 @@ export function TimelineLane({ timeline, lane, metrics, ...plot }: Props): React
       accessible={false}
       tabIndex={-1}
       onPress={zoomToTap}
-      style={[styles.lane, lane.markedIds.size > 0 && styles.marked]}
+      style={[styles.lane, { minHeight }, lane.markedIds.size > 0 && styles.marked]}
     >
-      <View style={[styles.label, { width: scale.labelWidth }]}>
+      <View style={[styles.label, { width: scale.labelWidth, marginTop: metrics.spareHeight / 2 }]}>
         <Text variant="small" numberOfLines={2}>
           {lane.name}
         </Text>
@@ -56,6 +57,9 @@ export function TimelineLane({ timeline, lane, metrics, ...plot }: Props): React
       </View>
       <PlotArea {...plot} height={rows.rowCount * metrics.rowHeight}>
         <LaneBars rows={rows} scale={scale} metrics={metrics} />
+        {metrics.hasLabels && !scale.isDetailed && (
+          <BlockLabels timeline={timeline} rows={rows} scale={scale} rowHeight={metrics.rowHeight} />
+        )}
         {linkedBlocks.map((block) => (
           <BlockLink
             key={block.booking.change.id}
@@ -75,7 +79,6 @@ const useStyles = createStyleHook((colors) => ({
   lane: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: MIN_TARGET_SIZE,
     paddingVertical: 2,
     borderTopWidth: 1,
     borderColor: colors.border,
