@@ -45,3 +45,20 @@ test('a verdict that clears every conflict still names an overrun', () => {
 test('no plan is offered for station conflicts that turns do not clear', () => {
   expect(canPlanHelp(buildProduction(THREE_CONFLICTS), { clearedCount: 0 })).toBe(false);
 });
+
+test('no plan is offered for a short-handed change that has no time', () => {
+  expect(canPlanHelp(buildProduction([{ windowStartSec: null, teamSize: 2 }]), undefined)).toBe(false);
+});
+
+test.each([
+  [[], 'Nothing is timed yet, so conflicts could not be checked.'],
+  [[{}], 'No conflicts found, but 1 change is not timed yet.'],
+])('an untimed change with no dresser beside %j is reported as "%s"', (timedChanges, expected) => {
+  const production = buildProduction([...timedChanges, { windowStartSec: null, dressers: [] }]);
+  expect(summarizeBoard(production, undefined).detail).toBe(expected);
+});
+
+test('a board with no conflicts points to the untimed back-to-back changes', () => {
+  const production = buildProduction([{ windowLengthSec: null, isBackToBack: true }]);
+  expect(summarizeBoard(production, undefined).detail).toContain('Start with the 1 back-to-back change.');
+});

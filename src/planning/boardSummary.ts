@@ -2,7 +2,7 @@ import { formatCount, formatList, joinParts } from '../format/text';
 import type { Production } from '../production/schema';
 import { countProblems } from '../schedule/changeIssues';
 import { getConflicts } from '../schedule/conflicts';
-import { getSchedule } from '../schedule/schedule';
+import { getSchedule, getWindow } from '../schedule/schedule';
 import { MIN_SPARE_BUFFER_SEC } from '../schedule/timing';
 import { getWarnings } from '../schedule/warnings';
 import type { Verdict } from './verdict';
@@ -41,19 +41,37 @@ function describeVerdict(pairCount: number, verdict: Verdict | undefined): [titl
   ];
 }
 
-function summarizeEmptyBoard(production: Production): BoardSummary {
+/** Says what could hide a conflict. Returns an empty string when every change was fully checked. */
+function describeUnchecked(production: Production): string {
   const { bookings, unchecked } = getSchedule(production);
-  const warningCount = getWarnings(production).length;
-  const detail = joinParts(
+  const backToBackCount = unchecked.filter((change) => change.isBackToBack).length;
+  return joinParts(
     [
       bookings.length === 0 && 'Nothing is timed yet, so there was nothing to compare.',
       unchecked.length > 0 &&
         `${formatCount(unchecked.length, 'change')} could not be fully checked: no time, station or dresser.`,
-      warningCount > 0 && `See ${formatCount(warningCount, 'warning')} below.`,
+      backToBackCount > 0 && `Start with the ${formatCount(backToBackCount, 'back-to-back change')}.`,
     ],
     ' ',
   );
+}
+
+function summarizeEmptyBoard(production: Production): BoardSummary {
+  const warningCount = getWarnings(production).length;
+  const detail = joinParts(
+    [describeUnchecked(production), warningCount > 0 && `See ${formatCount(warningCount, 'warning')} below.`],
+    ' ',
+  );
   return { title: 'No conflicts found in entered data', detail, isAllClear: detail === '' };
+}
+
+function describeConflictCheck(production: Production): string {
+  const timedCount = getSchedule(production).bookings.length;
+  const untimedCount = production.changes.length - timedCount;
+  if (timedCount === 0) return 'Nothing is timed yet, so conflicts could not be checked.';
+  return untimedCount === 0
+    ? 'No conflicts found in entered data.'
+    : `No conflicts found, but ${formatCount(untimedCount, 'change is', 'changes are')} not timed yet.`;
 }
 
 /** Puts the state of the board into words. `verdict` is undefined until it is known for this production. */
@@ -64,7 +82,7 @@ export function summarizeBoard(production: Production, verdict: Verdict | undefi
   if (pairCount === 0)
     return {
       title: `Still to settle: ${othersText}`,
-      detail: 'The timed changes have no conflicts.',
+      detail: describeConflictCheck(production),
       isAllClear: false,
     };
   const [title, detail] = describeVerdict(pairCount, verdict);
@@ -80,7 +98,7 @@ export function canPlanHelp(production: Production, verdict: Verdict | undefined
   const { groups } = getConflicts(production);
   return (
     groups.some((group) => group.resourceType === 'dresser' || verdict?.clearedCount !== 0) ||
-    getSchedule(production).understaffed.some((change) => change.teamSize > 0) ||
+    getSchedule(production).understaffed.some((change) => change.teamSize > 0 && getWindow(change)) ||
     getWarnings(production).some(({ type }) => type === 'shortTravel' || type === 'overrunDelay')
   );
 }

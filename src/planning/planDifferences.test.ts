@@ -1,6 +1,11 @@
 import { buildProduction, context, editChange } from '../../test/support/builders';
 import { deleteRecord } from '../edits/recordEdits';
-import { describeDifferences, describePlanScope, listAlteredChanges } from './planDifferences';
+import {
+  describeDifferences,
+  describeOutcome,
+  describePlanScope,
+  listAlteredChanges,
+} from './planDifferences';
 
 const listDifferences = (previous, next) =>
   listAlteredChanges(previous, next).map((change) => describeDifferences(previous, next, change));
@@ -24,6 +29,13 @@ test('a smaller team is listed with the time that it now takes', () => {
   const production = buildProduction([{ dressers: ['Kim', 'Sam'], steps }]);
   const next = deleteRecord(production, 'dresser', production.dressers[0].id, context);
   expect(listDifferences(production, next)).toEqual([['Kim, Sam → Sam', 'Takes 0:40 instead of 0:20']]);
+});
+
+test('a conflict that is cleared by taking a dresser off a change is not reported as a plain gain', () => {
+  const production = buildProduction(['SL', 'SR'].map((station) => ({ station, windowStartSec: 0 })));
+  expect(describeOutcome(production, editChange(production, 1, { dresserIds: [] }))).toBe(
+    'From 1 conflict to none, but 1 change loses a dresser',
+  );
 });
 
 test.each([

@@ -6,9 +6,10 @@ import { getPerformerLabel, resolveNames } from '../production/changeNames';
 import { findChange, listChangesUsing } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
 import { getConflicts } from '../schedule/conflicts';
+import { findNewProblems } from '../schedule/problemDiff';
 import { getTiming } from '../schedule/schedule';
 import { describeTeam } from '../schedule/staffing';
-import { describeTurnOrder, describeWait, findAwaitedChange } from '../schedule/turns';
+import { describeTurn } from '../schedule/turns';
 import type { Plan } from './plan';
 
 /** Lists the changes of `next` that differ from those of `previous`, in cue order. */
@@ -16,14 +17,11 @@ export function listAlteredChanges(previous: Production, next: Production): Quic
   return next.changes.filter((change) => findChange(previous, change.id) !== change);
 }
 
-function describeTurn(production: Production, change: QuickChange): string {
+function describePlannedTurn(production: Production, change: QuickChange): string {
   if (change.waitSec === null) return 'No turn: booked for the whole window';
-  if (change.waitSec === 0) return `${getPerformerLabel(production, change)} starts at once`;
-  const awaited = findAwaitedChange(production, change);
-  return joinParts(
-    [awaited && describeTurnOrder(production, awaited, change), describeWait(production, change)],
-    '. ',
-  );
+  return change.waitSec === 0
+    ? `${getPerformerLabel(production, change)} starts at once`
+    : describeTurn(production, change);
 }
 
 /** Says how `change`, a member of `next`, differs from its version in `previous`. */
@@ -40,19 +38,30 @@ export function describeDifferences(previous: Production, next: Production, chan
     fields.includes('dresserIds')
       ? `${describeTeam(oldNames.dressers)} → ${describeTeam(newNames.dressers)}`
       : '',
-    fields.includes('waitSec') ? describeTurn(next, change) : '',
+    fields.includes('waitSec') ? describePlannedTurn(next, change) : '',
     newTotalSec === oldTotalSec
       ? ''
       : `Takes ${formatClock(newTotalSec)} instead of ${formatClock(oldTotalSec)}`,
   ].filter(Boolean);
 }
 
-/** Formats "From 43 conflicts to 1". Returns an empty string when the count is the same. */
-export function describeConflictCounts(previous: Production, next: Production): string {
+/** Formats "From 43 conflicts to 1, but 2 changes lose a dresser". Empty when the count of conflicts is the same. */
+export function describeOutcome(previous: Production, next: Production): string {
   const [oldCount, newCount] = [previous, next].map((production) => getConflicts(production).pairCount);
-  return oldCount === newCount
-    ? ''
-    : `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount}`;
+  if (oldCount === newCount) return '';
+  const { understaffed, overruns } = findNewProblems(previous, next);
+  const drawbacks = [
+    understaffed.length > 0 &&
+      `${formatCount(understaffed.length, 'change loses', 'changes lose')} a dresser`,
+    overruns.length > 0 && formatCount(overruns.length, 'now overruns', 'now overrun'),
+  ];
+  return joinParts(
+    [
+      `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount}`,
+      joinParts(drawbacks, ' and '),
+    ],
+    newCount < oldCount ? ', but ' : '; ',
+  );
 }
 
 /** Formats "This plan sets 30 turns and changes no team.", and calls it the best only if that is proven. */

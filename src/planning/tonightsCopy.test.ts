@@ -27,3 +27,28 @@ test('a new substitute exists only in the copy', () => {
 test('the copy has its own creation time, so that its backup cannot replace the original', () => {
   expect(createCopy([]).createdAt).toBe(NOON_CONTEXT.now);
 });
+
+describe('a copy of a copy', () => {
+  const getCopyTitle = (source) =>
+    createTonightsCopy(
+      source,
+      { edit: (current) => current, absentName: 'Ada', existingTitles: [] },
+      NOON_CONTEXT,
+    ).title;
+
+  test('names the dresser who is still out', () => {
+    expect(getCopyTitle(createCopy([]))).toBe('Farce (9 Jan, without Kim and Ada)');
+  });
+
+  test('names the performer whom the first copy left out', () => {
+    expect(getCopyTitle({ ...production, title: 'Farce (8 Jan, without Bo 2)' })).toBe(
+      'Farce (9 Jan, without Bo and Ada)',
+    );
+  });
+
+  test('does not name a dresser who is back in', () => {
+    expect(getCopyTitle({ ...production, title: 'Farce (8 Jan, without Kim)' })).toBe(
+      'Farce (9 Jan, without Ada)',
+    );
+  });
+});

@@ -2,12 +2,18 @@ import type { Production, QuickChange } from '../production/schema';
 import type { TurnOutcome } from '../schedule/conflictBoard';
 import { getConflicts } from '../schedule/conflicts';
 import { isOverlapping, type Interval } from '../schedule/intervals';
-import { findNewProblems } from '../schedule/problemDiff';
+import { findNewConflicts } from '../schedule/problemDiff';
 import { getTiming } from '../schedule/schedule';
 import { tryPlan } from './planTrial';
 
-/** What taking turns does for a production's conflicts. `tightCount` changes would be left tight by a new wait. */
-export type Verdict = TurnOutcome & { clearedCount: number; tightCount: number };
+/** What taking turns does for a production's conflicts. */
+export type Verdict = TurnOutcome & {
+  /** The production with the turns, which must not be stored. */
+  planned: Production;
+  clearedCount: number;
+  /** Counts the changes that a new wait would leave tight. */
+  tightCount: number;
+};
 
 function getClaimKey(resourceId: string, change: QuickChange): string {
   return `${resourceId} ${change.id}`;
@@ -26,20 +32,16 @@ function countNewlyTight(previous: Production, next: Production): number {
   return next.changes.filter((change, index) => isTight(change) && !isTight(previous.changes[index])).length;
 }
 
-/** Plans turns only. A conflict that the plan replaces with another conflict or a warning does not count as cleared. */
+/** Plans turns only. A conflict that the plan replaces with another does not count as cleared. */
 export function* searchVerdict(production: Production): Generator<number, Verdict> {
   const planned = yield* tryPlan(production, { keepsTeams: true });
-  const { pairs: newPairs, warnings: newWarnings } = findNewProblems(production, planned);
+  const newPairs = findNewConflicts(production, planned).pairs;
   yield 1;
-  const regressedChanges = [
-    ...newPairs.flatMap((pair) => [pair.changeA, pair.changeB]),
-    ...newWarnings.flatMap((warning) => warning.changes),
-  ];
-  const regressedIds = new Set(regressedChanges.map((change) => change.id));
+  const regressedIds = new Set(newPairs.flatMap(({ changeA, changeB }) => [changeA.id, changeB.id]));
   const remainingClaims = indexClaims(planned);
-  const remainingCount = getConflicts(planned).pairCount + newWarnings.length;
   return {
-    clearedCount: Math.max(0, getConflicts(production).pairCount - remainingCount),
+    planned,
+    clearedCount: Math.max(0, getConflicts(production).pairCount - getConflicts(planned).pairCount),
     tightCount: countNewlyTight(production, planned),
     isPairCleared({ resourceId, changeA, changeB }) {
       const [first, second] = [changeA, changeB].map((change) =>

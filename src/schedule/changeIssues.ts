@@ -9,12 +9,13 @@ import { describeUntimedParts } from './timingText';
 import { indexWarningsByChangeId } from './warnings';
 import { describeWarning } from './warningText';
 
+function describeMissingWindow({ windowStartSec, windowLengthSec }: QuickChange): string {
+  if (windowLengthSec === null) return 'Window not timed: no buffer, conflicts not checked';
+  return windowStartSec === null ? 'Start not timed: conflicts not checked' : '';
+}
+
 export function describeMissingTimes(production: Production, change: QuickChange): string[] {
-  return [
-    change.windowStartSec === null ? 'Start not timed: conflicts not checked' : '',
-    change.windowLengthSec === null ? 'Window not timed: no buffer, conflicts not checked' : '',
-    describeUntimedParts(getTiming(production, change)),
-  ].filter(Boolean);
+  return [describeMissingWindow(change), describeUntimedParts(getTiming(production, change))].filter(Boolean);
 }
 
 /** True when `listApprovalIssues` is not empty. It formats no text, so it is cheap for a whole production. */

@@ -1,18 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { usePlanSearch } from '../../commands/usePlanSearch';
 import { canPlanHelp } from '../../planning/boardSummary';
-import { searchVerdict } from '../../planning/verdict';
 import type { Production } from '../../production/schema';
 import { buildBoard } from '../../schedule/conflictBoard';
-import { getConflicts } from '../../schedule/conflicts';
 import { Column, useGutter } from '../../ui/layout';
 import { SPACE } from '../../ui/theme';
 import { AbsenceButtons } from './AbsenceButtons';
 import { getRowKey, listSectionRows } from './boardRows';
 import { BoardRowView } from './BoardRowView';
 import { BoardToolbar } from './BoardToolbar';
+import { FixesEnabledContext } from './FixButtons';
+import { useVerdict } from './useVerdict';
 import { VerdictCard } from './VerdictCard';
 
 /** A heading and the card that fits under the verdict on a phone. */
@@ -28,14 +26,10 @@ export function Board({
   production: Production;
   offersTimeline: boolean;
 }): ReactElement {
-  const isFocused = useIsFocused();
   const gutter = useGutter();
   const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
-  const { result: verdict, lastResult: lastVerdict } = usePlanSearch(searchVerdict, {
-    production,
-    isEnabled: isFocused && getConflicts(production).pairCount > 0,
-  });
-  // After an edit the last verdict keeps the cards in order, so that none jumps under the finger.
+  const { verdict, lastVerdict, isSettled } = useVerdict(production);
+  // After an edit the last verdict keeps the cards in order until the next one arrives.
   const sections = buildBoard(production, lastVerdict);
   const category = sections.some((section) => section.category === selectedCategory)
     ? selectedCategory
@@ -55,32 +49,32 @@ export function Board({
           offersTimeline={offersTimeline}
         />
       )}
-      {/* FlatList paints its first rows in one pass. FlashList measures a screenful of cards before it paints. */}
-      <FlatList
-        key={category}
-        data={rows}
-        keyExtractor={getRowKey}
-        renderItem={({ item }) => (
-          <BoardRowView production={production} row={item} hasVerdict={verdict !== undefined} />
-        )}
-        initialNumToRender={FIRST_PAINT_ROW_COUNT}
-        maxToRenderPerBatch={BATCH_ROW_COUNT}
-        windowSize={RENDERED_SCREEN_COUNT}
-        tabIndex={0}
-        contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-        ListHeaderComponent={
-          category === null ? (
-            <Column>
-              <VerdictCard
-                production={production}
-                verdict={verdict}
-                offersPlan={canPlanHelp(production, lastVerdict)}
-              />
-              <AbsenceButtons production={production} />
-            </Column>
-          ) : undefined
-        }
-      />
+      <FixesEnabledContext value={isSettled}>
+        {/* FlatList paints its first rows in one pass. FlashList measures a screenful of cards before it paints. */}
+        <FlatList
+          key={category}
+          data={rows}
+          keyExtractor={getRowKey}
+          renderItem={({ item }) => <BoardRowView production={production} row={item} verdict={verdict} />}
+          initialNumToRender={FIRST_PAINT_ROW_COUNT}
+          maxToRenderPerBatch={BATCH_ROW_COUNT}
+          windowSize={RENDERED_SCREEN_COUNT}
+          tabIndex={0}
+          contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+          ListHeaderComponent={
+            category === null ? (
+              <Column>
+                <VerdictCard
+                  production={production}
+                  verdict={verdict}
+                  offersPlan={canPlanHelp(production, lastVerdict)}
+                />
+                <AbsenceButtons production={production} />
+              </Column>
+            ) : undefined
+          }
+        />
+      </FixesEnabledContext>
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useOpenChange } from '../../commands/useOpenChange';
 import { ChangeCard } from '../../components/ChangeCard';
+import type { Verdict } from '../../planning/verdict';
 import type { Production } from '../../production/schema';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/SectionHeading';
@@ -12,18 +13,18 @@ import { PairCard } from './PairCard';
 import { StaffingCard } from './StaffingCard';
 import { WarningCard } from './WarningCard';
 
-/** Without `hasVerdict`, a heading does not say whether its conflicts clear by taking turns. */
-type Props = { production: Production; row: BoardRow; hasVerdict: boolean };
+/** Without `verdict`, a heading does not say whether its conflicts clear by taking turns. */
+type Props = { production: Production; row: BoardRow; verdict: Verdict | undefined };
 
-export function BoardRowView({ production, row, hasVerdict }: Props): ReactElement {
+export function BoardRowView({ production, row, verdict }: Props): ReactElement {
   const openChange = useOpenChange();
   switch (row.type) {
     case 'heading':
-      return <SectionHeading>{hasVerdict ? row.section.title : row.section.category}</SectionHeading>;
+      return <SectionHeading>{verdict ? row.section.title : row.section.category}</SectionHeading>;
     case 'pair':
       return <PairCard production={production} pair={row.pair} needsDecision={row.needsDecision} />;
     case 'group':
-      return <GroupCard production={production} item={row} />;
+      return <GroupCard production={production} item={row} verdict={verdict} />;
     case 'bulkFix':
       return <FixButtons fixes={[row.fix]} />;
     case 'staffing':

@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { useCommitEdit } from '../../commands/useCommitEdit';
 import { useOfferReapproval } from '../../commands/useOfferReapproval';
 import { applyFix, type Fix } from '../../planning/fixes/fix';
 import { Button, ButtonRow } from '../../ui/Button';
 
+/** False while the cards may still move, so that no fix arrives under a finger that was aimed at another. */
+export const FixesEnabledContext = createContext(true);
+
 export function FixButtons({ fixes }: { fixes: readonly Fix[] }): ReactElement | null {
   const commitEdit = useCommitEdit();
   const offerReapproval = useOfferReapproval();
+  const isEnabled = use(FixesEnabledContext);
   if (fixes.length === 0) return null;
 
   async function commitFix(fix: Fix): Promise<void> {
@@ -17,7 +21,13 @@ export function FixButtons({ fixes }: { fixes: readonly Fix[] }): ReactElement |
   return (
     <ButtonRow>
       {fixes.map((fix) => (
-        <Button key={fix.label} grows label={fix.label} onPress={() => commitFix(fix)} />
+        <Button
+          key={fix.label}
+          grows
+          label={fix.label}
+          disabled={!isEnabled}
+          onPress={() => commitFix(fix)}
+        />
       ))}
     </ButtonRow>
   );

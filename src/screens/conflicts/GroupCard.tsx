@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../commands/routes';
 import { formatClockRange } from '../../format/showClock';
 import { formatCount, formatList } from '../../format/text';
+import { listGroupFixes } from '../../planning/fixes/groupFixes';
+import type { Verdict } from '../../planning/verdict';
 import { formatChangeNames, getPerformerLabel } from '../../production/changeNames';
 import { getRecordName } from '../../production/records';
 import type { Production } from '../../production/schema';
@@ -11,11 +13,14 @@ import { describeResource } from '../../schedule/conflictText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CardSummary } from './CardSummary';
+import { FixButtons } from './FixButtons';
 import { OverlapPicture } from './OverlapPicture';
 
 const MAX_DRAWN_CHANGE_COUNT = 4;
 
-export function GroupCard({ production, item }: { production: Production; item: GroupItem }): ReactElement {
+type Props = { production: Production; item: GroupItem; verdict: Verdict | undefined };
+
+export function GroupCard({ production, item, verdict }: Props): ReactElement {
   const navigation = useRootNavigation();
   const { group, changes } = item;
   const { resourceType, resourceId, startSec, endSec } = group;
@@ -39,7 +44,12 @@ export function GroupCard({ production, item }: { production: Production; item: 
         changes={changes.slice(0, MAX_DRAWN_CHANGE_COUNT)}
         pair={item.firstPair}
       />
-      <Button label={`Show all ${formatCount(group.pairCount, 'pair')}`} onPress={openPairs} />
+      <FixButtons fixes={listGroupFixes(production, item, verdict?.planned)} />
+      <Button
+        variant="plain"
+        label={`Show all ${formatCount(group.pairCount, 'pair')}`}
+        onPress={openPairs}
+      />
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export function DifferenceCard({ previous, next, change }: Props): ReactElement 
       <Row wraps spreads gap="xs">
         <Text variant="strong">
           {getChangeName(next, change)}
-          <Text variant="caption" color="muted">{`  ${formatOptionalClock(change.windowStartSec)}`}</Text>
+          <Text variant="caption" color="muted">{`  ${formatOptionalClock(change.windowStartSec, '')}`}</Text>
         </Text>
         <BufferBadge timing={getTiming(next, change)} />
       </Row>

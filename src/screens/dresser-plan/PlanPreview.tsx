@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { previewEdit, type Edit } from '../../edits/edit';
 import { formatCount } from '../../format/text';
-import { describeConflictCounts, listAlteredChanges } from '../../planning/planDifferences';
+import { describeOutcome, listAlteredChanges } from '../../planning/planDifferences';
 import type { Production } from '../../production/schema';
 import { Footer } from '../../ui/Footer';
 import { Column } from '../../ui/layout';
@@ -51,9 +51,7 @@ export function PlanPreview({
   const planned = preview.value;
   const alteredChanges = listAlteredChanges(production, planned);
   const title =
-    planned === production
-      ? 'No better turns or teams were found'
-      : describeConflictCounts(production, planned);
+    planned === production ? 'No better turns or teams were found' : describeOutcome(production, planned);
   return (
     <>
       <List
