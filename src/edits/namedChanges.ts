@@ -14,8 +14,13 @@ import { getNextCueOrder } from './cueOrder';
 import type { EditContext } from './edit';
 import { createRecordResolver, type RecordResolver } from './recordResolver';
 
-/** `by` is the name of a dresser of the team, SELF_NAME, or empty. */
-export type NamedStep = Pick<Step, 'description' | 'durationSec'> & { by?: string; isWithPrevious?: boolean };
+export type NamedStep = Pick<Step, 'description' | 'durationSec'> & {
+  /** The name of a dresser of the team, or SELF_NAME for the performer. */
+  by?: string;
+  /** Makes `by` a dresser even if that name is SELF_NAME. */
+  isByDresser?: boolean;
+  isWithPrevious?: boolean;
+};
 
 type ReferenceField = Extract<ChangeField, `${string}Id` | `${string}Ids`>;
 
@@ -23,6 +28,11 @@ type ReferenceField = Extract<ChangeField, `${string}Id` | `${string}Ids`>;
 export type NamedChange = Partial<
   Omit<ChangeFields, 'id' | 'steps' | ReferenceField> & ChangeNames & { steps: NamedStep[] }
 >;
+
+/** Returns an empty string for a step that is the performer's or nobody's. */
+export function getStepDresser({ by = '', isByDresser }: NamedStep): string {
+  return by === SELF_NAME && !isByDresser ? '' : by;
+}
 
 /** Turns names into ids. `resolver` creates the records that do not exist. */
 export function resolveNamedChange(
@@ -35,10 +45,10 @@ export function resolveNamedChange(
   const dresserIdsByName = new Map(
     (named.dressers ?? []).map((name) => [normalizeName(name), resolver.resolveId('dresser', name)]),
   );
-  const resolveOwnerId = (name = ''): string | null =>
-    name === ''
-      ? null
-      : (dresserIdsByName.get(normalizeName(name)) ?? (name === SELF_NAME ? SELF_OWNER_ID : null));
+  const resolveOwnerId = (step: NamedStep): string | null => {
+    if (!step.by) return null;
+    return getStepDresser(step) ? (dresserIdsByName.get(normalizeName(step.by)) ?? null) : SELF_OWNER_ID;
+  };
   const performerId = resolveOptionalId('performer', named.performer);
   return pickChangeFields({
     ...EMPTY_CHANGE_FIELDS,
@@ -53,7 +63,7 @@ export function resolveNamedChange(
     dresserIds: [...dresserIdsByName.values()],
     teamSize: named.teamSize ?? dresserIdsByName.size,
     steps: (named.steps ?? []).map((step) =>
-      createStep({ ...step, ownerId: resolveOwnerId(step.by) }, context.createId),
+      createStep({ ...step, ownerId: resolveOwnerId(step) }, context.createId),
     ),
   });
 }

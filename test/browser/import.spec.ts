@@ -1,6 +1,7 @@
 import { describeProduction } from '../../scripts/describeProduction';
 import { buildProduction } from '../support/builders';
 import { importSample } from '../support/samples';
+import { receiveFile } from './deviceEvents';
 import { expect, test } from './fixtures';
 import { pasteCells, pickSample } from './importSteps';
 
@@ -152,4 +153,12 @@ test('an oversized file gets a message and changes nothing', async ({ app }) => 
   });
   await expect(app.getText(/larger than 5 MB/)).toBeVisible();
   expect(await app.readStoredProductions()).toEqual([]);
+});
+
+test('a received file replaces the open preview', async ({ app, page }) => {
+  await pickSample(app, 'no-clock.csv');
+  await expect(app.getControl('Import 4 changes')).toBeVisible();
+  await receiveFile(page, 'Plot.csv', 'Cue,Performer,Length\nLX 1,Ada,0:45');
+  await app.tap('Open now');
+  await expect(app.getControl('Import 1 change')).toBeVisible();
 });

@@ -23,10 +23,11 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const isSavedRef = useRef(false);
 
-  const hasCorrections = draft !== null && draft.choices !== DEFAULT_CHOICES;
-  useLeaveGuard(isPreviewOpen || hasCorrections || pastedText !== '', () => {
+  const hasUnsavedInput = pastedText !== '' || (draft !== null && draft.choices !== DEFAULT_CHOICES);
+  useLeaveGuard(isPreviewOpen || hasUnsavedInput, (action) => {
     if (isSavedRef.current) return true;
-    if (!isPreviewOpen) return confirmDiscard(dialogs);
+    // Back closes only the preview, whereas opening a received file closes the screen.
+    if (!isPreviewOpen || action.type === 'POP_TO_TOP') return !hasUnsavedInput || confirmDiscard(dialogs);
     setIsPreviewOpen(false);
     return false;
   });

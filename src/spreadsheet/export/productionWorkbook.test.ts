@@ -1,8 +1,10 @@
 import { readXlsx } from 'hucre/xlsx';
 import { describeProduction } from '../../../scripts/describeProduction';
+import { importProduction } from '../../../scripts/importProduction';
 import { updateProduction } from '../../../scripts/inspect/updateProduction';
 import { buildProduction } from '../../../test/support/builders';
 import { buildWorkbook, readChanges } from '../../../test/support/spreadsheets';
+import { SELF_OWNER_ID } from '../../production/schema';
 import { renderWorkbook } from './productionWorkbook';
 
 async function readSheets(production) {
@@ -71,5 +73,18 @@ test('the empty template can be filled in and imported', async () => {
   });
   expect(await readChanges(workbook)).toMatchObject([
     { performer: 'Orla', windowLengthSec: 120, isSelfChange: true },
+  ]);
+});
+
+test('a dresser called Self stays apart from the performer', async () => {
+  const steps = [
+    { description: 'Wig', durationSec: 8, by: 'Self', isByDresser: true },
+    { description: 'Hat', durationSec: 5, by: 'Self' },
+  ];
+  const workbook = await renderWorkbook(buildProduction([{ dressers: ['Self'], steps }]));
+  const { production } = await importProduction(workbook, 'Copy');
+  expect(production.changes[0].steps.map((step) => step.ownerId)).toEqual([
+    production.dressers[0].id,
+    SELF_OWNER_ID,
   ]);
 });

@@ -4,12 +4,15 @@ import { normalizeName } from '../../format/text';
 export const MISSING_FORMULA_VALUE = '#NO VALUE!';
 
 const ORDINAL = 'first|second|third|fourth|fifth|1st|2nd|3rd|[45]th';
-const NUMBER = String.raw`\d+|[ivx]+\b|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b`;
+const NUMBER = String.raw`\d+|[ivx]+\b|[a-h]$|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b`;
 const ACT_PATTERN = new RegExp(
-  String.raw`^\W*(?:(?:act|akt|acte|part|half)(?:\W+|(?=\d))(?:${NUMBER})|(?:${ORDINAL}) (?:half|act|part)\b|(?:prologue|epilogue|pre.?show|post.?show|curtain calls?|bows|finale|encore)\W*$)`,
+  String.raw`^\W*(?:(?:act|akt|acte|part|half)(?:\W+|(?=\d))(?:${NUMBER}|the (?:${ORDINAL}))|(?:${ORDINAL}) (?:half|act|part)\b|(?:prologue|epilogue) ?[-–—:(]|(?:prologue|epilogue|pre.?show|post.?show|curtain calls?|bows|finale|encore)\W*$)`,
   'i',
 );
 const SCENE_PATTERN = new RegExp(String.raw`^\W*(?:scene|sc)\W*(?:${NUMBER})`, 'i');
+
+/** Matches a bracketed group, which may contain another. */
+const BRACKETS_PATTERN = / ?(?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\]|\{[^{}]*\})/g;
 
 export function isSameText(first: string, second: string): boolean {
   return first === second || normalizeName(first) === normalizeName(second);
@@ -46,7 +49,7 @@ function isSceneHeading(text: string): boolean {
 }
 
 export function isIntervalHeading(text: string): boolean {
-  return /^\W*(\d+\W*min\w*\W*|(first|second|short) )?(interval|intermission|entr.acte|half.?time|((dinner|lunch|tea) )?(break|pause)(?! [a-z]))\b/i.test(
+  return /^\W*(\w+\W*min(ute)?s?\W*|(first|second|short|act) )?(interval|intermission|entr.acte|half.?time|((dinner|lunch|tea) )?(break|pause)(?! [a-z]))\b/i.test(
     text,
   );
 }
@@ -80,7 +83,9 @@ export function isBackstageLocation(text: string): boolean {
 
 /** Splits `text` at each match of `separator` that is outside brackets. `separator` needs the g flag. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
-  const maskedText = text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
+  const maskedText = text.replace(BRACKETS_PATTERN, (group) =>
+    '_'.repeat(group.trim().length).padStart(group.length),
+  );
   const parts: string[] = [];
   let startIndex = 0;
   for (const match of maskedText.matchAll(separator)) {
@@ -91,5 +96,5 @@ export function splitOutsideBrackets(text: string, separator: RegExp): string[] 
 }
 
 export function removeBrackets(text: string): string {
-  return text.replace(/ ?(\([^()]*\)|\[[^[\]]*\])/g, '').trim();
+  return text.replace(BRACKETS_PATTERN, '').trim();
 }

@@ -1,8 +1,10 @@
 import { uniq } from 'es-toolkit/array';
-import { formatList } from '../../format/text';
+import { formatList, normalizeName } from '../../format/text';
 import { joinCharts, type Chart } from '../charts/chart';
 import type { ChartAnswers } from '../charts/chartAnswers';
+import { splitCast } from '../charts/chartCells';
 import { proposeChartChanges, type ChartProposal } from '../charts/chartProposal';
+import { isPlaceholder } from './cellText';
 import { getNameKey, type RecordName } from './contentNames';
 import { quoteText, type ImportLog } from './importLog';
 import { concatRecords, readRecordSheets, type SheetSource } from './plotContent';
@@ -39,6 +41,30 @@ function mergePerformers(chart: Chart, existingNames: readonly RecordName[], log
   return { ...chart, appearances };
 }
 
+/** Maps each character on a cast list, by `normalizeName`, to its performer. */
+function readCasting(sheets: readonly SheetSource[]): Map<string, string> {
+  const entries = sheets.flatMap(({ table, role, recordLayout }) => {
+    if (role !== 'records' || recordLayout?.type !== 'performers') return [];
+    const { headerRowIndex, columnIndexes } = recordLayout;
+    return table.rows
+      .slice(headerRowIndex + 1)
+      .flatMap((cells) =>
+        splitCast(cells[columnIndexes.role] ?? '').map(
+          (character) => [normalizeName(character), cells[columnIndexes.name] ?? ''] as const,
+        ),
+      );
+  });
+  return new Map(entries.filter(([, performer]) => !isPlaceholder(performer)));
+}
+
+function applyCasting(chart: Chart, casting: ReadonlyMap<string, string>): Chart {
+  const appearances = chart.appearances.map((appearance) => ({
+    ...appearance,
+    performer: appearance.performer || (casting.get(normalizeName(appearance.character)) ?? ''),
+  }));
+  return { ...chart, appearances };
+}
+
 /** Reads the sheets whose role is `chart` as one show. Returns null if there are none. */
 export function readCharts(
   sheets: readonly SheetSource[],
@@ -47,10 +73,11 @@ export function readCharts(
   log: ImportLog,
 ): ChartReading | null {
   const chartSheets = sheets.filter(({ role }) => role === 'chart');
-  const charts = chartSheets.flatMap((sheet) => sheet.chart ?? []);
+  const charts = uniq(chartSheets.flatMap((sheet) => sheet.chart ?? []));
   if (charts.length === 0) return null;
   chartSheets.forEach(reportFormatting);
-  const chart = mergePerformers(charts.length === 1 ? charts[0] : joinCharts(charts), existingNames, log);
+  const joinedChart = charts.length === 1 ? charts[0] : joinCharts(charts);
+  const chart = mergePerformers(applyCasting(joinedChart, readCasting(sheets)), existingNames, log);
   const proposal = proposeChartChanges(chart, answers);
   const records = concatRecords([proposal.content.records, readRecordSheets(sheets, false)]);
   return { chart, proposal: { ...proposal, content: { ...proposal.content, records } } };

@@ -1,5 +1,5 @@
+import { getStepDresser } from '../../edits/namedChanges';
 import { normalizeName } from '../../format/text';
-import { SELF_NAME } from '../../production/changeNames';
 import { getRecordName, getRecords, RECORD_TYPES } from '../../production/records';
 import type { Production, RecordType } from '../../production/schema';
 import type { ImportContent } from '../importContent';
@@ -34,7 +34,7 @@ export function mapContentNames(
       entranceArea: map('area', change.entranceArea),
       dressers: change.dressers?.map((name) => map('dresser', name)),
       steps: change.steps?.map((step) =>
-        step.by && step.by !== SELF_NAME ? { ...step, by: map('dresser', step.by) } : step,
+        getStepDresser(step) ? { ...step, by: map('dresser', step.by) } : step,
       ),
     })),
     records: {

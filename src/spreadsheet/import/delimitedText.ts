@@ -2,7 +2,14 @@ import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { ValidationError } from '../../production/validationError';
 import { MAX_HEADER_ROW_INDEX, scoreHeaderRow } from './columns/headerRow';
-import { countColumns, MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from './table';
+import {
+  countColumns,
+  isEmptyRow,
+  MAX_COLUMN_COUNT,
+  MAX_FILLED_ROW_COUNT,
+  MAX_ROW_COUNT,
+  type Table,
+} from './table';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 50_000;
@@ -71,6 +78,14 @@ function stripMarkdown(row: string[], hasLeadingPipe: boolean): string[] {
   );
 }
 
+function isTooLarge(rows: readonly string[][]): boolean {
+  return (
+    rows.length > MAX_ROW_COUNT ||
+    rows.filter((row) => !isEmptyRow(row)).length > MAX_FILLED_ROW_COUNT ||
+    countColumns(rows) > MAX_COLUMN_COUNT
+  );
+}
+
 /** Reads CSV, TSV, a Markdown table or pasted cells. */
 export function parseDelimitedText(source: string): Table {
   const text = source
@@ -90,8 +105,7 @@ export function parseDelimitedText(source: string): Table {
       `Row ${(quoteError.row ?? 0) + 1} has a cell that starts with a quotation mark (") but does not end with one. Remove that mark, or save the sheet again as CSV or XLSX.`,
     );
   }
-  if (data.length > MAX_ROW_COUNT || countColumns(data) > MAX_COLUMN_COUNT)
-    return { name: TABLE_NAME, rows: [], isTooLarge: true };
+  if (isTooLarge(data)) return { name: TABLE_NAME, rows: [], isTooLarge: true };
   const hasLeadingPipe = data.every((row) => row.length === 1 || row[0].trim() === '');
   const rows = isMarkdown ? data.map((row) => stripMarkdown(row, hasLeadingPipe)) : data;
   return {

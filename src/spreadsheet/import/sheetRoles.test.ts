@@ -14,6 +14,8 @@ test.each([
   ['Fittings', 'Date,Start,End,Actor,Location\nMonday,10:00,10:30,Orla,Wardrobe'],
   ['Sheet2', 'Cue,Page,Action,Notes\nLX 1,4,Fade up,Slow'],
   ['Scenes', CHART],
+  ['Timings', 'Scene,Length\n1,5:00\n2,4:00'],
+  ['Mic swaps', 'Scene,Time,Where\n1,2 min,SL'],
   ['OLD plot', LATER_PLOT],
   ['Pim', 'Cue,Actor\nQ3,Orla'],
 ])('the sheet %s beside a plot is left out and reported', async (name, text) => {
@@ -55,6 +57,39 @@ test('a sheet can be named after its performer', async () => {
 test('a chart is preferred to a sheet that only resembles a plot', async () => {
   const workbook = buildWorkbook({ Props: 'Scene,Who,Prop,Where\n1,Orla,Letter,SL', Scenes: CHART });
   expect(await readChanges(workbook)).toMatchObject([{ fromLook: 'Maid', toLook: 'Queen' }]);
+});
+
+test('a chart is preferred to a list of scene lengths', async () => {
+  const workbook = buildWorkbook({ Timings: 'Scene,Length\n1.1,5:00', Scenes: CHART });
+  expect(await readChanges(workbook)).toMatchObject([{ fromLook: 'Maid', toLook: 'Queen' }]);
+});
+
+test.each(['Character,Actor\nMaid,Orla\nQueen,Orla', 'Actor,Roles\nOrla,Maid / Queen'])(
+  'the cast list %p says who plays whom in a chart',
+  async (castList) => {
+    const workbook = buildWorkbook({ Scenes: 'Character,1,2\nMaid,x,\nQueen,,x', Cast: castList });
+    expect(await readChanges(workbook)).toMatchObject([
+      { performer: 'Orla', fromLook: 'Maid', toLook: 'Queen' },
+    ]);
+  },
+);
+
+test('a costume plot can have a sheet for each performer', async () => {
+  const workbook = buildWorkbook({
+    Orla: 'Scene,Costume\n1,Maid\n2,Queen',
+    Tavi: 'Scene,Costume\n1,Cook\n3,Ghost',
+  });
+  expect(await readChanges(workbook)).toMatchObject([
+    { performer: 'Orla', fromLook: 'Maid', toLook: 'Queen' },
+    { performer: 'Tavi', fromLook: 'Cook', toLook: 'Ghost' },
+  ]);
+});
+
+test('a look that is merged across scenes is worn until the last of them', async () => {
+  const rows = splitRows('Actor,1,2,3,4\nLength,1:00,2:00,3:00,4:00\nOrla,Maid,,,Queen');
+  expect(await readChanges(buildWorkbook({ Scenes: { rows, merges: ['B3:C3'] } }))).toMatchObject([
+    { cueLabel: '2', windowLengthSec: 180 },
+  ]);
 });
 
 describe('a sheet of records', () => {

@@ -1,3 +1,5 @@
+import type { MergeRange } from 'hucre';
+
 export type StruckText = { rowIndex: number; columnIndex: number; text: string };
 
 /** One sheet of a spreadsheet as trimmed text. */
@@ -10,6 +12,8 @@ export type Table = {
   hiddenColumnIndexes?: ReadonlySet<number>;
   /** By row index, the columns whose text is copied from a merged cell above. */
   mergedIndexesByRow?: ReadonlyMap<number, number[]>;
+  /** The merged cells that span columns. `rows` has their text only in the first column. */
+  wideMerges?: MergeRange[];
   /** Struck-through text, which `rows` does not contain. */
   struckTexts?: StruckText[];
   /** What the file format prevents the reader from seeing. */
@@ -19,10 +23,12 @@ export type Table = {
 };
 
 export const MAX_ROW_COUNT = 100_000;
+/** The largest production, with a row for each step and heading, has 52,000. */
+export const MAX_FILLED_ROW_COUNT = 60_000;
 export const MAX_COLUMN_COUNT = 500;
 export const MAX_CELL_COUNT = 400_000;
 export const TOO_LARGE_MESSAGE =
-  'A sheet can have at most 100,000 rows and 500 columns, and a workbook 400,000 filled cells.';
+  'A sheet can have at most 500 columns and 100,000 rows, 60,000 of them filled, and a workbook 400,000 filled cells.';
 
 export function isEmptyRow(row: readonly string[]): boolean {
   return row.every((cell) => cell === '');

@@ -5,7 +5,7 @@ import { SECONDS_PER_DAY } from './times/timeOfDay';
 export type BareNumberUnit = 1 | 60 | null;
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?|\.\d+)`;
-const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
+const BARE_NUMBER_PATTERN = new RegExp(String.raw`^${NUMBER}(e\+\d\d)?$`);
 const UNITS_PATTERN = new RegExp(
   `^(?:${NUMBER}(?:hours?|hrs?|h))?(?:${NUMBER}(?:minutes?|mins?|m|'))?(?:${NUMBER}(seconds?|secs?|s|"|'')?)?$`,
 );

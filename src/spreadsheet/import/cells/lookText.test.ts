@@ -43,3 +43,10 @@ test.each([
     { fromLook: null, toLook: text },
   ]);
 });
+
+test.each([
+  ['Maid/Queen', 'Maid', 'Queen'],
+  ['maid into queen', 'maid', 'queen'],
+])('%p is two looks under Costume too', async (text, fromLook, toLook) => {
+  expect(await readChanges(buildColumnCsv('Costume', text))).toMatchObject([{ fromLook, toLook }]);
+});

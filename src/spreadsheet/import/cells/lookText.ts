@@ -32,8 +32,8 @@ function createPair(fromLook = '', toLook = ''): LookPair {
   return { fromLook: fromLook.trim().replace(/^from:?\s+/i, ''), toLook: toLook.trim() };
 }
 
-function isCapitalized(text: string): boolean {
-  return text[0] !== text[0].toLowerCase();
+export function isCapitalized(text: string): boolean {
+  return text.charAt(0) !== text.charAt(0).toLowerCase();
 }
 
 /**

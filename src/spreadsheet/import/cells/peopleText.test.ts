@@ -25,6 +25,7 @@ describe('dressers', () => {
     'Wig: Pim, Boots: Wren',
     'Wren w/Pim',
     'Pim (with Wren)',
+    'Pim (wig (red), hat) & Wren {boots}',
   ])('%p is Pim and Wren', async (text) => {
     expect(await readChanges(buildColumnCsv('Dresser', text))).toMatchObject([
       { dressers: ['Pim', 'Wren'], isSelfChange: false },
@@ -90,6 +91,13 @@ describe('performers', () => {
     'Orla (Bess) & Tavi (Tom)',
   ])('%p gives a change for each', async (text) => {
     expect(await readPerformers('Bex', text)).toEqual(['Bex', 'Orla', 'Tavi']);
+  });
+
+  test('several performers can each have their own looks', async () => {
+    expect(await readChanges('Cue,Actor,From,To\nQ3,Orla / Tavi,Maid / Cook,Ghost')).toMatchObject([
+      { performer: 'Orla', fromLook: 'Maid', toLook: 'Ghost' },
+      { performer: 'Tavi', fromLook: 'Cook', toLook: 'Ghost' },
+    ]);
   });
 
   test('a column of surnames first is not split', async () => {

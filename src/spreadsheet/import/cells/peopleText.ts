@@ -43,7 +43,7 @@ export type DresserList = { names: string[]; hasRemark: boolean };
 export function splitDressers(text: string, isDresser: (name: string) => boolean): DresserList {
   if (text.length > MAX_LIST_LENGTH) return { names: [text], hasRemark: false };
   const names: string[] = [];
-  let hasRemark = /[([?*]|\s(or|then)\s/.test(text);
+  let hasRemark = /[([{?*]|\s(or|then)\s/.test(text);
   for (const line of splitOutsideBrackets(
     text.replace(BRACKETED_HELPER_PATTERN, ', $1'),
     LINE_SEPARATOR_PATTERN,

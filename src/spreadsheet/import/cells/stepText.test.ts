@@ -116,3 +116,13 @@ test('whoever does a step joins the team', async () => {
     { dressers: ['Pim'], steps: [{ by: 'Pim' }, { by: 'Self' }] },
   ]);
 });
+
+test('a number in brackets ends a step', async () => {
+  expect(await readSteps(buildColumnCsv('Steps', 'Wig (8) Boots (5)'))).toEqual(WIG_AND_BOOTS);
+});
+
+test('"then" does not split a step that has no times', async () => {
+  expect(await readSteps(buildColumnCsv('Steps', 'Wig off then hat on'))).toEqual([
+    ['Wig off then hat on', null],
+  ]);
+});

@@ -7,7 +7,9 @@ const MAX_LIST_LENGTH = 8000;
 const TIME = String.raw`(?:(?:~|about |approx\.? ?|c\. ?)?(?:\d+[-–])?${TIME_PATTERN_SOURCE})`;
 const TIME_PATTERN = new RegExp(String.raw`(?<![\w:]|\d[./])${TIME}`, 'gi');
 const LINE_SEPARATOR_PATTERN = /[;\n|•]|\s(?=\d{1,2}[.)]\s)/g;
-const ITEM_SEPARATOR_PATTERN = /,(?!\d)|(?<!\d),|\s(?:\/|-?>|→|then)\s/gi;
+const TIMED_ITEM_SEPARATOR_PATTERN = /,(?!\d)|(?<!\d),|\s(?:\/|-?>|→|then)\s/gi;
+/** "Wig off then hat on" is one step, unless each half has a time. */
+const ITEM_SEPARATOR_PATTERN = /,/g;
 const LIST_MARKER_PATTERN =
   /^(?:(?:step )?\(?\d{1,2}(?:[.):](?!\d)| - )|\(?[a-z]\)|[a-h]\. |[-–—*·▪◦☐](?!\d))\s*/i;
 const CONJUNCTION_PATTERN = /^(?:[\s,.&+/>→–—-]|and\s|then\s)+/i;
@@ -24,6 +26,16 @@ const MEASUREMENT_PATTERN = /^\d+ ?['"’”] [a-z]/i;
 const LEADING_ATTRIBUTE_PATTERN = /^(\d+ ?['"’”]|[2-9]0s) [a-z]/i;
 const BARE_NUMBER_PATTERN = /^(.+?)[\s([:=–—-]+(\d{1,3})[)\]]?$/;
 
+const MAX_TOTAL_LABEL_LENGTH = 80;
+const TOTAL_PREFIX = String.raw`(grand|sub|change|steps?|running|qc?\W*\d*|act \w+) ?-?`;
+const TOTAL_WORD =
+  'totals?|tot|ttl|sum|σ|altogether|in all|all steps|combined|overall|buffer|spare|slack|margin|remaining|left over|over by|overrun|time (left|spare|to spare|remaining|available|needed|taken)';
+const TOTAL_SUFFIX = String.raw` (for |of )?(the )?(time|secs?|seconds|changes?|dressing|steps?|duration|needed|act \w+|qc? ?\d+)`;
+const TOTAL_LABEL_PATTERN = new RegExp(
+  String.raw`^\W*(sub-?)?total (for|of) |\btotal\W*$|^\W*(${TOTAL_PREFIX})?(${TOTAL_WORD})(${TOTAL_SUFFIX})*[\W\d]*(s|secs?|seconds)?\W*$`,
+  'i',
+);
+
 export type StepText = { description: string; durationText: string };
 
 export function countTimes(text: string): number {
@@ -37,9 +49,7 @@ export function hasTrailingNumber(text: string): boolean {
 
 /** True for the label of a sum or a difference, which is not a step. */
 export function isTotalLabel(text: string): boolean {
-  return /^\W*(sub-?)?total (for|of) |\btotal\W*$|^\W*((grand|sub|change|steps?|running|qc?\W*\d*|act \w+) ?-?)?(totals?|tot|sum|altogether|in all|overall|buffer|spare|slack|margin|time (left|spare|to spare|available|needed|taken))( (for |of )?(the )?(time|secs?|seconds|changes?|steps?|duration|needed|act \w+|qc? ?\d+))*[\W\d]*(s|secs?|seconds)?\W*$/i.test(
-    text.slice(0, 80),
-  );
+  return TOTAL_LABEL_PATTERN.test(text.slice(0, MAX_TOTAL_LABEL_LENGTH));
 }
 
 /** Separates the time at the start or end of one step from its description. */
@@ -78,7 +88,9 @@ function splitAtTimes(item: string): string[] {
 /** Splits a line at its commas, except in "Boots, laced (5s)" and "Wig, 8s". */
 function splitItems(line: string): string[] {
   const items: string[] = [];
-  for (const part of splitOutsideBrackets(line, ITEM_SEPARATOR_PATTERN)) {
+  const separator = /\d/.test(line) ? TIMED_ITEM_SEPARATOR_PATTERN : ITEM_SEPARATOR_PATTERN;
+  // A number in brackets also ends a step: "Wig (8) Boots (5)".
+  for (const part of splitOutsideBrackets(line.replace(/(\(\d+\)) (?=[A-Z])/g, '$1, '), separator)) {
     const previous = items.at(-1);
     const isOnlyTime = !/\w/.test(part.replace(TIME_PATTERN, ''));
     const isContinuation =

@@ -1,13 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
-import { joinParts, normalizeName } from '../../../format/text';
+import { joinParts, normalizeName, splitParts } from '../../../format/text';
 import { isLookSequence, splitLooks, type LookPair } from '../cells/lookText';
 import { splitNames } from '../cells/peopleText';
 import { isPlaceholder, isSameText } from '../cellText';
 import type { Cell, CellReader } from './cellReader';
 import { isSurnameFirst, removeRole, type NameConventions } from './nameConventions';
 
-/** Returns every performer whom the row names. */
-export function readPerformers(reader: CellReader, conventions: NameConventions): string[] {
+function readPerformers(reader: CellReader, conventions: NameConventions): string[] {
   const firstNameCell = reader.getCell('performer');
   const cell = {
     ...firstNameCell,
@@ -47,15 +46,33 @@ function readLookCells(reader: CellReader, { isLookPairExpected }: NameConventio
   return [pair?.fromLook ?? '', pair?.toLook ?? pairCell.text].map((text) => ({ ...pairCell, text }));
 }
 
-export function readLooks(reader: CellReader, conventions: NameConventions, hasPerformer: boolean): LookPair {
-  const cells = readLookCells(reader, conventions);
-  if (!hasPerformer) {
-    for (const cell of cells.filter(({ text }) => text !== ''))
-      reader.moveToNotes(cell, 'is a look without a performer');
-    return { fromLook: '', toLook: '' };
-  }
+/** Returns one performer's part of "Maid / Porter", or all of `cell` unless it has a part for each performer. */
+function selectOwnLook(cell: Cell, performerIndex: number, performerCount: number): Cell {
+  const texts = performerCount > 1 ? splitParts(cell.text, / \/ |[\n;]/) : [];
+  return texts.length === performerCount ? { ...cell, text: texts[performerIndex] } : cell;
+}
+
+function readLookPair(reader: CellReader, cells: readonly Cell[]): LookPair {
   const [fromLook, toLook] = cells.map((cell) => reader.readName(cell, 'look'));
   if (toLook === '' || !isSameText(fromLook, toLook)) return { fromLook, toLook };
   reader.moveToNotes(cells[1], 'is the same as the from-look');
   return { fromLook, toLook: '' };
+}
+
+/** Returns every performer whom the row names, with their looks. A row that names nobody gives one empty entry. */
+export function readCast(
+  reader: CellReader,
+  conventions: NameConventions,
+): (LookPair & { performer: string })[] {
+  const performers = readPerformers(reader, conventions);
+  const lookCells = readLookCells(reader, conventions);
+  if (performers.length === 0) {
+    for (const cell of lookCells.filter(({ text }) => text !== ''))
+      reader.moveToNotes(cell, 'is a look without a performer');
+    return [{ performer: '', fromLook: '', toLook: '' }];
+  }
+  return performers.map((performer, index) => {
+    const ownCells = lookCells.map((cell) => selectOwnLook(cell, index, performers.length));
+    return { performer, ...readLookPair(reader, ownCells) };
+  });
 }

@@ -68,6 +68,7 @@ export class CellReader {
 
   /** Returns the first value of a single-valued field. A different value on a later row goes to the notes. */
   getSingleCell(field: ColumnField, rows = this.group.rows): Cell {
+    if (!this.context.columns.hasField(field)) return this.getCell(field);
     const [first = this.getCell(field), ...others] = this.listCells(field, rows);
     for (const other of others) {
       if (!isSameText(other.text, first.text))

@@ -4,7 +4,7 @@ import { formatCount } from '../../../format/text';
 import { MAX_LENGTH, WAIT_RANGE } from '../../../production/limits';
 import { isActHeading, isFormulaError } from '../cellText';
 import { isExportedRow } from '../columns/columns';
-import { readLooks, readPerformers } from './castReader';
+import { readCast } from './castReader';
 import type { CellReader } from './cellReader';
 import type { NameConventions } from './nameConventions';
 import { readSteps } from './stepReader';
@@ -89,7 +89,7 @@ export function readChanges(
   const cueLabel = readCueLabel(reader, isExported);
   const section = readSection(reader);
   const window = readWindow(reader, parsers);
-  const performers = readPerformers(reader, conventions);
+  const cast = readCast(reader, conventions);
   const steps = readSteps(reader, parsers);
   const change = {
     rowNumber: group.rows[0].number,
@@ -99,7 +99,6 @@ export function readChanges(
     cueOrder: readCueOrder(reader),
     section,
     ...window,
-    ...readLooks(reader, conventions, performers.length > 0),
     station: reader.readName(reader.getSingleCell('station'), 'station'),
     exitArea: reader.readName(reader.getSingleCell('exitArea'), 'area'),
     entranceArea: reader.readName(reader.getSingleCell('entranceArea'), 'area'),
@@ -110,9 +109,9 @@ export function readChanges(
     isUnrehearsed: reader.readFlag(reader.getSingleCell('isUnrehearsed')),
     notes: readNotes(reader),
   };
-  return (performers.length > 0 ? performers : ['']).map((performer, index) => ({
+  return cast.map((names, index) => ({
     ...change,
-    performer,
+    ...names,
     cueOrder: index === 0 ? change.cueOrder : undefined,
   }));
 }

@@ -1,9 +1,10 @@
+import { memoize } from 'es-toolkit/function';
 import { countBy, uniq } from 'es-toolkit/array';
 import { normalizeName } from '../../../format/text';
 import type { RecordType } from '../../../production/schema';
 import { unquoteLiteral } from '../../workbookFormat';
-import { splitLooks } from '../cells/lookText';
-import { splitDressers, splitNames } from '../cells/peopleText';
+import { isCapitalized, splitLooks } from '../cells/lookText';
+import { splitDressers, splitNames, type DresserList } from '../cells/peopleText';
 import { isPlaceholder, removeBrackets } from '../cellText';
 import type { ColumnField } from '../columns/columnFields';
 import { quoteText } from '../importLog';
@@ -18,7 +19,8 @@ export type NameConventions = {
   /** True if text after a performer's name, as in "Orla (Bess)", is a role. */
   hasRoleSuffixes: boolean;
   isLookPairExpected: boolean;
-  isDresser: (name: string) => boolean;
+  /** Tells names from duties by the dressers of the whole sheet. */
+  parseDressers: (text: string) => DresserList;
 };
 
 const SURNAME_FIRST_PATTERN = /^[^,&/+;\n]+,[^,&/+;\n]+$/;
@@ -93,17 +95,22 @@ function choosePerformerConventions(
   };
 }
 
+/** True for "Maid/Queen" and "maid to queen", but not for "Black/white suit" or "Look 2 - Gown". */
+function hasMatchingHalves(text: string): boolean {
+  const pair = splitLooks(text, true);
+  const isNumberedLook = /^\w{0,5} ?#?\d+\w? [-–—] \D+$/.test(text);
+  return pair !== null && isCapitalized(pair.fromLook) === isCapitalized(pair.toLook) && !isNumberedLook;
+}
+
 /** "Maid / Queen" is two looks under a heading such as "Change", or if the whole column is written so. */
 function chooseLookConvention(texts: readonly string[], context: SheetContext): boolean {
   const example = texts.find((text) => splitLooks(text, true) && !splitLooks(text, false));
   if (example === undefined) return false;
+  // One cell such as "Black/White suit" is no evidence of a convention.
+  const isLoneCompound = texts.length === 1 && /\S\/\S+ [a-z]/.test(example);
   const isLikely =
     /change|\b(from|to|off|out|old)\b/i.test(context.columns.getHeading('looks')) ||
-    ((texts.length > 1 || /\s\W\s/.test(example)) &&
-      texts.every(
-        (text) =>
-          /^[A-Z]/.test(splitLooks(text, true)?.toLook ?? '') && !/^\w{0,5} ?#?\d+\w? [-–—] \D+$/.test(text),
-      ));
+    (texts.every(hasMatchingHalves) && !isLoneCompound);
   return askYesOrNo(
     context,
     'lookPair',
@@ -125,9 +132,11 @@ export function chooseNameConventions(groups: readonly RowGroup[], context: Shee
   const dresserKeys = new Set(
     dresserTexts.flatMap((text) => splitDressers(text, () => false).names).map(normalizeName),
   );
+  const isDresser = (name: string): boolean =>
+    dresserKeys.has(normalizeName(name)) || isKnownName('dresser', name);
   return {
     ...choosePerformerConventions(listTexts('performer', 'performer'), context),
     isLookPairExpected: chooseLookConvention(listTexts('looks', 'look'), context),
-    isDresser: (name) => dresserKeys.has(normalizeName(name)) || isKnownName('dresser', name),
+    parseDressers: memoize((text: string) => splitDressers(text, isDresser)),
   };
 }

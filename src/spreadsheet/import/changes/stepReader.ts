@@ -4,6 +4,7 @@ import type { NamedStep } from '../../../edits/namedChanges';
 import { splitParts } from '../../../format/text';
 import { SELF_NAME } from '../../../production/changeNames';
 import { LIMIT_MESSAGES, MAX_LENGTH, MAX_STEP_COUNT, STEP_DURATION_RANGE } from '../../../production/limits';
+import { WHOLE_CHANGE_DESCRIPTION } from '../../../production/steps';
 import { isSelfText, splitNames } from '../cells/peopleText';
 import { countTimes, hasTrailingNumber, isTotalLabel, splitSteps, type StepText } from '../cells/stepText';
 import { isPlaceholder, isSameText } from '../cellText';
@@ -15,9 +16,7 @@ import type { TimeParser } from '../times/durationReading';
 import type { Cell, CellReader } from './cellReader';
 import type { TimeParsers } from './timeParsers';
 
-const WHOLE_CHANGE_DESCRIPTION = 'Whole change';
-
-const LIST_SEPARATOR_PATTERN = /[\n;/]|, /;
+const LIST_SEPARATOR_PATTERN = /[\n;/+]|, /;
 
 const parseSeconds: TimeParser = (text) => extractTime(text, 1);
 
@@ -96,13 +95,16 @@ function readStepCell(
   return steps;
 }
 
-function readOwner(reader: CellReader, cell: Cell): string {
-  if (cell.text === '' || reader.isLiteralName(cell, 'dresser')) return reader.readName(cell, 'dresser');
-  if (isSelfText(cell.text) || isSameText(cell.text, reader.getCell('performer').text)) return SELF_NAME;
+function readOwner(reader: CellReader, cell: Cell): Pick<NamedStep, 'by' | 'isByDresser'> {
+  if (cell.text === '') return {};
+  if (reader.isLiteralName(cell, 'dresser'))
+    return { by: reader.readName(cell, 'dresser'), isByDresser: true };
+  if (isSelfText(cell.text) || isSameText(cell.text, reader.getCell('performer').text))
+    return { by: SELF_NAME };
   if (splitNames(cell.text).length === 1 && !/^(both|all|any(one)?|either|everyone)$/i.test(cell.text))
-    return reader.readName(cell, 'dresser');
+    return { by: reader.readName(cell, 'dresser') };
   reader.moveToNotes(cell, 'is not one person, so the step names nobody');
-  return '';
+  return {};
 }
 
 /** A row can have several step columns, each with its time to the right of it. */
@@ -132,12 +134,12 @@ function readRowSteps(reader: CellReader, row: Row, parsers: TimeParsers): Named
     );
   });
   if (!columns.hasField('stepOwner') && !columns.hasField('isWithPrevious')) return steps;
-  const by = readOwner(reader, reader.getCellAt(row, columns.getIndexes('stepOwner')[0]));
+  const owner = readOwner(reader, reader.getCellAt(row, columns.getIndexes('stepOwner')[0]));
   const isWithPrevious = reader.readFlag(reader.getCellAt(row, columns.getIndexes('isWithPrevious')[0]));
-  return steps.map((step) => ({ ...step, by, isWithPrevious }));
+  return steps.map((step) => ({ ...step, ...owner, isWithPrevious }));
 }
 
-/** A change that has a time needed and no steps gets one step. */
+/** A time needed becomes the only step of a change, or the time of its only step. */
 export function readSteps(reader: CellReader, parsers: TimeParsers): NamedStep[] {
   const { rows } = reader.group;
   const { columns } = reader.context;
@@ -156,10 +158,11 @@ export function readSteps(reader: CellReader, parsers: TimeParsers): NamedStep[]
   const totalField =
     columns.hasField('step') || columns.hasField('timeNeeded') ? 'timeNeeded' : 'stepDuration';
   const totalCell = reader.getSingleCell(totalField);
-  if (steps.length > 0) {
+  if (steps.length > 1 || steps.some((step) => step.durationSec !== null)) {
     checkTotal(reader, totalCell, parsers[totalField], steps);
     return steps;
   }
   const durationSec = reader.readTime(totalCell, parsers[totalField], STEP_DURATION_RANGE, 'maxSec');
-  return durationSec === null ? [] : [{ description: WHOLE_CHANGE_DESCRIPTION, durationSec }];
+  const [step = { description: WHOLE_CHANGE_DESCRIPTION }] = steps;
+  return durationSec === null ? steps : [{ ...step, durationSec }];
 }

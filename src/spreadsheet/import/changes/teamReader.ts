@@ -1,9 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
-import type { NamedStep } from '../../../edits/namedChanges';
+import { getStepDresser, type NamedStep } from '../../../edits/namedChanges';
 import { normalizeName, splitParts } from '../../../format/text';
-import { SELF_NAME } from '../../../production/changeNames';
 import { LIMIT_MESSAGES, MAX_TEAM_SIZE } from '../../../production/limits';
-import { isSelfText, MAX_LIST_LENGTH, splitDressers } from '../cells/peopleText';
+import { isSelfText, MAX_LIST_LENGTH } from '../cells/peopleText';
 import { isPlaceholder, isSameText } from '../cellText';
 import { isExportedRow } from '../columns/columns';
 import type { Cell, CellReader } from './cellReader';
@@ -15,7 +14,12 @@ const DRESSER_COUNT_PATTERN =
   /^(?:needs? |x ?)(\d{1,3})$|^(?:needs? )?(\d{1,3}) ?(?:x|dressers?|people|crew|hands?|needed)$/i;
 
 /** Adds what one cell of the dressers column says to `team`. */
-function readDresserCell(reader: CellReader, cell: Cell, { isDresser }: NameConventions, team: Team): void {
+function readDresserCell(
+  reader: CellReader,
+  cell: Cell,
+  { parseDressers }: NameConventions,
+  team: Team,
+): void {
   if (cell.text.length > MAX_LIST_LENGTH) return reader.reportProblem(cell, LIMIT_MESSAGES.teamSize, true);
   // A name cannot contain a semicolon, so that separator is safe even between literal names.
   const parts = splitParts(cell.text, ';');
@@ -23,9 +27,7 @@ function readDresserCell(reader: CellReader, cell: Cell, { isDresser }: NameConv
   for (const part of hasLiteralName ? parts : [cell.text]) {
     const isWhole =
       reader.isLiteralName({ ...cell, text: part }, 'dresser') || isPlaceholder(part) || isSelfText(part);
-    const { names, hasRemark } = isWhole
-      ? { names: [part], hasRemark: false }
-      : splitDressers(part, isDresser);
+    const { names, hasRemark } = isWhole ? { names: [part], hasRemark: false } : parseDressers(part);
     if (names.length === 0) reader.moveToNotes({ ...cell, text: part }, 'is not read as a dresser');
     if (hasRemark) reader.copyToNotes(cell);
     for (const text of names) {
@@ -61,7 +63,7 @@ export function readTeam(
   };
   for (const cell of reader.listCells('dressers')) readDresserCell(reader, cell, conventions, team);
   const listedNames = uniqBy(team.dressers.filter(Boolean), normalizeName);
-  const owners = steps.flatMap(({ by }) => (by && by !== SELF_NAME ? by : []));
+  const owners = steps.map(getStepDresser).filter(Boolean);
   const dressers = uniqBy([...listedNames, ...owners], normalizeName);
   const cell = reader.getCell('dressers');
   for (const name of cell.text === '' ? [] : dressers.slice(listedNames.length))

@@ -9,11 +9,11 @@ import { chooseClockParser, type ClockColumn } from '../times/clockReading';
 import {
   chooseDurationParser,
   createExactTime,
+  PLAUSIBLE_WINDOW,
   type PlausibleRange,
   type TimeParser,
 } from '../times/durationReading';
 
-export const PLAUSIBLE_WINDOW: PlausibleRange = { minSec: 5, maxSec: 1200 };
 const PLAUSIBLE_TOTAL: PlausibleRange = { minSec: 4, maxSec: 600 };
 const PLAUSIBLE_STEP: PlausibleRange = { minSec: 1, maxSec: 240 };
 

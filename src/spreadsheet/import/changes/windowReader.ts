@@ -3,9 +3,9 @@ import type { ChangeFields } from '../../../production/schema';
 import { isExportedRow } from '../columns/columns';
 import { hasStepTimeInLengthColumn } from '../rows/rowGroups';
 import { splitClockRange } from '../times/clockCell';
-import { describeDuration } from '../times/durationReading';
+import { describeDuration, PLAUSIBLE_WINDOW } from '../times/durationReading';
 import type { CellReader } from './cellReader';
-import { PLAUSIBLE_WINDOW, type TimeParsers } from './timeParsers';
+import type { TimeParsers } from './timeParsers';
 
 export type WindowFields = Pick<ChangeFields, 'windowStartSec' | 'windowLengthSec'>;
 

@@ -1,4 +1,5 @@
 import { median } from 'es-toolkit/math';
+import { isMajority } from '../../majority';
 import { splitLooks } from '../cells/lookText';
 import { splitSteps } from '../cells/stepText';
 import { isBackstageLocation, isPlaceholder, isStageSide, parseFlag } from '../cellText';
@@ -57,7 +58,6 @@ function isShowClock(texts: readonly string[]): boolean {
 export function findCellType(samples: readonly string[]): CellType {
   const texts = samples.filter((text) => /^no$/i.test(text) || !isPlaceholder(text));
   if (texts.length === 0) return 'empty';
-  const type =
-    CELL_TESTS.find(([, isMatch]) => texts.filter(isMatch).length * 2 > texts.length)?.[0] ?? 'text';
+  const type = CELL_TESTS.find(([, isMatch]) => isMajority(texts, isMatch))?.[0] ?? 'text';
   return (type === 'duration' || type === 'decimal') && isShowClock(texts) ? 'clock' : type;
 }

@@ -48,3 +48,14 @@ export type ColumnField = keyof typeof DEFINITIONS;
 export const COLUMN_FIELDS: Record<ColumnField, ColumnDefinition> = DEFINITIONS;
 
 export const WINDOW_FIELDS: readonly ColumnField[] = ['start', 'length', 'end'];
+
+/** A value in one of these makes a row a change, rather than a heading or a scene. */
+export const DRESSING_FIELDS: readonly ColumnField[] = [
+  'performer',
+  'fromLook',
+  'toLook',
+  'looks',
+  'station',
+  'dressers',
+  'step',
+];

@@ -1,15 +1,13 @@
 import { formatList } from '../../../format/text';
 import { quoteText, type ImportLog, type QuestionOption } from '../importLog';
-import type { ColumnField } from './columnFields';
+import { WINDOW_FIELDS, type ColumnField } from './columnFields';
+import { MIN_CERTAIN_SCORE, type ColumnGuess } from './columnGuess';
 import { createColumns, type Columns } from './columns';
-import type { ColumnGuess } from './guessFields';
 import type { LayoutChoices, SheetLayout } from './sheetLayout';
-
-/** A column with a lower score was recognized by little more than its cells. */
-const MIN_CERTAIN_SCORE = 50;
 
 const TIME_OPTIONS: QuestionOption<ColumnField>[] = [
   { value: 'start', label: 'When the performer exits' },
+  { value: 'end', label: 'When they are back on' },
   { value: 'length', label: 'How long they are off' },
   { value: 'timeNeeded', label: 'How long the change takes' },
   { value: 'unmapped', label: 'Something else, for the notes' },
@@ -18,7 +16,7 @@ const TIME_OPTIONS: QuestionOption<ColumnField>[] = [
 function isAmbiguousTimeColumn({ key, cellType, score }: ColumnGuess, field: ColumnField): boolean {
   if (field === 'unmapped') return cellType === 'clock' || cellType === 'duration';
   const isVague = score < MIN_CERTAIN_SCORE || /^((quick )?change |qc )?(time|timing)( off)?$/.test(key);
-  return (field === 'start' || field === 'length') && cellType !== 'empty' && isVague;
+  return WINDOW_FIELDS.includes(field) && cellType !== 'empty' && isVague;
 }
 
 /** Asks what each vaguely headed column of times holds, and reports the columns that have no field. */

@@ -35,6 +35,17 @@ test.each([
   'Was,Now',
   'Starts in,Ends in',
   'Top look,Changes to',
+  'Previous,Next',
+  'Prior look,Following look',
+  'Initial costume,Final costume',
+  'Exiting as,Entering as',
+  'Comes off in,Goes on in',
+  'Worn before,Worn after',
+  'Was wearing,Now wearing',
+  'Switch from,Switch to',
+  'Existing,New',
+  'Undress,Dress',
+  'Strike,Preset',
 ])('%p are the looks', async (headings) => {
   expect(await readChanges(`Page,Actor,${headings}\n8,Orla,Maid,Queen`)).toMatchObject([
     { cueLabel: '8', ...LOOKS },
@@ -56,6 +67,12 @@ test.each([
   'Exit,Next entrance',
   'Off,Due on',
   'Leaves stage,Return time',
+  'Departs,Arrives',
+  'Window opens,Window closes',
+  'Available from,Available until',
+  'Free from,Needed by',
+  'Starts,Done by',
+  'Start,Stop',
 ])('%p are the exit and the entrance', async (headings) => {
   expect(await readChanges(`Cue,Actor,${headings}\nQ3,Orla,12:10,13:00`)).toMatchObject([WINDOW]);
 });
@@ -80,6 +97,9 @@ test.each([
   'Time between scenes',
   'Amount of time',
   'Window (m:ss)',
+  'Changeover',
+  'Timeframe',
+  'Len',
 ])('%p is the window length', async (heading) => {
   expect(await readChanges(buildColumnCsv(heading, '0:45'))).toMatchObject([
     { windowStartSec: null, windowLengthSec: 45 },
@@ -95,6 +115,10 @@ test.each([
   'Actual',
   'Time required',
   'Rehearsed time',
+  'Average time',
+  'Time to dress',
+  'Time in rehearsal',
+  'Stopwatch',
   'Duration',
   'Time to change',
 ])('%p beside the time available becomes one step', async (heading) => {
@@ -173,6 +197,36 @@ test.each([
   ['first and last names', 'Cue,First name,Last name,Length\nQ3,Orla,Venn,45', { performer: 'Orla Venn' }],
   ['an Act column', 'Act,Scene,Actor,Length\n2,4,Orla,45', { section: 'Act 2', cueLabel: '4' }],
   ['unknown columns', 'Cue,Notes,Wig\nQ3,Quiet,Red', { notes: 'Quiet\nWig: Red' }],
+  ['a deadline and a length', 'Cue,Actor,Deadline,Window\nQ3,Orla,13:00,50', WINDOW],
+  [
+    'costumes beside characters',
+    'Cue,Actor,Old role,New role,Old costume,New costume\nQ3,Orla,Bess,Anne,Maid,Queen',
+    LOOKS,
+  ],
+  [
+    'Duration beside a step',
+    'Cue,Actor,Step,Duration\nQ3,Orla,Wig,8',
+    { windowLengthSec: null, totalSec: 8 },
+  ],
+  [
+    'step times that a spreadsheet made hours',
+    'Cue,Length,Step,Time\nQ3,0:45:00,Wig,0:08:00\n,,Gown,0:30:00',
+    { windowLengthSec: 45, totalSec: 38 },
+  ],
+  [
+    'a time needed beside one step',
+    'Cue,Needs,Window,Step\nQ3,50,45,Gown',
+    { steps: [{ description: 'Gown', durationSec: 50 }] },
+  ],
+  ['a sum of step times', 'Cue,Steps,Seconds\nQ3,Wig; Boots,8+5', { totalSec: 13 }],
+  ['sides under any heading', 'Cue,Actor,Meet at\nQ3,Orla,SL', { station: 'SL' }],
+  ['Help from as dressers', 'Cue,Actor,Help from\nQ3,Orla,Pim', { dressers: ['Pim'], fromLook: null }],
+  ['lettered crew', 'Cue,Actor,Crew\nQ3,Orla,A', { dressers: ['A'] }],
+  [
+    'groups above their last subheading',
+    'Cue,,Exit,,Entrance\n,Side,Time,Side,Time\nQ3,SL,12:10,SR,13:00',
+    { ...WINDOW, exitArea: 'SL', entranceArea: 'SR' },
+  ],
   ['a row of units', 'Cue,Length\n-,(min)\nQ3,2', { windowLengthSec: 120 }],
   [
     'groups above subheadings',
@@ -201,6 +255,12 @@ test.each([
   ],
 ])('reads %s', async (_, text, expected) => {
   expect(await readChanges(text)).toMatchObject([expected]);
+});
+
+test('two columns are the looks if each change starts in the look that the last one ended in', async () => {
+  expect(
+    await readChanges('Cue,Actor,Von,Nach,Dresser\nQ3,Orla,Maid,Queen,Pim\nQ8,Orla,Queen,Ghost,Pim'),
+  ).toMatchObject([LOOKS, { toLook: 'Ghost' }]);
 });
 
 test('a later header can have its columns in another order', async () => {

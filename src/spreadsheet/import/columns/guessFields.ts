@@ -1,11 +1,15 @@
 import { orderBy } from 'es-toolkit/array';
+import { isMajority } from '../../majority';
 import { normalizeHeading } from '../headers';
 import { splitClockRange } from '../times/clockCell';
 import { findCellType, type CellType } from './cellTypes';
 import { COLUMN_FIELDS, type ColumnField } from './columnFields';
+import { findGuess, type ColumnGuess } from './columnGuess';
 import type { Row } from './columns';
 import { listHeadingMatches } from './headingMatches';
-import { applyNeighborRules } from './neighborRules';
+import { resolveLookColumns } from './lookColumns';
+import { resolveStepColumns } from './stepColumns';
+import { resolveWindowColumns } from './windowColumns';
 
 const SAMPLE_ROW_COUNT = 300;
 const SAMPLE_CELL_COUNT = 30;
@@ -13,17 +17,6 @@ const SAMPLE_CELL_COUNT = 30;
 const MIN_ADDITIONAL_SCORE = 80;
 /** An empty or hidden column loses to most rivals. */
 const UNUSED_COLUMN_FACTOR = 0.45;
-
-export type ColumnGuess = {
-  index: number;
-  heading: string;
-  /** The normalized heading. */
-  key: string;
-  samples: string[];
-  cellType: CellType;
-  field: ColumnField;
-  score: number;
-};
 
 type Candidate = { column: ColumnGuess; field: ColumnField; score: number };
 type Factors = Partial<Record<CellType, number>>;
@@ -47,10 +40,6 @@ const CELL_TYPE_FACTORS: Partial<Record<ColumnField, Factors>> = {
   dressers: NAME_FACTORS,
 };
 
-function hasMostly({ samples }: ColumnGuess, isMatch: (text: string) => boolean): boolean {
-  return samples.filter(isMatch).length * 2 > samples.length;
-}
-
 /** A column headed "QC" can number the changes, or say whether each is quick. */
 function isQuickChangeFlag({ heading, key, samples }: ColumnGuess): boolean {
   const isBinary = samples.length > 1 && samples.every((text) => /^([01]$|y|no?\b)/i.test(text));
@@ -68,19 +57,19 @@ function qualifyHeading(heading: string, index: number, headings: readonly strin
 
 /** Returns the field that the cells of `column` imply in place of `field`, which its heading implies. */
 function correctField(column: ColumnGuess, field: ColumnField): ColumnField {
-  const { cellType, heading, key } = column;
+  const { cellType, heading, key, samples } = column;
   if (field === 'cueLabel' && isQuickChangeFlag(column)) return 'unmapped';
   if (field === 'dressers' && cellType === 'integer' && /dressers/i.test(heading)) return 'teamSize';
   if (
     field === 'length' &&
     cellType === 'clock' &&
-    hasMostly(column, (text) => splitClockRange(text)[1] !== '')
+    isMajority(samples, (text) => splitClockRange(text)[1] !== '')
   )
     return 'start';
   const isSetting =
     /^(location|place)$/.test(key) &&
     cellType === 'text' &&
-    hasMostly(column, (text) => /^(the|an?|int|ext)\b\.? /i.test(text));
+    isMajority(samples, (text) => /^(the|an?|int|ext)\b\.? /i.test(text));
   return isSetting ? 'unmapped' : field;
 }
 
@@ -133,10 +122,15 @@ export function guessFields(
   );
   for (const candidate of orderBy(candidates, ['score', ({ column }) => column.index], ['desc', 'asc'])) {
     const { column, field, score } = candidate;
-    const holder = columns.find((other) => other.field === field);
+    const holder = findGuess(columns, field);
     if (score > 0 && column.score === 0 && (!holder || canJoin(candidate, holder)))
       Object.assign(column, { field, score });
   }
-  applyNeighborRules(columns, sampleRows);
+  // Some headings have a meaning that depends on the other columns.
+  resolveStepColumns(columns, sampleRows);
+  resolveLookColumns(columns, sampleRows);
+  resolveWindowColumns(columns, sampleRows);
+  const surname = findGuess(columns, 'surname');
+  if (surname && !findGuess(columns, 'performer')) surname.field = 'performer';
   return columns;
 }

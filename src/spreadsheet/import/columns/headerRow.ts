@@ -54,19 +54,40 @@ function isSubheaderRow(cells: readonly string[], upperCells: readonly string[])
   return knownCount >= Math.max(2, hasSpanningHeading ? ownTexts.length / 2 : ownTexts.length);
 }
 
+/** A group heading spans the subheadings to its right or, if a run of subheadings starts without one, to its left. */
+function spreadGroupHeadings(upperCells: readonly string[], subheadings: readonly string[]): string[] {
+  const spreadOver = (indexes: readonly number[]): string[] => {
+    const groups: string[] = [];
+    let group = '';
+    for (const index of indexes) {
+      group = subheadings[index] && (upperCells[index] || group);
+      groups[index] = group;
+    }
+    return groups;
+  };
+  const isComplete = (groups: readonly string[]): boolean =>
+    subheadings.every((text, index) => text === '' || groups[index] !== '');
+  const indexes = [...subheadings.keys()];
+  const rightwardGroups = spreadOver(indexes);
+  const leftwardGroups = spreadOver(indexes.reverse());
+  return isComplete(leftwardGroups) && !isComplete(rightwardGroups) && subheadings.includes('')
+    ? leftwardGroups
+    : rightwardGroups;
+}
+
 /** Joins group headings such as "Exit" with the subheadings below them, such as "Time" and "Side". */
 function combineHeaderRows(upperCells: readonly string[], lowerCells: readonly string[]): string[] {
-  let group = '';
-  return Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, (_, index) => {
-    const upper = upperCells[index] ?? '';
-    const lower = lowerCells[index] ?? '';
-    const hasSubheading = lower !== '' && lower !== '-' && lower !== upper;
-    group = hasSubheading ? upper || group : '';
-    if (!hasSubheading) return upper;
-    const combined = joinParts([group, lower], ' ');
-    const isUnique = lowerCells.indexOf(lower) === lowerCells.lastIndexOf(lower);
-    return isUnique && !isUnitText(lower) && isKnownHeading(lower) && !isKnownHeading(combined)
-      ? lower
+  const subheadings = Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, (_, index) => {
+    const text = lowerCells[index] ?? '';
+    return text === '-' || text === upperCells[index] ? '' : text;
+  });
+  const groups = spreadGroupHeadings(upperCells, subheadings);
+  return subheadings.map((text, index) => {
+    if (text === '') return upperCells[index] ?? '';
+    const combined = joinParts([groups[index], text], ' ');
+    const isUnique = lowerCells.indexOf(text) === lowerCells.lastIndexOf(text);
+    return isUnique && !isUnitText(text) && isKnownHeading(text) && !isKnownHeading(combined)
+      ? text
       : combined;
   });
 }

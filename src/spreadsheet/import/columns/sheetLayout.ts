@@ -5,8 +5,9 @@ import { normalizeHeading } from '../headers';
 import { readTableBody, type TableBody } from '../rows/tableBody';
 import type { Table } from '../table';
 import { COLUMN_FIELDS, type ColumnField } from './columnFields';
+import type { ColumnGuess } from './columnGuess';
 import { createColumns, type Columns, type SheetFormat } from './columns';
-import { guessFields, type ColumnGuess } from './guessFields';
+import { guessFields } from './guessFields';
 import { findHeaderRowIndex, readHeader } from './headerRow';
 import { findExactField } from './headingMatches';
 

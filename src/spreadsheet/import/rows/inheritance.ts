@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { formatCount } from '../../../format/text';
+import { isMajority } from '../../majority';
 import { isSameText } from '../cellText';
 import { WINDOW_FIELDS, type ColumnField } from '../columns/columnFields';
 import { isExportedRow, type Columns } from '../columns/columns';
@@ -49,8 +50,10 @@ function isWrittenOnce(
   if (texts[0] !== '' && gaps.length > 1 && uniq(names).length === names.length) return true;
   if (field !== 'performer') return false;
   const isEverRepeated = texts.some((text, index) => text !== '' && text === texts[index - 1]);
-  const continuedLookCount = gaps.filter((gap) => hasContinuedLook(gap, columns)).length;
-  return (isLeftOfCue(field, columns) && !isEverRepeated) || continuedLookCount * 2 > gaps.length;
+  return (
+    (isLeftOfCue(field, columns) && !isEverRepeated) ||
+    isMajority(gaps, (gap) => hasContinuedLook(gap, columns))
+  );
 }
 
 /** Fills a column by which the sheet is grouped, where each name is written only on its first row. */

@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
 import { formatList, joinParts } from '../../../format/text';
 import { isExportedRow, type Columns, type Row } from '../columns/columns';
 import { quoteText } from '../importLog';
 import type { SheetContext } from '../sheetContext';
+import { parseTimeText } from '../timeText';
 import { getGroupText, type RowGroup } from './rowGroups';
 
 /** `state` completes both "Row 4 is" and "left out as". */
@@ -104,7 +106,26 @@ function findRepeatedSteps(groups: readonly RowGroup[], columns: Columns): Omiss
   return { id: 'repeatedStep', state: 'the same as an earlier step', rows, isLikely: isNumbered };
 }
 
-/** Accounts for rows that are struck through, hidden, marked as cut or repeated. */
+/** Finds totals by their values, whatever their label: the last row of every change sums the steps above it. */
+function findUnlabelledTotals(groups: readonly RowGroup[], columns: Columns): Omission {
+  const getSeconds = (row: Row): number => parseTimeText(columns.getText(row, 'stepDuration'), 1) ?? 0;
+  const candidates = columns.format === 'other' ? groups.filter((group) => group.rows.length > 2) : [];
+  const lastRows = candidates.map((group) => group.rows[group.rows.length - 1]);
+  const areSums = candidates.every((group, index) => {
+    const seconds = getSeconds(lastRows[index]);
+    return seconds > 0 && seconds === sumBy(group.rows.slice(0, -1), getSeconds);
+  });
+  const labels = new Set(lastRows.map((row) => columns.getText(row, 'step')));
+  return {
+    id: 'sum',
+    state: 'the sum of the steps above',
+    rows: areSums ? lastRows : [],
+    // The same steps in every change can add up by chance.
+    isLikely: areSums && labels.size === 1 && (labels.has('') || new Set(lastRows.map(getSeconds)).size > 1),
+  };
+}
+
+/** Accounts for rows that are struck through, hidden, marked as cut, repeated or a sum. */
 export function resolveDoubtfulRows(allGroups: RowGroup[], context: SheetContext): RowGroup[] {
   const { columns, table } = context;
   let groups = allGroups;
@@ -129,9 +150,12 @@ export function resolveDoubtfulRows(allGroups: RowGroup[], context: SheetContext
     false,
     (row) =>
       columns.format === 'other' &&
-      row.cells.some((text) => /^\W*(cut|deleted|cancell?ed)( (at|in) \w+)?\W*$|\(cut\)$/i.test(text)),
+      row.cells.some(
+        (text) => text !== '' && /^\W*(cut|deleted|cancell?ed)( (at|in) \w+)?\W*$|\(cut\)$/i.test(text),
+      ),
   );
   groups = omitRows(groups, findRepeatedChanges(groups, columns), context);
   groups = omitRows(groups, findRepeatedSteps(groups, columns), context);
+  groups = omitRows(groups, findUnlabelledTotals(groups, columns), context);
   return groups.map((group) => ({ ...group, rows: group.rows.map((row) => removeStruckText(row, context)) }));
 }

@@ -52,6 +52,11 @@ function isSecondChange(row: Row, firstRow: Row, columns: Columns): boolean {
   );
 }
 
+/** Also ignores a final full stop. */
+function isSameName(first: string, second: string): boolean {
+  return first === second || isSameText(first.replace(/\.$/, ''), second.replace(/\.$/, ''));
+}
+
 /** True when `row` adds a step or details to the change that starts at `firstRow`. */
 function isContinuation(row: Row, firstRow: Row, columns: Columns): boolean {
   if (!hasStep(row, columns))
@@ -60,10 +65,8 @@ function isContinuation(row: Row, firstRow: Row, columns: Columns): boolean {
         cell === '' || DETAIL_FIELDS.includes(columns.fields[index]) || row.mergedIndexes?.includes(index),
     );
   const hasSameIdentity = IDENTITY_FIELDS.every((field) => {
-    const [text, firstText] = [row, firstRow].map((source) =>
-      columns.getText(source, field).replace(/\.$/, ''),
-    );
-    return text === '' || isSameText(text, firstText);
+    const text = columns.getText(row, field);
+    return text === '' || isSameName(text, columns.getText(firstRow, field));
   });
   return hasSameIdentity && !isSecondChange(row, firstRow, columns);
 }

@@ -1,3 +1,4 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import type { ColumnField } from '../columns/columnFields';
 import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
 import { getCueShape } from './rowText';
@@ -30,6 +31,24 @@ function correctByNextRow(current: TypedRow, next: TypedRow | undefined, columns
   return isPerformerHeading ? { row, type: 'label', values: { performer } } : current;
 }
 
+/** Where the performers are in the first column, a footer there would be read as one more performer. */
+function countFooterRows(rows: readonly Row[], columns: Columns): number {
+  if (columns.fields.find((field) => field !== 'excluded') !== 'performer') return 0;
+  const loneRows = takeRightWhile(
+    rows,
+    (row) => row.cells.filter(Boolean).length === 1 && columns.getText(row, 'performer') !== '',
+  );
+  const lastDataRow = rows[rows.length - loneRows.length - 1];
+  if (!lastDataRow) return 0;
+  const performerRows = takeWhile(
+    loneRows,
+    (row, index) =>
+      row.number === lastDataRow.number + index + 1 &&
+      !/[:/]|\d\d| [a-z]/.test(columns.getText(row, 'performer')),
+  );
+  return loneRows.length - performerRows.length;
+}
+
 /** "Role: Bess" names the performer only where no heading such as "Actor: Orla" does. */
 function skipRoleLabels(typedRows: TypedRow[]): TypedRow[] {
   const labels: TypedRow[] = typedRows.filter(
@@ -57,10 +76,14 @@ export function outlineRows({ titleRows, rows }: TableBody, columns: Columns): T
       .map(getCueShape),
   );
 
+  const footerRowCount = countFooterRows(rows, columns);
   const typedRows: TypedRow[] = [];
   let next: TypedRow | undefined;
   for (const row of [...rows].reverse()) {
-    const rowType = classifyRow(row, columns, cueShapes);
+    const rowType: RowType =
+      typedRows.length < footerRowCount
+        ? { type: 'skipped', reason: 'a remark' }
+        : classifyRow(row, columns, cueShapes);
     const isRepeatedTitle =
       titleKeys.size > 0 && ['data', 'name'].includes(rowType.type) && titleKeys.has(getRowKey(row.cells));
     const typedRow: TypedRow = isRepeatedTitle

@@ -5,8 +5,8 @@ import { findExactField } from '../columns/headingMatches';
 const MAX_HEADING_LENGTH = 60;
 const MAX_LABEL_LENGTH = 200;
 const REMARK_OPENINGS = [
-  '(last )?(updated?|revised|edited|modified|saved|printed)',
-  '(prepared|created|compiled|checked|written|issued|as of|end of|copyright|please)\\b',
+  '(last )?(updated?|revised|amended|edited|edit ?:|modified|saved|printed|generated)',
+  '(prepared|created|compiled|checked|written|issued|approved by|as of|as at|end of|copyright|please)\\b',
   '(rev(ision)?|ver(sion)?|draft)\\W*\\d',
   'page \\d+ ?(of|/) ?\\d+',
   '(notes?|key|legend|date|contact|questions) ?[:?]',
@@ -15,6 +15,10 @@ const REMARK_OPENINGS = [
   '(\\d+|number of|no\\.? of) (quick )?changes|(average|count|shortest|longest)\\W*$',
 ];
 const REMARK_PATTERN = new RegExp(`^©|^\\W*(${REMARK_OPENINGS.join('|')})`, 'i');
+const LABEL_PATTERN = /^([a-z'’ ]{2,20}?) ?(?::|[-–—] )\s*(.+)/i;
+const NAME_PREFIX_PATTERN =
+  /^((quick )?changes( for|:| [–-])|(track|actor|performer)( \w+ ?[:–-])?|for|\d+[.)]) /i;
+const NAME_SUFFIX_PATTERN = /(['’]s?| [–-]) (quick )?changes$|(['’]s?| [–-])? track$| \(\d+ changes?\)$/i;
 const LABELLED_FIELDS: readonly (ColumnField | undefined)[] = [
   'performer',
   'dressers',
@@ -32,7 +36,7 @@ export function getCueShape(text: string): string {
 
 /** True for what the unused rows of a template hold. */
 export function isFillerText(text: string): boolean {
-  return /^(|[-–—=_*~]+|0|0+(:00)+|false)$/i.test(text) || isFormulaError(text);
+  return text === '' || /^([-–—=_*~`]+|0|0+(:00)+|false)$/i.test(text) || isFormulaError(text);
 }
 
 /** True for text that starts as a footer or a credit does. */
@@ -56,10 +60,10 @@ export function removeDecoration(heading: string): string {
 
 /** Reduces "Orla's changes", "Changes for Orla" and "Track 1: Orla" to "Orla". */
 export function extractHeadingName(heading: string): string {
-  return removeDecoration(heading).replace(
-    /^((quick )?changes for|track \w+ ?[:–-]|\d+[.)]) |(['’]s?| [–-]) ((quick )?changes|track)$/gi,
-    '',
-  );
+  return removeDecoration(heading)
+    .replace(/^\[(.*)\]$/, '$1')
+    .replace(NAME_PREFIX_PATTERN, '')
+    .replace(NAME_SUFFIX_PATTERN, '');
 }
 
 /** Reads a row of labels such as "Actor: Orla" and "Dresser: Pim". The first can also be two cells. */
@@ -67,12 +71,13 @@ export function readLabels(texts: readonly string[]): InheritedValues | null {
   const [first, second, ...others] = texts;
   if (first.length > MAX_LABEL_LENGTH) return null;
   const isSplit = second !== undefined && (first.endsWith(':') || /^(actor|performer|name)$/i.test(first));
+  if (!isSplit && !LABEL_PATTERN.test(first)) return null;
   const labels = isSplit
     ? [`${first.replace(/:$/, '')}: ${second}`, ...others]
     : [...first.split(/[\s,;|]+(?=[a-z]+:.)(?<=:.+)/i), ...texts.slice(1)];
   if (labels.length > 1 && !labels[1].includes(':')) return null;
   const entries = labels.map((label) => {
-    const [, heading = '', text] = /^([a-z ]{2,20}?) ?(?::|[-–—] )\s*(.+)$/i.exec(label) ?? [];
+    const [, heading = '', text] = LABEL_PATTERN.exec(label) ?? [];
     return [findExactField(heading), text] as const;
   });
   if (!LABELLED_FIELDS.includes(entries[0][0])) return null;

@@ -1,7 +1,7 @@
 import { NO_SECTION_HEADING, unquoteLiteral } from '../../workbookFormat';
 import { isTotalLabel } from '../cells/stepText';
 import { isActHeading, isFormulaError, isIntervalHeading, isSectionHeading } from '../cellText';
-import { WINDOW_FIELDS, type ColumnField } from '../columns/columnFields';
+import { DRESSING_FIELDS, WINDOW_FIELDS } from '../columns/columnFields';
 import { hasStep, isExportedRow, type Columns, type Row } from '../columns/columns';
 import { parseTimeText } from '../timeText';
 import {
@@ -14,16 +14,7 @@ import {
   type InheritedValues,
 } from './rowText';
 
-/** A row with a value in one of these is a change, whatever its cue says. */
-const CHANGE_FIELDS: readonly ColumnField[] = [
-  'performer',
-  'fromLook',
-  'toLook',
-  'looks',
-  'station',
-  'dressers',
-  'step',
-];
+const MIN_EVENT_SEC = 600;
 
 export type RowType =
   | { type: 'data' }
@@ -76,15 +67,31 @@ function classifyLoneCell(row: Row, columns: Columns, cueShapes: ReadonlySet<str
   return field === 'performer' ? { type: 'data' } : { type: 'name', text };
 }
 
+/** True for a row such as "House opens, 30 min": words among numbered cues, a long time and nobody to change. */
+function isTimedEvent(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): boolean {
+  return (
+    columns.hasField('performer') &&
+    DRESSING_FIELDS.every((field) => columns.getText(row, field) === '') &&
+    columns.getText(row, 'cueLabel') !== '' &&
+    cueShapes.size > 0 &&
+    !cueShapes.has(getCueShape(columns.getText(row, 'cueLabel'))) &&
+    (parseTimeText(columns.getText(row, 'length'), 1) ?? 0) >= MIN_EVENT_SEC
+  );
+}
+
 /** A heading or a remark can have a time or a date beside it. */
 function classifySeveralCells(row: Row, columns: Columns, cueShapes: ReadonlySet<string>): RowType {
+  if (hasStep(row, columns)) return { type: 'data' };
   const text = row.cells.find(isIntervalHeading) ?? row.cells.find(Boolean) ?? '';
   const isRemark = hasRemarkOpening(text);
-  if ((!isRemark && !isSectionHeading(text)) || hasStep(row, columns)) return { type: 'data' };
+  if (!isRemark && !isSectionHeading(text))
+    return isTimedEvent(row, columns, cueShapes)
+      ? { type: 'skipped', reason: 'a heading' }
+      : { type: 'data' };
   const changeValueCount = row.cells.filter(
     (other, index) =>
       other !== text &&
-      CHANGE_FIELDS.includes(columns.fields[index]) &&
+      DRESSING_FIELDS.includes(columns.fields[index]) &&
       !/^\W*(\d+ ?min|(all|everyone|company)?$)/i.test(other),
   ).length;
   if (isRemark) {
@@ -94,6 +101,14 @@ function classifySeveralCells(row: Row, columns: Columns, cueShapes: ReadonlySet
   }
   const isCue = getCueShape(text) !== '' && cueShapes.has(getCueShape(text));
   return changeValueCount > 0 || isCue ? { type: 'data' } : readSectionHeading(text);
+}
+
+/** Reads a heading such as "Actor: Orla". The same words in a step or a note are no heading. */
+function readRowLabels({ cells }: Row, { fields }: Columns): InheritedValues | null {
+  if (['step', 'notes'].includes(fields[cells.findIndex(Boolean)])) return null;
+  return readLabels(
+    cells.filter((text, index) => text !== '' && (fields[index] !== 'notes' || text.includes(':'))),
+  );
 }
 
 /** `cueShapes` holds the shapes of the cues on rows that are certainly changes. */
@@ -115,9 +130,8 @@ export function classifyRow(row: Row, columns: Columns, cueShapes: ReadonlySet<s
       reason: texts.some(isFormulaError) ? 'formulas without values' : 'an unused row',
     };
   if (isTotalsRow(row, texts, columns)) return { type: 'skipped', reason: 'a total' };
-  const values = columns.fields[row.cells.findIndex(Boolean)] === 'step' ? null : readLabels(texts);
-  if (values && columns.format === 'other' && columns.getText(row, 'notes') !== first)
-    return { type: 'label', values };
+  const values = columns.format === 'other' ? readRowLabels(row, columns) : null;
+  if (values) return { type: 'label', values };
   return texts.length === 1
     ? classifyLoneCell(row, columns, cueShapes)
     : classifySeveralCells(row, columns, cueShapes);

@@ -43,6 +43,11 @@ test.each([
   ',0:00,',
   ',#N/A,#N/A',
   'Dinner break,1 hr,',
+  'ACT BREAK,15 min,',
+  'Twenty minute interval,,',
+  'House opens,30 min,',
+  'Amended 4 March,,',
+  '```,,',
 ])('the row %p is not a change', async (row) => {
   expect(await readChanges(`Cue,Length,Actor\nQ3,45,Orla\n${row}\nQ8,30,Tavi\n${row}`)).toMatchObject([
     { cueLabel: 'Q3', performer: 'Orla', windowLengthSec: 45 },
@@ -64,6 +69,48 @@ test.each([
   expect(await readNames(`Cue,Length,Actor\nQ3,45,Orla\n${cue},30,Tavi`)).toEqual(['Q3 Orla', `${cue} Tavi`]);
 });
 
+test.each(['Subject to change', 'March 2026', '\nConfidential', 'Part B', 'Epilogue (10 min)'])(
+  '%p below a first column of performers is not a performer',
+  async (text) => {
+    expect(await readNames(`Actor,Cue,Length\nOrla,Q3,45\n${text},,`)).toEqual(['Q3 Orla']);
+  },
+);
+
+test('a name below a first column of performers shares the cue above', async () => {
+  expect(await readNames('Actor,Cue,Length\nOrla,Q3,45\nTavi,,')).toEqual(['Q3 Orla', 'Q3 Tavi']);
+});
+
+describe('a last step that is the sum of the others', () => {
+  const CSV = 'Cue,Actor,Step,Secs\nQ3,Orla,Wig,10\n,,Gown,20\n,,The lot,30';
+
+  test('is kept and questioned in one change', async () => {
+    expect(await inspectContent(CSV)).toMatchObject({
+      changes: [{ totalSec: 60 }],
+      problems: ['Row 4 is the sum of the steps above. Import it? Chosen: Include.'],
+    });
+  });
+
+  test('is left out if every change ends with it', async () => {
+    expect(await readChanges(`${CSV}\nQ8,Tavi,Hat,4\n,,Coat,5\n,,The lot,9`)).toMatchObject([
+      { totalSec: 30 },
+      { totalSec: 9 },
+    ]);
+  });
+});
+
+test.each([
+  'Track: Orla',
+  'Orla track',
+  '[Orla]',
+  'Actor 1: Orla',
+  'Actor’s name: Orla',
+  'Quick changes - Orla',
+  'Orla (2 changes)',
+  'Actor: Orla,,,Tall',
+])('the heading %p names the performer', async (heading) => {
+  expect(await readNames(`Cue,From,To,Notes\n${heading}\nQ3,Maid,Queen`)).toEqual(['Q3 Orla']);
+});
+
 test('a row that is left out is reported', async () => {
   expect((await inspectContent('Cue,Actor\nQ3,Orla\nUpdated 3/4/26,')).problems).toEqual([
     'Row 3: “Updated 3/4/26” is left out as a remark.',
@@ -82,6 +129,9 @@ test.each([
   ',,Total (secs),30',
   ',,Total for Orla,30',
   ',,Orla total,30',
+  ',,All steps,30',
+  ',,Total dressing time,30',
+  ',,Remaining,15',
 ])('the row %p is not a step', async (row) => {
   expect(await readChanges(`Cue,Actor,Step,Secs\nQ3,Orla,Wig,10\n,,Gown,20\n${row}`)).toMatchObject([
     { totalSec: 30 },

@@ -27,9 +27,13 @@ function findUnmarkedActIndex(changes: readonly TimedChange[]): number {
     change.windowStartSec * 2 < changes[index - 1]?.windowStartSec ? index : [],
   );
   const isNamedByRow = changes.some(({ cueLabel, rowNumber }) => cueLabel === `Row ${rowNumber}`);
-  return isCueOrder && !isNamedByRow && dropIndexes.length === 1 && dropIndexes[0] < changes.length - 1
-    ? dropIndexes[0]
-    : -1;
+  if (!isCueOrder || isNamedByRow || dropIndexes.length !== 1) return -1;
+  const [earlier, later] = [changes.slice(0, dropIndexes[0]), changes.slice(dropIndexes[0])];
+  // The clock also goes back in a sheet that lists one performer's changes after another's.
+  const isSortedByPerformer =
+    earlier.every(({ performer }) => performer === earlier[0].performer) &&
+    later.every(({ performer }) => performer !== earlier[0].performer);
+  return later.length > 1 && !isSortedByPerformer ? dropIndexes[0] : -1;
 }
 
 /** Groups `changes` by act, in running order. Changes that belong to no act have an empty name. */

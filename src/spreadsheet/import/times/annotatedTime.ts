@@ -50,7 +50,7 @@ export function extractTime(text: string, unit: BareNumberUnit): ExtractedTime |
   if (exactSec !== null) return { minSec: exactSec, maxSec: exactSec, hasRemark: false };
   if (text.length > MAX_ANNOTATED_LENGTH) return null;
   const mainText = removeBrackets(text)
-    .replace(/[!?*+]+|-?ish\b|\b(approx|max|tight|only|qc|quick|fast)\b\.?/gi, '')
+    .replace(/[!?*+]+|-?ish\b|\b(approx|max|tight|only|qc|quick|fast)\b\.?/gi, ' ')
     .trim();
   const range = extractRange(mainText, unit) ?? extractFractionalSeconds(mainText, unit);
   if (range) return range;

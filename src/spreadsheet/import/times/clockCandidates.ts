@@ -66,8 +66,9 @@ function listHourReadings({ cells, windowsSec, isSheetShifted }: ClockEvidence):
       ({ writtenSec }) => writtenSec > MAX_SHOW_SEC && (isMachineFormatted || writtenSec < SECONDS_PER_DAY),
     );
   const hasLongWindows = median(windowsSec) > MAX_MEDIAN_WINDOW_SEC;
-  if (isTooLate || (isMachineFormatted && (hasLongWindows || (isSheetShifted && !isEvening))))
-    return ['shifted', unshifted];
+  const followsSheet =
+    isSheetShifted && (isMachineFormatted ? !isEvening : hasMeridiem && firstSec < MATINEE_SEC);
+  if (isTooLate || followsSheet || (isMachineFormatted && hasLongWindows)) return ['shifted', unshifted];
   if (isTimeOfDay && hasMeridiem && !isMachineFormatted && firstSec >= MATINEE_SEC) return ['timeOfDay'];
   return isTimeOfDay || hasMeridiem ? [unshifted, 'shifted'] : ['written'];
 }

@@ -3,6 +3,7 @@ import { removeBrackets } from '../cellText';
 import { parseTimeOfDay } from './timeOfDay';
 
 const MAX_CLOCK_TEXT_LENGTH = 60;
+const DATE_PREFIX_PATTERN = /^\d+[-/]\d+[-/]\d+[ T](?=\d+:)/;
 
 /** A time written with colons or dots, before its column has decided what the parts mean. */
 export type ClockCell = {
@@ -18,6 +19,7 @@ export function parseClockCell(cellText: string): ClockCell | null {
   if (cellText.length > MAX_CLOCK_TEXT_LENGTH) return null;
   const text = removeBrackets(cellText)
     .replace(/^(~|@|c\.|about|approx\.?|at) ?|[?!*]+$/gi, '')
+    .replace(DATE_PREFIX_PATTERN, '')
     .replace(/^([12]\d)h(?=\d\d$)/, '$1:');
   const hasMeridiem = /\d\s*[ap]\.?m\.?$|:\d\d ?[ap]$/i.test(text);
   const hasThreeParts = /\d[:.]\d\d[:.]\d\d/.test(text);

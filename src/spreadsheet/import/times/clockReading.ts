@@ -62,10 +62,11 @@ export function chooseClockParser(column: ClockColumn, log: ImportLog): TimePars
         ? log.askQuestion({ id: 'clock', text, options, answer: readings[0] })
         : readings[0];
   }
+  const unit = findHeadingUnit(heading);
   const curtainSec = reading === 'timeOfDay' ? column.getCurtainSec(findFirstTimeOfDay(cells)) : null;
   return (text) => {
-    const cell = parseClockCell(text);
-    if (!cell) return curtainSec === null ? extractTime(text, findHeadingUnit(heading)) : null;
+    const cell = unit !== null && !text.includes(':') ? null : parseClockCell(text);
+    if (!cell) return curtainSec === null ? extractTime(text, unit) : null;
     return createExactTime(
       curtainSec === null ? getElapsedSec(cell, reading) : getSecondsAfter(curtainSec, cell.hoursFirstSec),
       text,

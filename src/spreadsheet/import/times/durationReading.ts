@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { difference } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import { formatCount, joinParts } from '../../../format/text';
@@ -14,6 +15,8 @@ type Reading = 'written' | 'shifted' | 'minutes' | 'dotted';
 
 /** The durations that raise no question. */
 export type PlausibleRange = { minSec: number; maxSec: number };
+
+export const PLAUSIBLE_WINDOW: PlausibleRange = { minSec: 5, maxSec: 1200 };
 
 /** A bare number below this is more likely minutes than seconds. */
 const MAX_LIKELY_MINUTES = 10;
@@ -56,9 +59,8 @@ function listClockReadings(texts: readonly string[], range: PlausibleRange): Rea
   const maxSec = isConverted ? range.maxSec / 2 : range.maxSec;
   if (wholeMinuteClocks.length === clocks.length && median(clocks.map((clock) => clock.writtenSec)) > maxSec)
     return ['shifted', 'written'];
-  const longClocks = wholeMinuteClocks.filter(({ writtenSec }) => writtenSec > range.maxSec);
-  if (longClocks.length === 0) return [];
-  const areOthersShort = difference(clocks, longClocks).every(
+  if (wholeMinuteClocks.every(({ writtenSec }) => writtenSec <= range.maxSec)) return [];
+  const areOthersShort = difference(clocks, wholeMinuteClocks).every(
     ({ writtenSec }) => writtenSec < range.maxSec / 4,
   );
   return isConverted && areOthersShort ? ['shifted', 'written'] : ['written', 'shifted'];
@@ -127,5 +129,6 @@ export function chooseDurationParser(
     const text = `In the column ${quoteText(heading)}, how long is ${quoteText(example)}?`;
     reading = log.askQuestion({ id, text, options, answer: reading });
   }
-  return { parse: (text) => parseDuration(text, reading, heading, range), isShifted: reading === 'shifted' };
+  const parse = memoize((text: string) => parseDuration(text, reading, heading, range));
+  return { parse, isShifted: reading === 'shifted' };
 }

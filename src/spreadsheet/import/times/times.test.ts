@@ -210,3 +210,20 @@ describe('a clock that restarts', () => {
     ).toEqual([3000, 600, 3600]);
   });
 });
+
+test('the clock does not restart where a sheet goes on to the next performer', async () => {
+  const changes = await readChanges('Cue,Start,Actor\n1,5:00,Orla\n2,50:00,Orla\n3,5:10,Tavi\n4,50:10,Tavi');
+  expect(changes.map((change) => change.windowStartSec)).toEqual([300, 3000, 310, 3010]);
+});
+
+test('a time of day can have a date', async () => {
+  expect(await readChanges('Cue,Exit,Entrance\nQ3,2026-03-04 19:42:00,2026-03-04 19:44:00')).toMatchObject([
+    { windowLengthSec: 120 },
+  ]);
+});
+
+test('lengths that a spreadsheet made hours can be mixed with true ones', async () => {
+  expect(await readLengths('Length', ['0:45:00', '0:15:00', '2:00:00', '0:01:05'])).toEqual([
+    45, 15, 120, 65,
+  ]);
+});

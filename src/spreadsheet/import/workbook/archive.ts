@@ -2,7 +2,8 @@ import { sortBy } from 'es-toolkit/array';
 import type { Unzipped } from 'fflate';
 import { ValidationError } from '../../../production/validationError';
 import { loadZipModule } from '../../lazyModules';
-import { MAX_CELL_COUNT, MAX_ROW_COUNT } from '../table';
+import { MAX_CELL_COUNT, MAX_FILLED_ROW_COUNT, MAX_ROW_COUNT } from '../table';
+import { markStruckText } from './odsFormatting';
 
 const MAX_WORKSHEET_BYTES = 40_000_000;
 /** The limit for all other parts together. hucre parses those into a tree, which takes more memory. */
@@ -12,12 +13,8 @@ const UNUSED_PATH_PATTERN = /pivot|drawing|charts[\\/]|calcChain|externalLink/i;
 /** Replaces a worksheet that is too large to parse. Its one cell exceeds the row limit. */
 const OVERSIZED_WORKSHEET = `<worksheet><sheetData><row><c r="A${MAX_ROW_COUNT + 1}"><v>1</v></c></row></sheetData></worksheet>`;
 
-export type Archive = {
-  format: 'xlsx' | 'ods';
-  bytes: Uint8Array;
-  /** True if an ODS file has hidden or struck-through content, which hucre reports only for XLSX. */
-  hasUnreportedFormatting: boolean;
-};
+/** `odsContent` is the `content.xml` of an ODS file, and null for XLSX. */
+export type Archive = { bytes: Uint8Array; odsContent: string | null };
 
 /** Unpacks the XML parts. fflate never outputs more than the size that an entry declares. */
 function unpackParts(bytes: Uint8Array): Unzipped {
@@ -58,35 +55,39 @@ function normalizeXlsxPart(xml: string): string {
 
 /** Removes trailing empty cells, which hucre expands, and unwraps grouped rows, which it skips. */
 function normalizeOdsPart(xml: string): string {
-  return xml
+  return markStruckText(xml)
     .replace(/(?:<table:table-cell(?: [^<>]*)?\/>)+(<\/table:table-row>)?/g, (cells, rowEnd?: string) =>
       rowEnd && !cells.includes('office:value-type') ? rowEnd : cells,
     )
     .replace(/<\/?table:table-(?:header-rows|row-group|rows)\b[^<>]*>/g, '');
 }
 
+function countElements(xml: string, name: string): number {
+  const endTagPattern = new RegExp(`</(?:\\w+:)?${name}>`, 'g');
+  let count = 0;
+  while (endTagPattern.test(xml)) count += 1;
+  return count;
+}
+
 /** Repacks a zipped workbook so that hucre reads all of its text, at a cost that follows the filled cells. */
 export function normalizeArchive(bytes: Uint8Array): Archive {
   const { strFromU8, strToU8, zipSync } = loadZipModule();
   const parts = unpackParts(bytes);
-  const format = 'content.xml' in parts ? 'ods' : 'xlsx';
+  const normalizePart = 'content.xml' in parts ? normalizeOdsPart : normalizeXlsxPart;
   const normalizedParts: Unzipped = {};
-  let hasUnreportedFormatting = false;
+  let odsContent: string | null = null;
   let totalCellCount = 0;
   // Smallest first, so that a large sheet does not use up the limit of the others.
   for (const [path, part] of sortBy(Object.entries(parts), [([, { length }]) => length])) {
-    const xml = format === 'ods' ? normalizeOdsPart(strFromU8(part)) : normalizeXlsxPart(strFromU8(part));
-    const cellCount = WORKSHEET_PATH_PATTERN.test(path)
-      ? xml.split(/<\/(?:\w+:)?c>/, MAX_CELL_COUNT + 2).length - 1
-      : 0;
-    const isOversized = totalCellCount + cellCount > MAX_CELL_COUNT;
+    const xml = normalizePart(strFromU8(part));
+    const cellCount = WORKSHEET_PATH_PATTERN.test(path) ? countElements(xml, 'c') : 0;
+    const isOversized =
+      totalCellCount + cellCount > MAX_CELL_COUNT ||
+      (cellCount > MAX_FILLED_ROW_COUNT && countElements(xml, 'row') > MAX_FILLED_ROW_COUNT);
     if (!isOversized) totalCellCount += cellCount;
     // Some Windows tools write part names with backslashes.
     normalizedParts[path.replaceAll('\\', '/')] = strToU8(isOversized ? OVERSIZED_WORKSHEET : xml);
-    if (path === 'content.xml')
-      hasUnreportedFormatting = /line-through-style="solid"|table:visibility="|table:display="false"/.test(
-        xml,
-      );
+    if (path === 'content.xml') odsContent = xml;
   }
-  return { format, bytes: zipSync(normalizedParts, { level: 0 }), hasUnreportedFormatting };
+  return { bytes: zipSync(normalizedParts, { level: 0 }), odsContent };
 }

@@ -36,6 +36,8 @@ function splitStruckText({ value, richText, style }: CellContent): { text: strin
     if ((run.font ?? style?.font)?.strikethrough) struckText += run.text;
     else text += run.text;
   }
+  // A correction is often joined to what it replaces: "Pim → Wren".
+  if (struckText !== '') text = text.replace(/^\s*(→|-?>|now\s)/i, '');
   return { text: text.trim(), struckText: struckText.trim() };
 }
 
@@ -85,6 +87,7 @@ export function convertSheet(sheet: Sheet): Table {
     rows,
     struckTexts,
     mergedIndexesByRow,
+    wideMerges: sheet.merges?.filter(({ startCol, endCol }) => endCol > startCol),
     isHidden: Boolean(sheet.hidden || sheet.veryHidden),
     hiddenRowIndexes: listHiddenIndexes(sheet.rowDefs),
     hiddenColumnIndexes: listHiddenIndexes(sheet.columns?.entries()),

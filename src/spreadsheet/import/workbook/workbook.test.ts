@@ -54,6 +54,11 @@ describe('struck-through text', () => {
     expect(await readRows([null, null, null, strikeText('Coat'), 9])).toMatchObject([{ totalSec: 8 }]);
   });
 
+  test('takes the arrow to its correction with it', async () => {
+    const richText = [{ text: 'Pim', font: { strikethrough: true } }, { text: ' → Wren' }];
+    expect((await readRows(['Q4', 'Tavi', { richText }]))[1].dressers).toEqual(['Wren']);
+  });
+
   test('in a dresser leaves out only the dresser', async () => {
     expect((await readRows(['Q4', 'Tavi', strikeText('Pim')]))[1]).toMatchObject({
       performer: 'Tavi',
@@ -90,6 +95,7 @@ test('a formatted empty cell in the last row and column is ignored', async () =>
 test.each([
   ['rows', '<row r="1048576"><c r="A1048576"><v>1</v></c></row>'],
   ['columns', '<row r="9"><c r="XFD9"><v>1</v></c></row>'],
+  ['filled rows', '<row><c><v>1</v></c></row>'.repeat(60_000)],
   ['cells', `<row>${'<c><v>1</v></c>'.repeat(401)}</row>`.repeat(1000)],
 ])('a sheet with too many %s does not refuse the others', async (_, rowsXml) => {
   const bytes = editPart(
@@ -123,4 +129,22 @@ test.each([
 ])('an ODS file can have %s', async (_, edit) => {
   const bytes = editPart(readFileSync(getSamplePath('reported/open-document.ods')), 'content.xml', edit);
   expect(await readChanges(bytes)).toMatchObject([{ cueLabel: 'Q3', performer: 'Orla' }]);
+});
+
+describe('an ODS file saved by LibreOffice', () => {
+  const inspectFixture = () => inspectContent(readFileSync('test/fixtures/libreoffice/formatting.ods'));
+
+  test('loses its struck rows and words', async () => {
+    expect((await inspectFixture()).changes).toMatchObject([
+      { cueLabel: 'Q3', dressers: ['Wren'] },
+      { cueLabel: 'Q8' },
+    ]);
+  });
+
+  test.each(['Cuts: This hidden sheet is left out.', 'Plot: Row 6 is hidden. Import it? Chosen: Include.'])(
+    'reports %p',
+    async (problem) => {
+      expect((await inspectFixture()).problems).toContain(problem);
+    },
+  );
 });

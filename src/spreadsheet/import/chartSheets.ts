@@ -1,0 +1,40 @@
+import { isEqual } from 'es-toolkit/predicate';
+import type { Chart } from '../charts/chart';
+import { recognizeChart } from '../charts/recognizeChart';
+import { isSectionHeading } from './cellText';
+import { resolveLayout } from './columns/sheetLayout';
+import { MAX_COLUMN_COUNT, type Table } from './table';
+
+/** A look that is merged across several scenes is worn in each. A merged title or heading starts its row. */
+function fillWideMerges({ rows, wideMerges = [] }: Table): string[][] {
+  const filledRows = [...rows];
+  for (const { startRow, startCol, endCol } of wideMerges) {
+    const cells = filledRows[startRow] ?? [];
+    if (!cells[startCol] || cells.findIndex(Boolean) === startCol || endCol >= MAX_COLUMN_COUNT) continue;
+    filledRows[startRow] = [
+      ...cells.slice(0, startCol),
+      ...Array<string>(endCol - startCol + 1).fill(cells[startCol]),
+      ...cells.slice(endCol + 1),
+    ];
+  }
+  return filledRows;
+}
+
+export function recognizeSheetChart(table: Table): Chart | null {
+  return recognizeChart(fillWideMerges(table));
+}
+
+/** Reads `tables` as one costume plot that has a sheet for each performer. */
+export function recognizePerformerSheets(tables: readonly Table[]): Chart | null {
+  if (tables.length < 2) return null;
+  const layouts = tables.map((table) => resolveLayout(table));
+  const [{ headings, columns }] = layouts;
+  const isSheetPerPerformer =
+    !columns.hasField('performer') &&
+    tables.every(({ name }, index) => !isSectionHeading(name) && isEqual(layouts[index].headings, headings));
+  if (!isSheetPerPerformer) return null;
+  const rows = layouts.flatMap((layout, index) =>
+    layout.rows.map(({ cells }) => [tables[index].name, ...cells]),
+  );
+  return recognizeChart([['Actor', ...headings], ...rows]);
+}
