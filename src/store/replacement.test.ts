@@ -98,6 +98,7 @@ test.each([
 
 test.each([
   ['follows the backup', restored, { revisionLog: { revision: 4 } }, { revision: 4 }],
+  ['is not rewound by an older backup', restored, { revisionLog: { revision: 1 } }, { revision: 2 }],
   ['is kept if the backup has none', restored, {}, { revision: 2 }],
   ['is dropped if every id changes', restoredByFormat1, {}, null],
 ])('the revision log %s', (_, local, backupFields, expected) => {

@@ -3,6 +3,7 @@ import { upperFirst } from 'es-toolkit/string';
 import { matchIds, replaceIds } from '../edits/idMapping';
 import { diffProductions, type Difference } from '../edits/productionDiff';
 import { isTitleTaken } from '../edits/productions';
+import type { RevisionLog } from '../paperwork/revisions/revisionLog';
 import type { Production } from '../production/schema';
 import type { RunThrough } from '../rehearsal/runThrough';
 import type { Backup } from './backupFile';
@@ -32,6 +33,12 @@ function compareRuns(local: RunThrough | null, next: RunThrough | null): Replace
   return { runThrough: local, isNewer: local.lastTapAtMs > next.lastTapAtMs };
 }
 
+/** An older backup must not rewind the log, because the crew still holds the later revision. */
+function pickLaterLog(localLog: RevisionLog | null, backupLog: RevisionLog | null): RevisionLog | null {
+  if (!localLog || !backupLog) return localLog ?? backupLog;
+  return localLog.revision > backupLog.revision ? localLog : backupLog;
+}
+
 function diffWorkspaces(previous: Workspace, next: Workspace): Difference[] {
   return listDifferingFields(previous, next).map((field) => {
     const name = upperFirst(getWorkspaceLabel(field));
@@ -56,8 +63,9 @@ export function planReplacement(
   const idMap = matchIds(local.production, production);
   const localWorkspace = replaceIds(local.workspace, idMap);
   // The revision log holds hashes of ids, which cannot be replaced, so it is void if every id differs.
-  const revisionLog = [...idMap].some(([id, newId]) => id === newId) ? localWorkspace.revisionLog : null;
-  const workspace = { ...localWorkspace, revisionLog, ...backup.workspace };
+  const localLog = [...idMap].some(([id, newId]) => id === newId) ? localWorkspace.revisionLog : null;
+  const revisionLog = pickLaterLog(localLog, backup.workspace.revisionLog ?? null);
+  const workspace = { ...localWorkspace, ...backup.workspace, revisionLog };
   const documentDifferences = diffProductions(local.production, production);
   return {
     production,
