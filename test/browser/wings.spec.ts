@@ -64,6 +64,14 @@ test.describe('on Kim’s track', () => {
     await expectCue(app, 'QC 1');
   });
 
+  test('From the top holds when another change becomes the first', async ({ app }) => {
+    await app.tap('Next');
+    await app.tap('From the top');
+    await app.seedProduction(editChange(production, 2, { windowStartSec: 0 }));
+    await openWings(app);
+    await expectCue(app, 'QC 3');
+  });
+
   test('looking at a "No dresser" change keeps the position', async ({ app }) => {
     await app.tap('Next');
     await app.tap('No dresser (1)');

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { EVERYONE_KEY } from '../../paperwork/paperworkState';
 import type { SheetFilter } from '../../paperwork/sheetScope';
 import { buildTrack, type Track } from '../../paperwork/tracks/track';
@@ -17,9 +18,13 @@ export function useWingsTrack(production: Production, filter: SheetFilter): Wing
   const track = buildTrack(production, filter);
   const changes = track.stops.map((stop) => stop.change);
 
+  /** The top of a track is stored as no position, so that a change added before the first is not skipped. */
   function goToIndex(index: number): void {
-    const position = createWingsPosition(production, changes[index], type);
-    dispatch(workspaceUpdated({ wingsPositions: { ...positions, [trackKey]: position } }));
+    const wingsPositions =
+      index === 0
+        ? omit(positions, [trackKey])
+        : { ...positions, [trackKey]: createWingsPosition(production, changes[index], type) };
+    dispatch(workspaceUpdated({ wingsPositions }));
   }
 
   return { track, index: findWingsIndex(production, changes, positions[trackKey], type), goToIndex };
