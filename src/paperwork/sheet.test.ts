@@ -77,14 +77,14 @@ test.each([
   ['tracks', 'SR: By the desk'],
   ['tracks', 'with Sam'],
   ['tracks', 'End of sheet · Kim · 3 changes · 1 task'],
-  ['tracks', 'Before the show Kim T1 Preset at SR: Ada’s Queen (Crown, Gloves)'],
+  ['tracks', 'Before the show Kim T1 Preset at SR: Ada’s Queen (Crown; Gloves)'],
   ['tracks', 'Next: overlaps this one by 0:15. Move to SL (0:10 walk)'],
   ['tracks', 'Act 2 Sam 2 QC 4'],
   ['tracks', 'Carry Ada’s Maid from SR to SL after QC 1, before QC 5. Nobody carries it yet: not timed.'],
   ['performers', 'Check that Ada’s Maid has come from SR. Nobody carries it yet: not timed.'],
   ['stations', 'Crown Gloves'],
   ['presets', 'Ada wears Maid'],
-  ['presets', 'Preset at SR: Ada’s Queen (Crown, Gloves)'],
+  ['presets', 'Preset at SR: Ada’s Queen (Crown; Gloves)'],
   ['presets', 'Ada’s Queen Crown Gloves'],
 ])('%s prints %p', (type, text) => {
   expect(renderText(type)).toContain(text);

@@ -39,6 +39,14 @@ test('a second export has the same marks', async ({ app, page }) => {
   await expect(getPrinted(page, '.revised')).toHaveText([/QC 1/]);
 });
 
+test('a revision that has gone out is not asked about again', async ({ app }) => {
+  await app.tap('Share PDF');
+  await app.tap('Yes, it went out');
+  await app.tap('Share PDF');
+  await app.tap('Back');
+  await expect(app.getControl('Wings view')).toBeVisible();
+});
+
 test('tonight’s copy is marked against the sheets that the crew has', async ({ app, page }) => {
   await app.tap('Back');
   await app.openTab('Conflicts');

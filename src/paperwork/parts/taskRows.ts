@@ -1,8 +1,9 @@
 import { formatClock } from '../../format/showClock';
-import { joinParts } from '../../format/text';
+import { formatList, joinParts } from '../../format/text';
 import { findRecord, getRecordName } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import { listPieces, type Carry, type Preset } from '../../schedule/costumes';
+import { appendToGroup } from '../../schedule/grouping';
 import type { AssignedCarry } from '../tracks/carryAssignment';
 import type { TaskRow } from './sheetRows';
 
@@ -14,10 +15,10 @@ export function getLookName(production: Production, lookId: string): string {
   return look ? `${getRecordName(production, 'performer', look.performerId)}’s ${look.name}` : '';
 }
 
-/** Formats " (Overalls, Cap)". Returns an empty string for a look with no pieces. */
+/** Formats " (Gown, zip open; Wig)". Returns an empty string for a look with no pieces. */
 function formatPieces(production: Production, lookId: string | null): string {
   const pieces = listPieces(findRecord(production, 'look', lookId));
-  return pieces.length === 0 ? '' : ` (${pieces.join(', ')})`;
+  return pieces.length === 0 ? '' : ` (${pieces.join('; ')})`;
 }
 
 function getStationName(production: Production, change: QuickChange): string {
@@ -64,9 +65,12 @@ function describeCarrier(
   return `${getRecordName(production, 'dresser', trip.dresserId)} picks it up at ${pickupTime}`;
 }
 
-/** Formats "Tom’s Flute to SL booth". */
-export function summarizeCarry(production: Production, { lookId, use }: Carry): string {
-  return `${getLookName(production, lookId)} to ${getStationName(production, use)}`;
+/** Formats "Tom’s Flute and Kit’s Puck to SL booth". */
+export function summarizeCarries(production: Production, carries: readonly Carry[]): string {
+  const looksByStation = new Map<string, string[]>();
+  for (const { lookId, use } of carries)
+    appendToGroup(looksByStation, getStationName(production, use), getLookName(production, lookId));
+  return [...looksByStation].map(([station, looks]) => `${formatList(looks)} to ${station}`).join('; ');
 }
 
 export function createCarryRow(

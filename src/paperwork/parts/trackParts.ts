@@ -1,5 +1,5 @@
 import { formatCount, joinParts } from '../../format/text';
-import { findRecord, getRecordName, getRecords } from '../../production/records';
+import { findRecord, getRecordName, getRecords, listPresentDressers } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { getResourceIds, type ResourceType } from '../../schedule/schedule';
 import type { SheetScope } from '../sheetScope';
@@ -49,7 +49,7 @@ export function summarizeTrack({ stops, openingCarries }: Track): string {
 function describeOwner(production: Production, { type, id }: TrackOwner): string {
   if (type === 'performer') return findRecord(production, type, id)?.role ?? '';
   if (type === 'station') return findRecord(production, type, id)?.locationNote ?? '';
-  return findRecord(production, type, id)?.isOut ? 'Out' : '';
+  return '';
 }
 
 export function buildTrackPart(production: Production, owner: TrackOwner): PartContent {
@@ -104,7 +104,8 @@ export function listTrackParts(production: Production, scope: SheetScope, type: 
   const selectedIds = new Set(
     filter?.type === type ? [filter.id] : scope.changes.flatMap((change) => getResourceIds(change, type)),
   );
-  const records = getRecords(production, type).filter(({ id }) => filter === null || selectedIds.has(id));
+  const owners = type === 'dresser' ? listPresentDressers(production) : getRecords(production, type);
+  const records = owners.filter(({ id }) => filter === null || selectedIds.has(id));
   return [
     ...records.map(({ id }) => buildTrackPart(production, { type, id })),
     buildUnassignedPart(production, scope, type),

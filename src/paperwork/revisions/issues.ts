@@ -18,9 +18,9 @@ export function getBaseline(log: RevisionLog, copyKey: string): number {
   return resolveBaseline(log, getIssue(log, copyKey));
 }
 
-/** True when the current revision of the copy is known to have gone out. */
+/** True when the current revision is known to have gone out: of this copy or, if it was never exported, for everyone. */
 export function isIssued(log: RevisionLog, copyKey: string): boolean {
-  return log.issuesByCopy[copyKey]?.issued === log.revision;
+  return getIssue(log, copyKey).issued === log.revision;
 }
 
 function updateIssues(

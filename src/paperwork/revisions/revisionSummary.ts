@@ -45,6 +45,11 @@ export function listDifferences({ production, parts }: Sheet): string[] {
     : rowDifferences;
 }
 
+/** Lists the parts of `sheet` whose marks have not gone out yet. */
+export function listUnissuedParts({ parts }: Sheet, log: RevisionLog): SheetPart[] {
+  return parts.filter((part) => hasRevisionMarks(part) && !isIssued(log, part.copyKey));
+}
+
 /** `headings` names the people or stations. */
 type AffectedSheet = { type: SheetType; headings: string[] };
 
@@ -52,9 +57,8 @@ type AffectedSheet = { type: SheetType; headings: string[] };
 export function listAffectedSheets(production: Production, log: RevisionLog): AffectedSheet[] {
   const scope = getSheetScope(production, null);
   return TRACK_SHEET_TYPES.flatMap((type) => {
-    const parts = buildSheet(production, scope, type, new Date(production.updatedAt), { log }).parts.filter(
-      (part) => hasRevisionMarks(part) && !isIssued(log, part.copyKey),
-    );
+    const sheet = buildSheet(production, scope, type, new Date(production.updatedAt), { log });
+    const parts = listUnissuedParts(sheet, log);
     return parts.length === 0 ? [] : { type, headings: parts.map((part) => part.heading) };
   });
 }

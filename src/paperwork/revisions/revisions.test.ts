@@ -206,3 +206,17 @@ test('a sheet is affected until it has gone out', () => {
     { type: 'stations', headings: ['SR'] },
   ]);
 });
+
+test('a sheet that was never exported is not affected once the revision has gone out for everyone', () => {
+  const printer = createPrinter('tracks');
+  printer.exportSheet(withNote, { isConfirmed: true });
+  expect(printer.listAffected(withNote)).toEqual([]);
+});
+
+test('a dresser who is out gets no sheet', () => {
+  const withoutLee = deleteChanges(updateRecord('dressers', 'Lee', { isOut: true }), [
+    original.changes[3].id,
+  ]);
+  const { parts } = createPrinter().exportSheet(withoutLee);
+  expect(parts.map((part) => part.heading)).toEqual(['Kim', 'Sam']);
+});

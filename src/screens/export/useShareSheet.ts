@@ -3,7 +3,8 @@ import type { Paper } from '../../paperwork/paper';
 import { advanceLog } from '../../paperwork/revisions/advanceLog';
 import { confirmIssue, recordExport } from '../../paperwork/revisions/issues';
 import type { RevisionLog } from '../../paperwork/revisions/revisionLog';
-import { hasRevisionMarks, type Sheet } from '../../paperwork/sheet';
+import { listUnissuedParts } from '../../paperwork/revisions/revisionSummary';
+import type { Sheet } from '../../paperwork/sheet';
 import { renderSheetHtml } from '../../paperwork/sheetHtml';
 import { renderCsv } from '../../spreadsheet/export/sheetCsv';
 import { flushWrites } from '../../store/editThunks';
@@ -23,11 +24,14 @@ export function useShareSheet(): ShareCommands {
   const shareFile = useShareFile();
   const { files, getNowMs } = useServices();
 
-  /** Applies `update` to the log as of the revision of `sheet`. */
+  /** Returns the log as of the revision of `sheet`. */
+  function getLog({ production }: Sheet): RevisionLog {
+    return advanceLog(store.getState().openProduction.workspace.revisionLog, production);
+  }
+
   function updateLog(sheet: Sheet, update: (log: RevisionLog, copyKeys: string[]) => RevisionLog): void {
-    const log = advanceLog(store.getState().openProduction.workspace.revisionLog, sheet.production);
     const copyKeys = sheet.parts.map((part) => part.copyKey);
-    store.dispatch(workspaceUpdated({ revisionLog: update(log, copyKeys) }));
+    store.dispatch(workspaceUpdated({ revisionLog: update(getLog(sheet), copyKeys) }));
   }
 
   /** The share sheet does not say whether it was dismissed, so only the user can settle the marks. */
@@ -55,7 +59,7 @@ export function useShareSheet(): ShareCommands {
       });
       return true;
     });
-    if (isOffered && sheet.parts.some(hasRevisionMarks)) await askIfIssued(sheet);
+    if (isOffered && listUnissuedParts(sheet, getLog(sheet)).length > 0) await askIfIssued(sheet);
   }
 
   async function shareCsv({ production, scope }: Sheet, fileName: string): Promise<void> {

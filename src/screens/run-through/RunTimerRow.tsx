@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useElapsedSec } from '../../commands/useElapsedSec';
@@ -99,7 +100,7 @@ export function RunTimerRow({
               windowLengthSec={change.windowLengthSec}
             />
           ) : (
-            describeMarks(change, marks)
+            upperFirst(describeMarks(change, marks))
           )}
           {noteText && ` · ${noteText}`}
         </Text>

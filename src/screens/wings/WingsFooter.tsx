@@ -1,8 +1,8 @@
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatList, joinParts } from '../../format/text';
-import { summarizeCarry } from '../../paperwork/parts/taskRows';
+import { joinParts } from '../../format/text';
+import { summarizeCarries } from '../../paperwork/parts/taskRows';
 import { getSheetEntry } from '../../paperwork/sheetEntry';
 import type { TrackStop } from '../../paperwork/tracks/track';
 import { describeGap, describeMove, type Transition } from '../../paperwork/tracks/transition';
@@ -53,7 +53,7 @@ export function WingsFooter({ production, stop, index, onGoToIndex }: Props): Re
       <Column gap="none">
         {stop && stop.carries.length > 0 && (
           <Text {...LINE_PROPS} variant="heading" color="accent">
-            Carry {formatList(stop.carries, (carry) => summarizeCarry(production, carry))}
+            Carry {summarizeCarries(production, stop.carries)}
           </Text>
         )}
         {stop?.transition ? (
