@@ -11,7 +11,12 @@
 /* A covered screen keeps its layout on a phone. Under `display: none`, FlashList would measure every row as 0. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* A phone detaches the tabs that are not shown. A browser would restyle and paint them behind the open one. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
 }
 
 /* A multi-line input grows with its text on a phone. */
