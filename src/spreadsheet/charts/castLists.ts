@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 import { normalizeName } from '../../format/text';
-import { splitCast } from './chartCells';
+import { resolveContinuations, splitCast } from './chartCells';
 import { createAppearanceCounter } from './chartLimits';
 
 /** Captures the exceptions, if any. */
@@ -12,8 +12,9 @@ export function isCastList(cell: string): boolean {
   return WHOLE_CAST_PATTERN.test(cell) || splitCast(cell).length > 1;
 }
 
-/** Lists the names in each of `cells`, with "All" and "All but Bex" written out. */
-export function readCasts(cells: readonly string[]): string[][] {
+/** Lists the names in each of `castCells`, with "All" and "All but Bex" written out. */
+export function readCasts(castCells: readonly string[]): string[][] {
+  const cells = resolveContinuations(castCells);
   const casts = cells.map((cell) => (WHOLE_CAST_PATTERN.test(cell) ? [] : splitCast(cell)));
   const company = uniqBy(casts.flat(), normalizeName).filter((name) => !WHOLE_CAST_PATTERN.test(name));
   const countAppearances = createAppearanceCounter();

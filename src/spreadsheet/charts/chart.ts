@@ -34,6 +34,7 @@ export type Chart = {
 
 /** Concatenates consecutive parts of one show, such as a sheet for each act. `charts` must not be empty. */
 export function joinCharts(charts: readonly Chart[]): Chart {
+  if (charts.length === 1) return charts[0];
   let sceneCount = 0;
   const appearances = charts.flatMap((chart) => {
     const offset = sceneCount;

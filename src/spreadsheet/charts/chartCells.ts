@@ -18,7 +18,9 @@ export function countDistinct(cells: readonly string[]): number {
 
 /** True for a cell that says that somebody is not on stage. */
 export function isAbsence(cell: string): boolean {
-  return /^\(?([-–—_.☐□]*|0|n|no|false|n\/a|none|off|off[- ]?stage|v[./]?o\.?|o[./]s\.?)\)?$/i.test(cell);
+  return /^\(?([-–—_.☐□]*|0|n|no|false|n\/a|none|off|off[- ]?stage|(qc|(quick )?chang(e|ing))!*|v[./]?o\.?|o[./]s\.?)\)?$/i.test(
+    cell,
+  );
 }
 
 /** True for a cell that repeats the one before it: a ditto mark, an arrow or "cont.". */
@@ -28,7 +30,7 @@ export function isContinuation(cell: string): boolean {
 
 /** True for x, ✓, • or "yes", also with a remark: "X (asleep)". */
 export function isSymbolMark(cell: string): boolean {
-  return /^[^\p{L}\d]{1,6}$|^\(?(x{1,3}|[a-z]|yes|on|on ?stage|in|true|present|speaks|sings|silent|enters?|exits?)\)?[*?!.]*( ?\(.*\))?$|^[x✓✔•] \S/iu.test(
+  return /^[^\p{L}\d]{1,6}$|^\(?(x{1,3}|[a-z]|yes|on|on ?stage|in|true|present|here|appears|ent|speaks|sings|silent|enters?|exits?)\)?[*?!.]*( ?\(.*\))?$|^[x✓✔•] \S/iu.test(
     cell,
   );
 }
@@ -47,9 +49,14 @@ export function isMark(cell: string): boolean {
   return isSymbolMark(cell) || isNumberMark(cell);
 }
 
-/** Splits "Oberon / Theseus". The slash of "w/" and of "3/4" is part of a name. */
+/** Matches a footnote mark, or a remark about the scene rather than the look: "Maid (enters late)". */
+const REMARK_PATTERN = /\*{1,3}$| ?\((qc|quick change|silent|asleep|(enters?|exits?|pp?\.? ?\d)[^()]*)\)/gi;
+
+/** Splits "Oberon / Theseus". The slash of "w/", "3/4" and "Black/white suit" is part of a name. */
 export function splitCellLooks(cell: string): string[] {
-  const separated = cell.replace(/\([^()]*\)|\b[wb]\/|\d\/\d|[/;→⇒➔➜⟶]|[-=]?>|,? then /gi, (match) =>
+  const text = cell.replace(REMARK_PATTERN, '') || cell;
+  if (/^[A-Z][^/]*\/[a-z][^/;>→\n]*$/.test(text)) return [text];
+  const separated = text.replace(/\([^()]*\)|\b[wb]\/|\d\/\d|[/;→⇒➔➜⟶]|[-=]?>|,? then /gi, (match) =>
     /^[(\dwb]/i.test(match) ? match : '\n',
   );
   return splitParts(separated, '\n');
@@ -74,6 +81,11 @@ export function fillForward(cells: readonly string[]): string[] {
     if (cell !== '' && !isContinuation(cell)) previous = cell;
     return previous;
   });
+}
+
+/** Replaces each ditto mark with the value before it, and leaves empty cells empty. */
+export function resolveContinuations(cells: readonly string[]): string[] {
+  return fillForward(cells).map((text, index) => cells[index] && text);
 }
 
 /** True for a column of changes: "Maid → Queen", "Maid / Queen" or "Maid to Queen". */

@@ -4,6 +4,7 @@ import { countDistinct, hasLookPairs, isMark, isMostly } from './chartCells';
 import { groupPlotRows, type CostumePlotColumns, type CostumePlotRow } from './costumePlotRows';
 import { isPlotHeading } from './headingTerms';
 import type { ListColumn, ListTable } from './listTable';
+import { hasSongLengths } from './sceneLengths';
 import { isNumberedScene } from './sceneNames';
 
 function isPlotColumn({ heading, term, cells }: ListColumn): boolean {
@@ -35,6 +36,7 @@ export function isListOfChanges(
   const plotColumns = table.columns.filter(isPlotColumn);
   const hasWindows =
     columns.length !== undefined &&
+    !(columns.scene.term === 'title' && !columns.look && hasSongLengths(columns.length.cells)) &&
     !hasSceneLengths(columns.length.heading, [...groupPlotRows(rows, 'scene').values()]);
   if (table.columns.some(({ term, cells }) => (term === 'look' || !term) && hasLookPairs(cells))) return true;
   if (!columns.look)
@@ -43,7 +45,8 @@ export function isListOfChanges(
       hasWindows ||
       (columns.character !== undefined && repeatCount === pairs.length)
     );
-  if (repeatCount > 0) return plotColumns.length > 1;
+  if (repeatCount > 0) return plotColumns.length > (hasWindows ? 0 : 1);
+  if (columns.scene.term === 'page' && columns.pieces.length === 0) return true;
   const hasTimedPlotColumn = plotColumns.some(({ cells }) => isMostly(cells, (cell) => /\d/.test(cell)));
   return hasWindows || hasTimedPlotColumn || plotColumns.length > Math.min(1, columns.pieces.length);
 }

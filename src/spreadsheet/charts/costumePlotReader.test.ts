@@ -74,3 +74,14 @@ test('titled scenes are ordered by merging the rows of every performer', () => {
   );
   expect(changes).toMatchObject([{ performer: 'Kit', scenesBetweenCount: 1, isBackToBack: false }]);
 });
+
+test.each([
+  'Who|When|Wearing',
+  'Actor|Page|Costume',
+  'Artist|Scene|What they wear',
+  'Actor|Appears in|Dressed as',
+])('%p heads a costume plot', (header) => {
+  expect(listLookChanges(proposeFromSheet(`${header}\nKit|1|Rags\nKit|2|Rags\nKit|4|Gown`))).toEqual([
+    'Kit: Rags > Gown',
+  ]);
+});

@@ -31,7 +31,7 @@ export function findCostumePlotColumns(table: ListTable): CostumePlotColumns | n
     findColumn(table, 'performer', 'person') ??
     findPerformerHeadings(table) ??
     findColumn(table, 'character');
-  const scene = findColumn(table, 'scene', 'title', 'number', 'act');
+  const scene = findColumn(table, 'scene', 'title', 'number', 'act', 'page');
   const [character, act] = [findColumn(table, 'character'), findColumn(table, 'act')].map((column) =>
     column === performer || column === scene ? undefined : column,
   );
@@ -73,6 +73,12 @@ function qualifyLook(character: string, look: string): string {
 export function readCostumePlotRows(table: ListTable, columns: CostumePlotColumns): CostumePlotRow[] {
   const rows: CostumePlotRow[] = [];
   const lastRowsByPerformer = new Map<string, CostumePlotRow>();
+  // Where the number is the look, a name alone on its row is one more dancer in that number.
+  const isNameComplete =
+    !columns.look &&
+    !columns.character &&
+    table.columns.indexOf(columns.scene) < table.columns.indexOf(columns.performer);
+  const headingColumns = isNameComplete ? [columns.scene] : [columns.performer, columns.scene];
   let previous = { ...EMPTY_ROW, act: table.section };
   table.rows.forEach((cells, index) => {
     const getCell = (column: ListColumn | undefined): string => column?.cells[index] ?? '';
@@ -100,7 +106,7 @@ export function readCostumePlotRows(table: ListTable, columns: CostumePlotColumn
       length: getCell(columns.length),
       pieces: columns.pieces.flatMap((column) => splitPieces(getCell(column))),
     };
-    const isGroupHeading = countDistinct(cells) === 1 && [columns.performer, columns.scene].some(getCell);
+    const isGroupHeading = countDistinct(cells) === 1 && headingColumns.some(getCell);
     if (isGroupHeading || performer === '' || previous.scene === '' || (look !== '' && isAbsence(look)))
       return;
     lastRowsByPerformer.set(performer, previous);

@@ -2,20 +2,20 @@ import { normalizeSearchText } from '../../format/text';
 
 const HEADINGS_BY_TERM = {
   performer:
-    'actor, actress, performer, cast, cast member, player, played by, performed by, danced by, sung by, artist, artiste, dancer, singer, student, pupil, child, children, kid, skater, person, people, participant, talent, member, company member, featuring, starring, on stage, onstage, who is on, who s on, who is in it, who s in it',
+    'actor, actress, performer, cast, cast member, player, played by, performed by, danced by, sung by, artist, artiste, dancer, singer, student, pupil, child, children, kid, skater, person, people, people involved, line up, participant, talent, member, company member, featuring, starring, on stage, onstage, who is on, who s on, who is in it, who s in it',
   character: 'character, role, part, dramatis personae, playing, as',
   /** Either a performer or a character. */
   person: 'name, who, track',
-  scene: 'scene, sc, scene no, sc no, act scene, act sc, act and scene, french scene, unit, beat',
+  scene: 'scene, sc, scene no, sc no, act scene, act sc, act and scene, french scene, unit, beat, appears in',
   title:
-    'title, song, musical no, dance, routine, item, sketch, skit, performance, programme, program, running order, turn',
+    'title, song, musical no, dance, routine, item, sketch, skit, performance, programme, program, running order, turn, segment',
   number: 'no, order, seq, sequence, id, slot, song no, item no, dance no',
   act: 'act, act no, half, section',
   page: 'page, pg, p, pp, page no, pg no, script page, page range, start page',
   length:
     'length, duration, dur, time, timing, running time, run time, runtime, run, last, how long, minute, min, second, sec',
   start: 'start, start time, start at, begin, clock, elapsed, cumulative, running total',
-  look: 'costume, look, outfit, wear, wearing, dress, costume no, look no, costume description, attire',
+  look: 'costume, look, outfit, wear, wearing, dress, costume no, look no, costume description, attire, dressed as, what they wear',
   pieces:
     'piece, garment, costume piece, costume item, description, detail, accessories, element, component, clothing, clothes, consist of',
   total: 'total, subtotal, grand total, sum, headcount',
@@ -64,7 +64,7 @@ function findTermOfWords(words: readonly string[]): ChartTerm | undefined {
   // A compound of known words: "Scene length", "Scene / Song", "Character / Actor".
   const terms = significantWords.map((word) => TERMS_BY_HEADING.get(word));
   if (terms.includes(undefined)) return undefined;
-  return terms.find((term) => term === 'length' || term === 'other') ?? terms[0];
+  return terms.filter((term) => term === 'length' || term === 'other').at(-1) ?? terms[0];
 }
 
 export function findChartTerm(heading: string): ChartTerm | undefined {
@@ -93,4 +93,9 @@ export function findIsPerformerFirst(heading: string): boolean | undefined {
   const terms = listWords(heading.replace(/[()[\]]/g, ' ')).map((word) => TERMS_BY_HEADING.get(word));
   if (!terms.includes('performer') || !terms.includes('character')) return undefined;
   return terms.indexOf('performer') < terms.indexOf('character');
+}
+
+/** True for a heading of a list of changes that a stage manager's running order has too. */
+export function isStagingHeading(heading: string): boolean {
+  return /\b(cue|q|lx|enter|entrance|exit|side|wing)s?\b/i.test(heading);
 }

@@ -1,5 +1,5 @@
 import { countBy, maxBy, partition } from 'es-toolkit/array';
-import { isAbsence, isMark, isMostly, isNumberMark, isSymbolMark } from './chartCells';
+import { isAbsence, isContinuation, isMark, isMostly, isNumberMark, isSymbolMark } from './chartCells';
 import { getColumn, type Grid } from './grid';
 import { findChartTerm, isPersonTerm, isPlotHeading } from './headingTerms';
 import { classifyRows, type MatrixRow, type RowType } from './matrixRows';
@@ -63,8 +63,9 @@ function getCellType(cells: readonly string[]): CellType {
 /** Each column has one vote, because a column of names is full where the scenes are sparse. */
 function getChartCellType(columns: readonly MatrixColumn[]): CellType {
   const types = columns
-    .filter((column) => column.cells.some(Boolean))
-    .map((column) => getCellType(column.cells));
+    .map((column) => column.cells.filter((cell) => cell !== '' && !isContinuation(cell)))
+    .filter((cells) => cells.length > 0)
+    .map(getCellType);
   const counts = countBy(types, (type) => type);
   return maxBy<CellType>(['symbol', 'text', 'number'], (type) => counts[type] ?? 0);
 }

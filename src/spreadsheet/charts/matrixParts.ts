@@ -1,4 +1,4 @@
-import { fillForward, isMark, isMostly } from './chartCells';
+import { fillForward, isMark, isMostly, resolveContinuations } from './chartCells';
 import { findChartTerm, isPlotHeading, type ChartTerm } from './headingTerms';
 import { MAX_NAME_COLUMN_COUNT, type MatrixColumn, type MatrixLayout } from './matrixLayout';
 import { guessIsPerformerFirst, readPairedLabels, type PartList } from './parts';
@@ -41,9 +41,7 @@ function readTwoColumns(first: MatrixColumn, second: MatrixColumn): PartList {
     ? isStatedFirst
     : guessIsPerformerFirst(fillForward(first.cells), second.cells);
   // A performer who comes first is written once for all their characters. After a character, a blank is not cast yet.
-  const performers = isPerformerFirst
-    ? fillForward(first.cells)
-    : fillForward(second.cells).map((name, index) => second.cells[index] && name);
+  const performers = isPerformerFirst ? fillForward(first.cells) : resolveContinuations(second.cells);
   const characters = isPerformerFirst ? second.cells : first.cells;
   return {
     parts: characters.map((character, index) => ({ performer: performers[index], character })),

@@ -300,3 +300,21 @@ test('numbered scenes across make a chart under any corner cell', () => {
   const proposal = proposeFromSheet('Henry V|Sc 1|Sc 2\nKit|Chorus|Boy\nTom|Nym|Gower');
   expect(listLookChanges(proposal)).toEqual(['Kit: Chorus > Boy', 'Tom: Nym > Gower']);
 });
+
+test.each(['Puck (enters late)', 'Puck*', 'QC', 'Changing'])('%p is not another look', (cell) => {
+  expect(listLookChanges(proposeFromSheet(`Actor|1|2|3\nKit|Puck|${cell}|Snug`))).toEqual([
+    'Kit: Puck > Snug',
+  ]);
+});
+
+test('a slash before a lowercase word is part of the look', () => {
+  expect(listLookChanges(proposeFromSheet('Actor|1|2\nKit|Black/white suit|Snug'))).toEqual([
+    'Kit: Black/white suit > Snug',
+  ]);
+});
+
+test('ditto marks that outnumber the looks are not marks of presence', () => {
+  expect(listLookChanges(proposeFromSheet('Actor|1|2|3|4\nKit|Puck|"||Snug\nTom|Flute|"|"|"'))).toEqual([
+    'Kit: Puck > Snug',
+  ]);
+});

@@ -66,7 +66,13 @@ function isList({ rows, nameRow, otherColumns }: MatrixLayout): boolean {
   );
   // Without a header row, the first row of a list would be taken for one.
   const isHeaderless = isNumberedScene(nameRow.cells[0]) && !isActName(nameRow.cells[0]);
-  return hasListRow || hasSceneColumn || isHeaderless || isPlotHeading(nameRow.cells[0]);
+  return (
+    hasListRow ||
+    hasSceneColumn ||
+    isHeaderless ||
+    isPlotHeading(nameRow.cells[0]) ||
+    isPlotHeading(rows[0].cells[0])
+  );
 }
 
 function isChart(
@@ -87,7 +93,10 @@ function isChart(
 
   const hasKnownCorner = nameRow.type !== 'unheaded' || nameRow.cells[0] === '';
   const isSparse = partCells.filter((cells) => cells.includes('')).length * 2 >= partCells.length;
-  const hasSceneNames = features.hasNumberedScenes || features.hasTypicalTitle || features.hasSceneDetails;
+  // A column headed "Actor" holds actors unless its cells look like scenes. Lengths beside it are then windows.
+  const isHeadedAsPeople = isTransposed && nameRow.type === 'person';
+  const hasSceneNames =
+    features.hasNumberedScenes || features.hasTypicalTitle || (features.hasSceneDetails && !isHeadedAsPeople);
   if (hasKnownCorner && (hasSceneNames || features.hasRepeatedLooks)) return true;
   return isSparse && (hasMarks || features.hasRepeatedLooks || isHeadedAsScenes(layout));
 }

@@ -60,6 +60,11 @@ test.each([
     'Scene|Actor|Change|Pim|Wren|Sol\n1.1|Kit|Rags > Gown|x||\n1.2|Kit|Gown > Rags||x|x',
   ],
   ['only numbers', 'Actor|Scene|Seconds\nKit|1|45\nKit|2|30\nTom|2|20'],
+  ['pages and one look', 'Page|Actor|Costume\n8|Kit|Rags\n19|Kit|Gown'],
+  ['one look put on twice', 'Scene|Actor|Costume|Length|Dresser\n1|Kit|Gown|45|Pim\n2|Kit|Gown|30|Pim'],
+  ['unknown headings and a window', 'Cue|Actor|Doffs|Dons|Length\nQ1|Kit|Rags|Gown|45\nQ2|Tom|Suit|Cape|70'],
+  ['unknown headings and no cue', 'Actor|Doffs|Dons|Length\nKit|Rags|Gown|45\nTom|Suit|Cape|70'],
+  ['songs and windows', 'Song|Dancer|Length\nSailors|Kit|0:45\nRobots|Tom|0:30\nSnow|Kit|1:00'],
   ['numbered steps', 'Actor|Cue|Step 1|Step 2|Step 3\nKit|Q1|Wig|Hat|\nKit|Q2|Wig|Boots|Wig'],
   [
     'steps under bare numbers',

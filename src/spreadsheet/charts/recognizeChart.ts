@@ -4,7 +4,7 @@ import { joinCharts, type Chart } from './chart';
 import { getFilledFraction } from './chartCells';
 import { readCostumePlot } from './costumePlotReader';
 import { findHeaderRow, splitBlocks, type Block, type SheetRows } from './grid';
-import { isPlotHeading } from './headingTerms';
+import { isPlotHeading, isStagingHeading } from './headingTerms';
 import { createListTable } from './listTable';
 import { readMatrix } from './matrixReader';
 import { readRunningOrder } from './runningOrderReader';
@@ -36,7 +36,8 @@ function readChart(rows: SheetRows): Chart | null {
   const headerRow = findHeaderRow(rows);
   if (!headerRow) return null;
   const isPlot = isPlotHeader(headerRow);
-  if (isPlot && headerRow.filter(isPlotHeading).length > 1) return null;
+  const changeHeadings = headerRow.filter((heading) => isPlotHeading(heading) && !isStagingHeading(heading));
+  if (isPlot && changeHeadings.length > 1) return null;
 
   const blocks = splitBlocks(rows);
   const merged = mergeRepeatedBlocks(blocks);
@@ -46,7 +47,7 @@ function readChart(rows: SheetRows): Chart | null {
   const isOneMatrix = merged && blocks.slice(1).every((block) => block.section === '');
   const charts = (isOneMatrix ? [merged] : blocks).map(readMatrix);
   if (!charts.every((chart) => chart !== null)) return null;
-  const chart = charts.length === 1 ? charts[0] : joinCharts(charts);
+  const chart = joinCharts(charts);
   const usedSceneCount = new Set(chart.appearances.map((appearance) => appearance.sceneIndex)).size;
   return usedSceneCount > 1 ? chart : null;
 }

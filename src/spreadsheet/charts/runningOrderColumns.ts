@@ -1,7 +1,8 @@
 import { isCastList } from './castLists';
 import { countDistinct, hasLookPairs, isMark, isMostly, isNumberMark } from './chartCells';
-import { isPersonTerm, isPlotHeading } from './headingTerms';
-import { findColumn, type ListColumn, type ListTable } from './listTable';
+import { isPersonTerm, isPlotHeading, isStagingHeading } from './headingTerms';
+import { findColumn, findLengthColumn, type ListColumn, type ListTable } from './listTable';
+import { hasSongLengths } from './sceneLengths';
 import { isNumberedScene } from './sceneNames';
 
 /** Under a heading as general as "Scene", this fraction of the rows must list several names. */
@@ -50,12 +51,17 @@ export function isListOfGroupChanges(
     otherColumns.some(({ term, cells }) => !isPersonTerm(term) && hasLookPairs(cells))
   )
     return true;
-  const plotHeadingCount = otherColumns.filter((column) => isPlotHeading(column.heading)).length;
+  const plotColumns = otherColumns.filter((column) => isPlotHeading(column.heading));
   const hasManyLists = listFraction >= MIN_LIST_FRACTION;
-  if (titleColumn.term === 'title') return plotHeadingCount > (hasManyLists ? 1 : 0);
+  if (titleColumn.term === 'title') {
+    const isTimedRecital = hasSongLengths(findLengthColumn(table)?.cells ?? []);
+    const isStaging = ({ heading, cells }: ListColumn): boolean =>
+      isTimedRecital && isStagingHeading(heading) && !isMostly(cells, (cell) => cell.includes(':'));
+    return plotColumns.filter((column) => !isStaging(column)).length > (hasManyLists ? 1 : 0);
+  }
   return (
     !hasManyLists ||
-    plotHeadingCount > 0 ||
+    plotColumns.length > 0 ||
     isPlotHeading(titleColumn.heading) ||
     findColumn(table, 'look') !== undefined
   );

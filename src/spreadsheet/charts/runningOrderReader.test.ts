@@ -75,3 +75,35 @@ test('a list of characters takes their performers from the brackets', () => {
   );
   expect(listLookChanges(proposal)).toEqual(['Kit: Puck > Snug']);
 });
+
+test.each([
+  ['only solos', 'Number|Length|Dancer\nSailors|2:00|Kit\nRobots|3:00|Tom\nSnow|2:30|Kit'],
+  ['a row for each dancer', 'Number|Length|Dancer\nSailors|2:00|Tom\n||Kit\nRobots|3:00|Ada\nSnow|2:30|Kit'],
+  [
+    'classes for titles',
+    'Class|Music length|Cast\nSailors|2:00|Kit, Tom\nRobots|3:00|Ada, Jo\nSnow|2:30|Kit',
+  ],
+  ['an unknown length heading', 'Sketch|Approx|Cast\nSailors|2:00|Kit, Tom\nRobots|3:00|Ada\nSnow|2:30|Kit'],
+  [
+    'remarks on lengths',
+    'Number|Length|Cast\nSailors|2:00 (approx)|Kit, Tom\nRobots|3 min?|Ada\nSnow|2:30|Kit',
+  ],
+  [
+    'lengths shown as times of day',
+    'Number|Length|Cast\nSailors|02:00:00 AM|Kit, Tom\nRobots|03:00:00 AM|Ada\nSnow|02:30:00 AM|Kit',
+  ],
+  ['lengths in the titles', 'Number|Cast\nSailors (2:00)|Kit, Tom\nRobots (3 min)|Ada\nSnow (2:30)|Kit'],
+  [
+    'cues and entrances',
+    'Number|Length|Cast|LX cue|Enter from|Exit to\nSailors|2:00|Kit, Tom|1|SL|SR\nRobots|3:00|Ada, Jo|5|SL|SL\nSnow|2:30|Kit|9|SR|SR',
+  ],
+])('a running order with %s gives the window', (_name, sheet) => {
+  expect(proposeFromSheet(sheet).content.changes).toMatchObject([
+    { performer: 'Kit', fromLook: 'Sailors', toLook: 'Snow', windowStartSec: 120, windowLengthSec: 180 },
+  ]);
+});
+
+test('a ditto mark repeats the cast', () => {
+  const proposal = proposeFromSheet('Number|Cast\nSailors|Kit, Tom\nRobots|"\nSnow|Ada, Jo');
+  expect(listLookChanges(proposal)).toEqual(['Kit: Sailors > Robots', 'Tom: Sailors > Robots']);
+});

@@ -1,6 +1,10 @@
 import { median } from 'es-toolkit/math';
-import { findHeadingUnit } from '../import/headers';
+import { formatClockWithHours } from '../../format/showClock';
+import { findHeadingUnit } from '../import/columns/headingText';
+import { extractTime } from '../import/times/annotatedTime';
+import { parseTimeOfDay } from '../import/times/timeOfDay';
 import { parseTimeText } from '../import/timeText';
+import { isMostly } from './chartCells';
 import { findChartTerm } from './headingTerms';
 
 /** A typical scene is shorter than this many minutes, and longer than this many seconds. */
@@ -10,6 +14,7 @@ const SECONDS_PER_HOUR = 3600;
 const MIN_CLOCK_VALUE_COUNT = 5;
 /** Read as minutes:seconds, the times of day 7:30 and 7:34 are only 4 s apart. */
 const MAX_TIME_OF_DAY_GAP_SEC = 10;
+const MIN_SONG_SEC = 100;
 
 type SceneLengths = { lengthsSec: (number | null)[]; problems: string[] };
 
@@ -30,7 +35,7 @@ function parseBareNumbers(texts: readonly string[], heading: string): SceneLengt
   const isMinutes = median(numbers.map(parseFloat)) <= MAX_TYPICAL_MINUTES;
   const isDotted = headingUnit === null && isMinutes && hasDottedSeconds(numbers);
   const lengthsSec = texts.map((text) => {
-    if (!isBareNumber(text)) return parseTimeText(text, null);
+    if (!isBareNumber(text)) return extractTime(text, null)?.minSec ?? null;
     const value = Number(text.replace(',', '.'));
     if (isDotted) return parseTimeText(value.toFixed(2).replace('.', ':'), null);
     return Math.round(value * (headingUnit ?? (isMinutes ? 60 : 1)));
@@ -72,8 +77,14 @@ function subtractStarts(startsSec: readonly (number | null)[], heading: string):
   };
 }
 
-/** Reads one length for each of `texts`. They may also be start times on the show clock. */
-export function readSceneLengths(texts: readonly string[], heading: string): SceneLengths {
+/** Reads one length for each of `cells`. They may also be start times on the show clock. */
+export function readSceneLengths(cells: readonly string[], heading: string): SceneLengths {
+  // No show starts in the small hours: LibreOffice shows a typed 2:25 as 02:25:00 AM.
+  const isShownAsTimeOfDay = isMostly(cells, (cell) => /^(12|0?[1-7]):\d\d:00 AM$/.test(cell));
+  const texts = cells.map((cell) => {
+    const seconds = isShownAsTimeOfDay && cell.endsWith('M') ? parseTimeOfDay(cell) : null;
+    return seconds === null ? cell : formatClockWithHours(seconds);
+  });
   const parsed = parseBareNumbers(texts, heading);
   const knownSec = parsed.lengthsSec.filter((lengthSec) => lengthSec !== null);
   const hasTimeOfDay = texts.some((text) => /\d ?[ap]\.?m\b/i.test(text));
@@ -89,4 +100,9 @@ export function readSceneLengths(texts: readonly string[], heading: string): Sce
       seconds !== null && /^([01]?\d|2[0-3]):\d\d:00$/.test(texts[index]) ? seconds / 60 : seconds,
     ),
   };
+}
+
+/** True if most of `cells` are as long as a song, which few windows are. */
+export function hasSongLengths(cells: readonly string[]): boolean {
+  return isMostly(cells, (cell) => (extractTime(cell, null)?.minSec ?? 0) >= MIN_SONG_SEC);
 }

@@ -39,10 +39,13 @@ function inferSections(names: readonly string[]): string[] {
   return fillForward(actNumbers.map((number) => (isConsecutive && number ? `Act ${number}` : '')));
 }
 
-/** An interval often carries its length in its name: "Interval (20 min)". */
-function getLengthText({ name, length }: SceneCells): string {
-  if (length !== '' || !isIntervalName(name)) return length;
-  return /\d{1,3}(:\d\d|[- ]?min)/i.exec(name)?.[0].replace('-', ' ') ?? '';
+/** A name can carry the length: "Interval, 20 min" or "1.1 (3:00)". */
+function extractLength({ name, length }: SceneCells): Pick<SceneCells, 'name' | 'length'> {
+  if (length !== '') return { name, length };
+  if (isIntervalName(name))
+    return { name, length: /\d{1,3}(:\d\d|[- ]?min)/i.exec(name)?.[0].replace('-', ' ') ?? '' };
+  const match = /\s?[(\n](\d{1,3}(?::\d\d| ?mins?| minutes?))\)?$/i.exec(name);
+  return match ? { name: name.slice(0, match.index), length: match[1] } : { name, length };
 }
 
 function describeUntimedScenes(scenes: readonly Scene[], lastUsedIndex: number): string[] {
@@ -67,7 +70,12 @@ export function buildSceneList(
     ),
   );
   const kept = entries
-    .map((entry, entryIndex) => ({ ...entry, entryIndex, section: acts[entryIndex] || section }))
+    .map((entry, entryIndex) => ({
+      ...entry,
+      ...extractLength(entry),
+      entryIndex,
+      section: acts[entryIndex] || section,
+    }))
     .filter(
       (entry) =>
         entry.isUsed || (entry.name !== '' && !isActHeading(entry) && findChartTerm(entry.name) !== 'total'),
@@ -75,7 +83,10 @@ export function buildSceneList(
   const names = kept.map((entry) => entry.name.replace(/\s+/g, ' '));
   const isRestarting = section !== '' || countDistinct(names) < names.length;
   const inferredSections = inferSections(names);
-  const { lengthsSec, problems } = readSceneLengths(kept.map(getLengthText), lengthHeading);
+  const { lengthsSec, problems } = readSceneLengths(
+    kept.map((entry) => entry.length),
+    lengthHeading,
+  );
   const scenes = kept.map((entry, index) => ({
     name:
       (isRestarting ? qualifySceneName(entry.section, names[index]) : names[index]) || `Scene ${index + 1}`,

@@ -3,7 +3,7 @@ import type { Production } from '../../production/schema';
 import { formatFlag } from './changeRows';
 
 /** `widths` are in characters, by heading. */
-export type RecordSheet = { name: string; widths: Record<string, number>; rows: (string | number)[][] };
+type RecordSheet = { name: string; widths: Record<string, number>; rows: (string | number)[][] };
 
 export function buildRecordSheets(production: Production): RecordSheet[] {
   const getAreaName = (id: string | null): string => getRecordName(production, 'area', id);

@@ -5,14 +5,27 @@ export const MISSING_FORMULA_VALUE = '#NO VALUE!';
 
 const ORDINAL = 'first|second|third|fourth|fifth|1st|2nd|3rd|[45]th';
 const NUMBER = String.raw`\d+|[ivx]+\b|[a-h]$|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b`;
-const ACT_PATTERN = new RegExp(
-  String.raw`^\W*(?:(?:act|akt|acte|part|half)(?:\W+|(?=\d))(?:${NUMBER}|the (?:${ORDINAL}))|(?:${ORDINAL}) (?:half|act|part)\b|(?:prologue|epilogue) ?[-–—:(]|(?:prologue|epilogue|pre.?show|post.?show|curtain calls?|bows|finale|encore)\W*$)`,
-  'i',
-);
+const ACT_FORMS = [
+  String.raw`(?:act|akt|acte|part|half)(?:\W+|(?=\d))(?:${NUMBER}|the (?:${ORDINAL}))`,
+  String.raw`(?:${ORDINAL}) (?:half|act|part)\b`,
+  String.raw`(?:prologue|epilogue) ?[-–—:(]`,
+  String.raw`(?:act|prologue|epilogue|pre.?show|post.?show|curtain calls?|bows|finale|encore)\W*$`,
+];
+const ACT_PATTERN = new RegExp(String.raw`^\W*(?:${ACT_FORMS.join('|')})`, 'i');
 const SCENE_PATTERN = new RegExp(String.raw`^\W*(?:scene|sc)\W*(?:${NUMBER})`, 'i');
 
+const PLACEHOLDERS = [
+  '[-–—?_.…/]{1,30}',
+  String.raw`n/a|n\.a|nil|null|unknown|unassigned`,
+  String.raw`t\.?b\.?[acd]|to be (confirmed|decided|cast|assigned)`,
+  '(nobody|no[ -]one)( yet)?',
+  '(no|none|not)( dressers?| help)?( needed| required| assigned)?( yet)?',
+  'yes|needed|needs? (one|someone|a dresser)',
+];
+const PLACEHOLDER_PATTERN = new RegExp(String.raw`^[([]?(${PLACEHOLDERS.join('|')})[.?!]{0,9}[)\]]?$`, 'i');
+
 /** Matches a bracketed group, which may contain another. */
-const BRACKETS_PATTERN = / ?(?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\]|\{[^{}]*\})/g;
+const BRACKETS_PATTERN = / ?(?:\([^()]*(?:\([^()]*\)[^()]*){0,9}\)|\[[^[\]]*\]|\{[^{}]*\})/g;
 
 export function isSameText(first: string, second: string): boolean {
   return first === second || normalizeName(first) === normalizeName(second);
@@ -31,21 +44,11 @@ export function isDitto(text: string): boolean {
 
 /** True for text that stands in for a name. As a record, "TBC" would cause false conflicts. */
 export function isPlaceholder(text: string): boolean {
-  return (
-    /^[([]?([-–—?_.…/]{1,30}|n\/a|n\.a|none|nil|null|(nobody|no[ -]one)( yet)?|yes|needed|needs? (one|someone|a dresser)|t\.?b\.?[acd]|unknown|unassigned|to be (confirmed|decided|cast|assigned)|(no|none|not)( dressers?| help)?( needed| required| assigned)?( yet)?)[.?!]{0,9}[)\]]?$/i.test(
-      text,
-    ) ||
-    isDitto(text) ||
-    isFormulaError(text)
-  );
+  return PLACEHOLDER_PATTERN.test(text) || isDitto(text) || isFormulaError(text);
 }
 
 export function isActHeading(text: string): boolean {
   return ACT_PATTERN.test(text);
-}
-
-function isSceneHeading(text: string): boolean {
-  return SCENE_PATTERN.test(text);
 }
 
 export function isIntervalHeading(text: string): boolean {
@@ -55,7 +58,7 @@ export function isIntervalHeading(text: string): boolean {
 }
 
 export function isSectionHeading(text: string): boolean {
-  return isActHeading(text) || isSceneHeading(text) || isIntervalHeading(text);
+  return isActHeading(text) || SCENE_PATTERN.test(text) || isIntervalHeading(text);
 }
 
 /** Reads a yes-or-no cell. An empty cell is false. Returns null for any other text. */

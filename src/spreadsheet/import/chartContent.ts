@@ -76,8 +76,7 @@ export function readCharts(
   const charts = uniq(chartSheets.flatMap((sheet) => sheet.chart ?? []));
   if (charts.length === 0) return null;
   chartSheets.forEach(reportFormatting);
-  const joinedChart = charts.length === 1 ? charts[0] : joinCharts(charts);
-  const chart = mergePerformers(applyCasting(joinedChart, readCasting(sheets)), existingNames, log);
+  const chart = mergePerformers(applyCasting(joinCharts(charts), readCasting(sheets)), existingNames, log);
   const proposal = proposeChartChanges(chart, answers);
   const records = concatRecords([proposal.content.records, readRecordSheets(sheets, false)]);
   return { chart, proposal: { ...proposal, content: { ...proposal.content, records } } };

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Chart } from '../charts/chart';
+import { MAX_SCENE_COUNT } from '../charts/chartLimits';
 import { recognizeChart } from '../charts/recognizeChart';
 import { isSectionHeading } from './cellText';
 import { resolveLayout } from './columns/sheetLayout';
@@ -7,15 +8,12 @@ import { MAX_COLUMN_COUNT, type Table } from './table';
 
 /** A look that is merged across several scenes is worn in each. A merged title or heading starts its row. */
 function fillWideMerges({ rows, wideMerges = [] }: Table): string[][] {
-  const filledRows = [...rows];
+  if (wideMerges.length === 0 || rows.length > MAX_SCENE_COUNT) return rows;
+  const filledRows = rows.map((cells) => [...cells]);
   for (const { startRow, startCol, endCol } of wideMerges) {
     const cells = filledRows[startRow] ?? [];
     if (!cells[startCol] || cells.findIndex(Boolean) === startCol || endCol >= MAX_COLUMN_COUNT) continue;
-    filledRows[startRow] = [
-      ...cells.slice(0, startCol),
-      ...Array<string>(endCol - startCol + 1).fill(cells[startCol]),
-      ...cells.slice(endCol + 1),
-    ];
+    for (let index = startCol + 1; index <= endCol; index += 1) cells[index] = cells[startCol];
   }
   return filledRows;
 }

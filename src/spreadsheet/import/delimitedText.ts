@@ -13,6 +13,7 @@ import {
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 50_000;
+const MARKDOWN_RULE_PATTERN = /^[\s|:+=-]*$|^\|?( ?:?-{3,}:? ?\|){2}/;
 const TABLE_NAME = 'Sheet 1';
 
 /** True if the text between two quotation marks is several cells, so that the marks are literal. */
@@ -68,7 +69,7 @@ function chooseDelimiter(sample: string): string {
 }
 
 function stripMarkdown(row: string[], hasLeadingPipe: boolean): string[] {
-  if (row.every((cell) => /^[\s:+=-]*$/.test(cell))) return [];
+  if (MARKDOWN_RULE_PATTERN.test(row.join('|'))) return [];
   return row.slice(hasLeadingPipe && row.length > 1 ? 1 : 0).map((cell) =>
     cell
       .replace(/\*\*|__|`|^#+ /g, '')

@@ -3,13 +3,13 @@ import { joinParts, truncateText } from '../../format/text';
 const MAX_QUOTED_LENGTH = 60;
 
 /** `sheetName` is empty in a file with one sheet. */
-export type SourceLocation = { sheetName?: string; rowNumber?: number; heading?: string };
+type SourceLocation = { sheetName?: string; rowNumber?: number; heading?: string };
 
 /** A blocking problem prevents the import, because it would lose data. */
 export type ImportProblem = SourceLocation & { message: string; isBlocking?: boolean };
 
 /** A row that holds no part of a change, such as a title. `reason` completes "Left out as". */
-export type SkippedRow = SourceLocation & { reason: string; text: string };
+type SkippedRow = SourceLocation & { reason: string; text: string };
 
 export type QuestionOption<Value extends string = string> = { value: Value; label: string };
 

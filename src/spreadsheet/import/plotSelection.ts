@@ -2,6 +2,7 @@ import { difference, intersection, maxBy, orderBy, uniq } from 'es-toolkit/array
 import { isMajority } from '../majority';
 import { isSectionHeading } from './cellText';
 import { DRESSING_FIELDS, WINDOW_FIELDS, type ColumnField } from './columns/columnFields';
+import { MIN_CERTAIN_SCORE } from './columns/columnGuess';
 import { resolveLayout } from './columns/sheetLayout';
 import type { Table } from './table';
 
@@ -44,6 +45,17 @@ function scorePlot(table: Table): number {
 
 export function isLikelyPlot(table: Table): boolean {
   return scorePlot(table) >= MIN_PLOT_SCORE;
+}
+
+/** True for a sheet that cannot also be read as a chart. */
+export function isCertainPlot(table: Table): boolean {
+  const { columns, guesses } = resolveLayout(table);
+  const { format, hasField } = columns;
+  const hasCueOrWindow = guesses.some(
+    ({ field, score }) =>
+      (field === 'cueLabel' || WINDOW_FIELDS.includes(field)) && score > MIN_CERTAIN_SCORE,
+  );
+  return format !== 'other' || (hasField('fromLook') && hasField('toLook') && hasCueOrWindow);
 }
 
 /** True if `table` is another part of the plot in `main`, such as its next act. */

@@ -2,8 +2,7 @@ import { memoizeByIdentity } from '../../production/memoize';
 import type { Chart } from '../charts/chart';
 import { isSectionHeading } from './cellText';
 import { recognizePerformerSheets, recognizeSheetChart } from './chartSheets';
-import { resolveLayout } from './columns/sheetLayout';
-import { isLikelyPlot, listColumnFields, selectPlots } from './plotSelection';
+import { isCertainPlot, isLikelyPlot, listColumnFields, selectPlots } from './plotSelection';
 import { findRecordSheetLayout, type RecordSheetLayout } from './records/recordSheetLayout';
 import type { Table } from './table';
 
@@ -36,8 +35,7 @@ function analyzeSheet(table: Table, isOnlySheet: boolean): SheetAnalysis {
   const isRecordList =
     recordLayout !== null &&
     (!recordLayout.hasOtherColumns || recordLayout.type === 'walks' || !isLikelyPlot(table));
-  const isExported = resolveLayout(table).columns.format !== 'other';
-  const chart = isRecordList || isExported ? null : recognizeSheetChart(table);
+  const chart = isRecordList || isCertainPlot(table) ? null : recognizeSheetChart(table);
   return { table, chart, recordLayout, role: isRecordList && !table.isHidden ? 'records' : 'unused' };
 }
 

@@ -12,11 +12,22 @@ const BRACKETED_HELPER_PATTERN = /\((?:with |w\/ ?|and |[+&] ?)([A-Z][^()]*)\)/g
 const DUTY_PATTERN =
   /^(lead|main|assist|second|wig|hair|hat|make-?up|mic|shoe|boot|coat|jacket|dress|gown|costume|top|bottom|zip|prop)s?$/i;
 
+const MAX_SELF_TEXT_LENGTH = 80;
+const SELF_PHRASES = [
+  '(dress(es)? |by |does it |actor )?(her|him|them|my)?sel(f|ves)([ -]?(change[ds]?|dress(es|ed|ing)?))?',
+  '(on |does )?((her|his|their) )?own( change)?',
+  'solo|alone|unassisted|unaided|independent|diy',
+  'performer|actor( does it| only)?',
+  '(none|no dressers?|no help) (needed|required)',
+];
+const SELF_PATTERN = new RegExp(
+  String.raw`^\W*((none|no dresser|n/a)\W+)?(${SELF_PHRASES.join('|')})(\W+no dresser)?\W*$`,
+  'i',
+);
+
 /** True for text that says that the performer needs no dresser. */
 export function isSelfText(text: string): boolean {
-  return /^\W*((none|no dresser|n\/a)\W+)?((dress(es)? |by |does it |actor )?(her|him|them|my)?sel(f|ves)([ -]?(change[ds]?|dress(es|ed|ing)?))?|(on )?((her|his|their) )?own|solo|alone|unassisted|unaided|independent|diy|actor|performer|(none|no dressers?|no help) (needed|required)|actor (does it|only)|does ((her|his|their) )?own( change)?)(\W+no dresser)?\W*$/i.test(
-    text.slice(0, 80),
-  );
+  return SELF_PATTERN.test(text.slice(0, MAX_SELF_TEXT_LENGTH));
 }
 
 /** Splits a list of people. Text in brackets stays with the name before it. */
@@ -31,6 +42,16 @@ function removeTrailingDuty(name: string): string {
   return spaceIndex > 0 && /^[a-z]/.test(lastWord) && DUTY_PATTERN.test(lastWord)
     ? name.slice(0, spaceIndex)
     : name;
+}
+
+/** Splits "Pim: wig" or "Wig: Pim" in two, without anything in brackets. */
+function splitDuty(text: string): string[] {
+  if (isSelfText(text)) return [text];
+  const plainText = removeBrackets(text).replace(/[([].*|(?<=\w)[?*!]+$/, '');
+  return plainText
+    .trim()
+    .split(DUTY_SEPARATOR_PATTERN)
+    .map((part) => part.trim());
 }
 
 /** `hasRemark` is true if the text holds more than the names, such as duties. */
@@ -51,14 +72,7 @@ export function splitDressers(text: string, isDresser: (name: string) => boolean
     let previousDuty = '';
     // A closing bracket also ends a name: "Pim (wig) Wren (boots)".
     for (const part of splitNames(line.replace(/([)\]]) (?=[A-Z])/g, '$1, '))) {
-      const plainText = isSelfText(part)
-        ? part
-        : removeBrackets(part)
-            .replace(/[([].*|(?<=\w)[?*!]+$/, '')
-            .trim();
-      const [first, duty = ''] = isSelfText(part)
-        ? [part]
-        : plainText.split(DUTY_SEPARATOR_PATTERN).map((word) => word.trim());
+      const [first, duty = ''] = splitDuty(part);
       const isCapitalizedAfterDuty = /^[a-z]/.test(previousDuty) && /^[^a-z]/.test(first);
       if (duty !== '') names.push(DUTY_PATTERN.test(first) ? duty : first);
       else if (previousDuty === '' || isDresser(first) || isCapitalizedAfterDuty) names.push(first);

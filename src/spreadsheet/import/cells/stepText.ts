@@ -2,7 +2,7 @@ import { splitOutsideBrackets } from '../cellText';
 import { TIME_PATTERN_SOURCE } from '../times/annotatedTime';
 
 /** Bounds the backtracking of the patterns. Fifty valid steps are shorter. */
-const MAX_LIST_LENGTH = 8000;
+const MAX_STEP_LIST_LENGTH = 8000;
 
 const TIME = String.raw`(?:(?:~|about |approx\.? ?|c\. ?)?(?:\d+[-–])?${TIME_PATTERN_SOURCE})`;
 const TIME_PATTERN = new RegExp(String.raw`(?<![\w:]|\d[./])${TIME}`, 'gi');
@@ -39,7 +39,7 @@ const TOTAL_LABEL_PATTERN = new RegExp(
 export type StepText = { description: string; durationText: string };
 
 export function countTimes(text: string): number {
-  return /\d/.test(text) ? (text.slice(0, MAX_LIST_LENGTH).match(TIME_PATTERN)?.length ?? 0) : 0;
+  return /\d/.test(text) ? (text.slice(0, MAX_STEP_LIST_LENGTH).match(TIME_PATTERN)?.length ?? 0) : 0;
 }
 
 /** True for "Pins (4)", where the number could be seconds. */
@@ -106,7 +106,7 @@ function splitItems(line: string): string[] {
 
 /** Splits a cell that lists steps, each with an optional time: "Wig (8s), Boots (5s)" or "1. Wig - 8s". */
 export function splitSteps(text: string): StepText[] {
-  if (text.length > MAX_LIST_LENGTH) return [{ description: text, durationText: '' }];
+  if (text.length > MAX_STEP_LIST_LENGTH) return [{ description: text, durationText: '' }];
   const lines = splitOutsideBrackets(text.replace(/[^\S\n]+/g, ' '), LINE_SEPARATOR_PATTERN).map((line) =>
     line.replace(LIST_MARKER_PATTERN, '').replace(/,$/, ''),
   );

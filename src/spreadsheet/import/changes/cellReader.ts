@@ -31,7 +31,9 @@ export class CellReader {
   private createCell(rowNumber: number, heading: string, text: string): Cell {
     const { format } = this.context.columns;
     if (format === 'appCsv') return { rowNumber, heading, text: unescapeFormula(text), isLiteral: true };
-    const literalText = format === 'appWorkbook' ? unquoteLiteral(text) : null;
+    if (format === 'other')
+      return { rowNumber, heading, text: text.replaceAll('\u00A0', ' '), isLiteral: false };
+    const literalText = unquoteLiteral(text);
     return { rowNumber, heading, text: literalText ?? text, isLiteral: literalText !== null };
   }
 

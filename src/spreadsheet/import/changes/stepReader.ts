@@ -26,16 +26,11 @@ function readStep(
   durationCell: Cell,
   parse: TimeParser,
 ): NamedStep {
-  if (!descriptionCell.isLiteral && countTimes(descriptionCell.text) > 0)
-    reader.reportProblem(
-      descriptionCell,
-      `The time inside ${quoteText(descriptionCell.text)} is not counted.`,
-    );
-  else if (!descriptionCell.isLiteral && durationCell.text === '' && hasTrailingNumber(descriptionCell.text))
-    reader.reportProblem(
-      descriptionCell,
-      `The number in ${quoteText(descriptionCell.text)} is not counted as a time.`,
-    );
+  const { text, isLiteral } = descriptionCell;
+  if (!isLiteral && countTimes(text) > 0)
+    reader.reportProblem(descriptionCell, `The time inside ${quoteText(text)} is not counted.`);
+  else if (!isLiteral && durationCell.text === '' && hasTrailingNumber(text))
+    reader.reportProblem(descriptionCell, `The number in ${quoteText(text)} is not counted as a time.`);
   return {
     description: reader.readLabel(descriptionCell, MAX_LENGTH.stepDescription),
     durationSec: reader.readTime(durationCell, parse, STEP_DURATION_RANGE, 'maxSec'),

@@ -1,12 +1,12 @@
 import { orderBy } from 'es-toolkit/array';
 import { isMajority } from '../../majority';
-import { normalizeHeading } from '../headers';
 import { splitClockRange } from '../times/clockCell';
 import { findCellType, type CellType } from './cellTypes';
 import { COLUMN_FIELDS, type ColumnField } from './columnFields';
 import { findGuess, type ColumnGuess } from './columnGuess';
 import type { Row } from './columns';
 import { listHeadingMatches } from './headingMatches';
+import { normalizeHeading } from './headingText';
 import { resolveLookColumns } from './lookColumns';
 import { resolveStepColumns } from './stepColumns';
 import { resolveWindowColumns } from './windowColumns';

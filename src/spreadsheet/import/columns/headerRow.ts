@@ -1,9 +1,8 @@
 import { maxBy } from 'es-toolkit/array';
 import { joinParts, truncateText } from '../../../format/text';
 import { isSectionHeading } from '../cellText';
-import { isUnitText } from '../headers';
-import { isEmptyRow } from '../table';
 import { findExactField, isKnownHeading } from './headingMatches';
+import { isUnitText } from './headingText';
 
 export const MAX_HEADER_ROW_INDEX = 40;
 /** The `rowIndex` of a table whose first row is data. */
@@ -100,7 +99,7 @@ export function readHeader(rows: Rows, rowIndex: number): Header {
   );
   if (isSubheaderRow(below, cells))
     return { rowIndex, rowCount: 2, headings: combineHeaderRows(cells, below) };
-  if (!isEmptyRow(above) && !above.some(isSectionHeading) && above.some(isKnownHeading)) {
+  if (above.some(isKnownHeading) && !above.some((text) => isSectionHeading(text) && !isKnownHeading(text))) {
     const headings = combineHeaderRows(above, cells);
     if (scoreHeaderRow(headings) >= scoreHeaderRow(cells) + 1)
       return { rowIndex: rowIndex - 1, rowCount: 2, headings };

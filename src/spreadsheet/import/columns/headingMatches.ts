@@ -1,15 +1,15 @@
 import { maxBy, uniq } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import { removeBrackets } from '../cellText';
-import { normalizeHeading } from '../headers';
 import type { CellType } from './cellTypes';
 import type { ColumnField } from './columnFields';
 import { HEADING_RULES } from './headingRules';
+import { normalizeHeading } from './headingText';
 
 const MAX_HEADING_LENGTH = 60;
 const UNIT_SUFFIX_PATTERN = / (in )?((h+ )?m+ ss?|h+ mm|min sec|s|sec|second|min|minute)$/;
 
-export type HeadingMatch = { field: ColumnField; score: number; isExact: boolean; cellTypes?: CellType[] };
+type HeadingMatch = { field: ColumnField; score: number; isExact: boolean; cellTypes?: CellType[] };
 
 /** Compiled on first use, since Hermes compiles a pattern as soon as it is constructed. */
 const getPatterns = once(() => {

@@ -25,7 +25,7 @@ import {
  * A score from 1 to 100 that ranks rival columns, a pattern for a whole normalized heading, and the cell
  * types that the rule is limited to. A pattern that contains `.*` matches by keyword.
  */
-export type HeadingRule = [score: number, pattern: string, cellTypes?: CellType[]];
+type HeadingRule = [score: number, pattern: string, cellTypes?: CellType[]];
 
 const NUMBERS: CellType[] = ['integer', 'decimal'];
 const DURATIONS: CellType[] = ['duration', 'empty', ...NUMBERS];
@@ -137,7 +137,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
       `${FROM} ${LOOK}|${LOOK} ${FROM}|${LOOK_VERB} (from|out of|out|off)( ${LOOK})?|(exit|leave|start|begin) (as|in|wearing)`,
     ],
     [95, `${FROM} ${CHARACTER}|${CHARACTER} ${FROM}`],
-    [80, 'from|out of|(was |currently |now )?wearing|remove|removing|strip|was'],
+    [80, 'from|out of|(is |was |currently |now )?wearing|remove|removing|strip|was'],
     [70, 'off|out|before|old|current|outgoing', NAMES],
     [
       60,
@@ -174,7 +174,7 @@ export const HEADING_RULES: Record<Exclude<ColumnField, 'unmapped'>, HeadingRule
     [60, `${LOCATION}|stage side|side of stage|sl sr|sr sl`],
     [45, matchKeyword('location', `${SCENE}|set|story|${EXIT}|${ENTRANCE}|${LOOK}`)],
     [35, 'dressing room'],
-    [25, matchKeyword('\\w+', `${EXIT}|${ENTRANCE}|set|strike|prop`), LOCATIONS],
+    [25, matchKeyword('\\w+', `${EXIT}|${ENTRANCE}|set|strike|prop|mic`), LOCATIONS],
   ],
   exitArea: [
     [100, `${EXIT} ${SIDE}|side ${EXIT}`],

@@ -1,7 +1,6 @@
 import { memoizeByIdentity } from '../../../production/memoize';
 import { CSV_COLUMNS } from '../../csvFormat';
 import { CHANGE_COLUMNS } from '../../workbookFormat';
-import { normalizeHeading } from '../headers';
 import { readTableBody, type TableBody } from '../rows/tableBody';
 import type { Table } from '../table';
 import { COLUMN_FIELDS, type ColumnField } from './columnFields';
@@ -10,6 +9,7 @@ import { createColumns, type Columns, type SheetFormat } from './columns';
 import { guessFields } from './guessFields';
 import { findHeaderRowIndex, readHeader } from './headerRow';
 import { findExactField } from './headingMatches';
+import { normalizeHeading } from './headingText';
 
 /** The user's corrections to a layout. `fields` is keyed by column index. */
 export type LayoutChoices = { headerRowIndex?: number; fields?: Record<number, ColumnField> };

@@ -7,7 +7,7 @@ import { isPlaceholder } from '../cellText';
 import type { Row } from '../columns/columns';
 import { quoteText, type ImportLog } from '../importLog';
 
-export type RecordSheetContext = {
+type RecordSheetContext = {
   headings: readonly string[];
   columnIndexes: Record<string, number>;
   /** True in a workbook that the app wrote, where "TBC" can be a name. */

@@ -5,7 +5,7 @@ import { fieldSchemas } from '../../../production/fieldSchemas';
 import { MAX_LENGTH } from '../../../production/limits';
 import { isDitto, parseFlag } from '../cellText';
 import type { Row } from '../columns/columns';
-import { findHeadingUnit } from '../headers';
+import { findHeadingUnit } from '../columns/headingText';
 import type { ImportLog } from '../importLog';
 import { isEmptyRow, type Table } from '../table';
 import { extractTime } from '../times/annotatedTime';

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import type { NamedRecords } from '../../../edits/namedRecords';
 import { removeBrackets } from '../cellText';
-import { normalizeHeading } from '../headers';
+import { normalizeHeading } from '../columns/headingText';
 import type { Table } from '../table';
 
 export type RecordSheetType = keyof NamedRecords;

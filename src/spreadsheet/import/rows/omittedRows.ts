@@ -1,13 +1,17 @@
 import { sumBy } from 'es-toolkit/math';
 import { formatList, joinParts } from '../../../format/text';
 import { isExportedRow, type Columns, type Row } from '../columns/columns';
-import { quoteText } from '../importLog';
 import type { SheetContext } from '../sheetContext';
 import { parseTimeText } from '../timeText';
 import { getGroupText, type RowGroup } from './rowGroups';
+import { isStruckRow, removeStruckText } from './struckRows';
+
+const CUT_PATTERN = /^\W*(cut|deleted|cancell?ed)( (at|in) \w+)?\W*$|\(cut\)$/i;
 
 /** `state` completes both "Row 4 is" and "left out as". */
 type Omission = { id: string; state: string; rows: readonly Row[]; isLikely: boolean };
+
+type OmissionFinder = (groups: readonly RowGroup[], columns: Columns) => Omission;
 
 /** Asks whether to leave `rows` out. Leaving out the first row of a change leaves out the whole change. */
 function omitRows(
@@ -39,34 +43,8 @@ function omitRows(
   });
 }
 
-function isStruckCell({ cells, struckCells }: Row, index: number): boolean {
-  return cells[index] !== '' && cells[index] === struckCells?.[index];
-}
-
-/** A row is struck if its cue, its performer or most of its cells are. */
-function isStruckRow(row: Row, { fields }: Columns): boolean {
-  if (!row.struckCells) return false;
-  const struckFields = fields.filter((_, index) => index < row.cells.length && isStruckCell(row, index));
-  const filledCount = row.cells.filter(Boolean).length - (row.mergedIndexes?.length ?? 0);
-  return (
-    struckFields.includes('cueLabel') ||
-    struckFields.includes('performer') ||
-    struckFields.length * 2 > filledCount
-  );
-}
-
-/** Empties and reports the struck cells of a row that is not struck as a whole. */
-function removeStruckText(row: Row, { columns, log }: SheetContext): Row {
-  if (!row.struckCells || isStruckRow(row, columns)) return row;
-  row.struckCells.forEach((text, index) => {
-    if (text !== '')
-      log.reportProblem({
-        rowNumber: row.number,
-        heading: columns.headings[index],
-        message: `${quoteText(text)} is struck through, so it is left out.`,
-      });
-  });
-  return { ...row, cells: row.cells.map((text, index) => (isStruckCell(row, index) ? '' : text)) };
+function createRowFinder(isMatch: (row: Row) => boolean, question: Omit<Omission, 'rows'>): OmissionFinder {
+  return (groups) => ({ ...question, rows: groups.flatMap((group) => group.rows.filter(isMatch)) });
 }
 
 /** Two equal rows can be two changes, unless they have a time or both looks. */
@@ -128,34 +106,20 @@ function findUnlabelledTotals(groups: readonly RowGroup[], columns: Columns): Om
 /** Accounts for rows that are struck through, hidden, marked as cut, repeated or a sum. */
 export function resolveDoubtfulRows(allGroups: RowGroup[], context: SheetContext): RowGroup[] {
   const { columns, table } = context;
+  const isStruck = (row: Row): boolean => isStruckRow(row, columns);
+  const isHidden = (row: Row): boolean => table.hiddenRowIndexes?.has(row.number - 1) ?? false;
+  const isCut = (row: Row): boolean =>
+    columns.format === 'other' && row.cells.some((text) => text !== '' && CUT_PATTERN.test(text));
+  const finders: OmissionFinder[] = [
+    createRowFinder(isStruck, { id: 'struck', state: 'struck through', isLikely: true }),
+    // A filter hides rows too, and a change that is missing does more harm than one too many.
+    createRowFinder(isHidden, { id: 'hidden', state: 'hidden', isLikely: false }),
+    createRowFinder(isCut, { id: 'cut', state: 'marked as cut', isLikely: false }),
+    findRepeatedChanges,
+    findRepeatedSteps,
+    findUnlabelledTotals,
+  ];
   let groups = allGroups;
-  const omitMatches = (
-    id: string,
-    state: string,
-    isLikely: boolean,
-    isMatch: (row: Row) => boolean,
-  ): void => {
-    groups = omitRows(
-      groups,
-      { id, state, isLikely, rows: groups.flatMap((group) => group.rows.filter(isMatch)) },
-      context,
-    );
-  };
-  omitMatches('struck', 'struck through', true, (row) => isStruckRow(row, columns));
-  // A filter hides rows too, and a change that is missing does more harm than one too many.
-  omitMatches('hidden', 'hidden', false, (row) => table.hiddenRowIndexes?.has(row.number - 1) ?? false);
-  omitMatches(
-    'cut',
-    'marked as cut',
-    false,
-    (row) =>
-      columns.format === 'other' &&
-      row.cells.some(
-        (text) => text !== '' && /^\W*(cut|deleted|cancell?ed)( (at|in) \w+)?\W*$|\(cut\)$/i.test(text),
-      ),
-  );
-  groups = omitRows(groups, findRepeatedChanges(groups, columns), context);
-  groups = omitRows(groups, findRepeatedSteps(groups, columns), context);
-  groups = omitRows(groups, findUnlabelledTotals(groups, columns), context);
+  for (const findOmission of finders) groups = omitRows(groups, findOmission(groups, columns), context);
   return groups.map((group) => ({ ...group, rows: group.rows.map((row) => removeStruckText(row, context)) }));
 }

@@ -58,7 +58,7 @@ function isSameName(first: string, second: string): boolean {
 }
 
 /** True when `row` adds a step or details to the change that starts at `firstRow`. */
-function isContinuation(row: Row, firstRow: Row, columns: Columns): boolean {
+function continuesChange(row: Row, firstRow: Row, columns: Columns): boolean {
   if (!hasStep(row, columns))
     return row.cells.every(
       (cell, index) =>
@@ -78,7 +78,7 @@ export function groupRows(scopedRows: readonly ScopedRow[], columns: Columns): R
     // A cue order reunites the steps of a change after the sheet has been sorted by another column.
     const cueOrder = columns.getText(row, 'cueOrder');
     const group = groupsByCueOrder.get(cueOrder) ?? groups.at(-1);
-    if (group && (group.scope === scope || cueOrder !== '') && isContinuation(row, group.rows[0], columns)) {
+    if (group && (group.scope === scope || cueOrder !== '') && continuesChange(row, group.rows[0], columns)) {
       group.rows.push(row);
       continue;
     }

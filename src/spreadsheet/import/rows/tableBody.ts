@@ -3,7 +3,7 @@ import { MAX_CHANGE_COUNT } from '../../../production/limits';
 import type { Row } from '../columns/columns';
 import { isHeaderRow, NO_HEADER_ROW, readHeader, type Header } from '../columns/headerRow';
 import { findExactField } from '../columns/headingMatches';
-import { normalizeHeading } from '../headers';
+import { normalizeHeading } from '../columns/headingText';
 import { countColumns, formatColumnLetter, isEmptyRow, MAX_COLUMN_COUNT, type Table } from '../table';
 
 const MAX_ROW_KEY_LENGTH = 500;

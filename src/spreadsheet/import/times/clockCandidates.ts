@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import type { ClockCell } from './clockCell';
+import { PLAUSIBLE_WINDOW } from './durationReading';
 import { getSecondsAfter, SECONDS_PER_DAY } from './timeOfDay';
 
 const HOUR_SEC = 3600;
@@ -8,9 +9,7 @@ export const MAX_SHOW_SEC = 5 * HOUR_SEC;
 export const EARLIEST_CURTAIN_SEC = 9 * HOUR_SEC;
 const MATINEE_SEC = 13 * HOUR_SEC;
 const EVENING_SEC = 18 * HOUR_SEC;
-const MIN_WINDOW_SEC = 5;
 const MIN_MEDIAN_WINDOW_SEC = 8;
-const MAX_MEDIAN_WINDOW_SEC = 1200;
 
 /** `shifted` undoes a spreadsheet's reading of a typed m:ss as h:mm. `hours` reads two parts as h:mm. */
 export type ClockReading = 'written' | 'shifted' | 'hours' | 'timeOfDay';
@@ -38,7 +37,7 @@ function listTwoPartReadings({ cells, windowsSec }: ClockEvidence): ClockReading
   if (!isWithinOneShow(cells)) return ['written'];
   const times = uniq(cells.map((cell) => cell.hoursFirstSec));
   const firstSec = Math.min(...times);
-  if (Math.min(...windowsSec) < MIN_WINDOW_SEC || median(windowsSec) < MIN_MEDIAN_WINDOW_SEC)
+  if (Math.min(...windowsSec) < PLAUSIBLE_WINDOW.minSec || median(windowsSec) < MIN_MEDIAN_WINDOW_SEC)
     return firstSec < HOUR_SEC ? ['hours', 'written'] : ['timeOfDay', 'hours', 'written'];
   if (firstSec < MATINEE_SEC || times.length < 2) return ['written'];
   // As minutes and seconds, every change of the show would start within five minutes.
@@ -65,7 +64,7 @@ function listHourReadings({ cells, windowsSec, isSheetShifted }: ClockEvidence):
     cells.some(
       ({ writtenSec }) => writtenSec > MAX_SHOW_SEC && (isMachineFormatted || writtenSec < SECONDS_PER_DAY),
     );
-  const hasLongWindows = median(windowsSec) > MAX_MEDIAN_WINDOW_SEC;
+  const hasLongWindows = median(windowsSec) > PLAUSIBLE_WINDOW.maxSec;
   const followsSheet =
     isSheetShifted && (isMachineFormatted ? !isEvening : hasMeridiem && firstSec < MATINEE_SEC);
   if (isTooLate || followsSheet || (isMachineFormatted && hasLongWindows)) return ['shifted', unshifted];

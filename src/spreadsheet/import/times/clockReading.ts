@@ -1,4 +1,4 @@
-import { findHeadingUnit } from '../headers';
+import { findHeadingUnit } from '../columns/headingText';
 import { quoteText, type ImportLog } from '../importLog';
 import { extractTime } from './annotatedTime';
 import {

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import { formatCount, joinParts } from '../../../format/text';
 import { removeBrackets } from '../cellText';
-import { findHeadingUnit } from '../headers';
+import { findHeadingUnit } from '../columns/headingText';
 import { quoteText, type ImportLog } from '../importLog';
 import { extractTime, type ExtractedTime } from './annotatedTime';
 import { parseClockCell } from './clockCell';
@@ -52,7 +52,7 @@ function parseDuration(
 }
 
 /** Lists the readings of a column of clock times, likeliest first. */
-function listClockReadings(texts: readonly string[], range: PlausibleRange): Reading[] {
+function listColonReadings(texts: readonly string[], range: PlausibleRange): Reading[] {
   const clocks = texts.flatMap((text) => (text.includes(':') ? (parseClockCell(text) ?? []) : []));
   const wholeMinuteClocks = clocks.filter(({ writtenSec }) => writtenSec % 60 === 0);
   const isConverted = wholeMinuteClocks.some((clock) => clock.hasThreeParts || clock.hasMeridiem);
@@ -109,8 +109,8 @@ export function chooseDurationParser(
   log: ImportLog,
 ): { parse: TimeParser; isShifted: boolean } {
   const { id, heading, texts } = column;
-  const clockReadings = listClockReadings(texts, range);
-  const readings = clockReadings.length > 0 ? clockReadings : listNumberReadings(texts, heading, range);
+  const colonReadings = listColonReadings(texts, range);
+  const readings = colonReadings.length > 0 ? colonReadings : listNumberReadings(texts, heading, range);
   const getSeconds = (text: string, reading: Reading): number | undefined =>
     parseDuration(text, reading, heading, range)?.minSec;
   const countValues = (text: string): number =>

@@ -14,7 +14,7 @@ const UNUSED_PATH_PATTERN = /pivot|drawing|charts[\\/]|calcChain|externalLink/i;
 const OVERSIZED_WORKSHEET = `<worksheet><sheetData><row><c r="A${MAX_ROW_COUNT + 1}"><v>1</v></c></row></sheetData></worksheet>`;
 
 /** `odsContent` is the `content.xml` of an ODS file, and null for XLSX. */
-export type Archive = { bytes: Uint8Array; odsContent: string | null };
+type Archive = { bytes: Uint8Array; odsContent: string | null };
 
 /** Unpacks the XML parts. fflate never outputs more than the size that an entry declares. */
 function unpackParts(bytes: Uint8Array): Unzipped {

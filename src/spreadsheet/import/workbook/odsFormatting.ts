@@ -1,5 +1,4 @@
 import type { Cell, Sheet } from 'hucre';
-import { MAX_COLUMN_COUNT } from '../table';
 
 // hucre reports hidden and struck-through content only for XLSX. These functions supply it for ODS.
 
@@ -29,7 +28,7 @@ export function markStruckText(xml: string): string {
       STRUCK_PATTERN.test(tag) ? `<style:text-properties fo:color="${STRUCK_COLOR}"/>` : tag,
     )
     .replace(
-      /<text:span text:style-name="([^"<>]*)">((?:[^<]|<[^<>]*\/>)*)<\/text:span>/g,
+      /<text:span text:style-name="([^"<>]*)">([^<]*(?:<[^<>]*\/>[^<]*)*)<\/text:span>/g,
       (span, styleName: string, text: string) =>
         styleNames.has(styleName) ? STRUCK_DELIMITER + text + STRUCK_DELIMITER : span,
     );
@@ -74,7 +73,8 @@ export function applyOdsFormatting(sheets: readonly Sheet[], xml: string): Sheet
   const tableXmls = xml.split(/(?=<table:table[ >])/).slice(1);
   return sheets.map((sheet, sheetIndex) => {
     const tableXml = tableXmls[sheetIndex] ?? '';
-    const hiddenColumnIndexes = new Set(listHiddenIndexes(tableXml, 'column', MAX_COLUMN_COUNT));
+    const columnCount = sheet.rows.reduce((count, row) => Math.max(count, row.length), 0);
+    const hiddenColumnIndexes = new Set(listHiddenIndexes(tableXml, 'column', columnCount));
     return {
       ...sheet,
       cells: restoreStruckCells(sheet),
@@ -84,7 +84,7 @@ export function applyOdsFormatting(sheets: readonly Sheet[], xml: string): Sheet
       rowDefs: new Map(
         listHiddenIndexes(tableXml, 'row', sheet.rows.length).map((index) => [index, { hidden: true }]),
       ),
-      columns: Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => ({
+      columns: Array.from({ length: columnCount }, (_, index) => ({
         hidden: hiddenColumnIndexes.has(index),
       })),
     };

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../format/text';
+import { normalizeSearchText } from '../../../format/text';
 
 /** Lowercases, drops punctuation and reduces plurals, so that "Dresser:" and "DRESSERS" are equal. */
 export function normalizeHeading(heading: string): string {
