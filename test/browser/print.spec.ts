@@ -150,3 +150,28 @@ for (const type of SHEET_TYPES) {
     await expect(page.locator('img')).toHaveCount(0);
   });
 }
+
+/** Lists the words of the page that are laid out on more than one line. */
+function listBrokenWords(page) {
+  return page.evaluate(() => {
+    const brokenWords = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const match of node.textContent.matchAll(/\p{L}+/gu)) {
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        if (range.getClientRects().length > 1) brokenWords.push(match[0]);
+      }
+    }
+    return brokenWords;
+  });
+}
+
+for (const type of SHEET_TYPES) {
+  test(`${type} keeps ordinary long words whole`, async ({ page }) => {
+    const change = { cueLabel: 'Intermission', performer: 'Bartholomew', station: 'Understage' };
+    await printPages(page, createSheet(approveAll(buildProduction([change])), type), 'A4');
+    expect(await listBrokenWords(page)).toEqual([]);
+  });
+}

@@ -17,7 +17,7 @@ header { font-size: 9.5pt; padding-bottom: 3pt; }
 h1 { font-size: 22pt; line-height: 1.15; }
 h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 8pt; font-size: 1.15em;
   padding: 6pt 0 2pt; border-bottom: 1.5pt solid #000; break-after: avoid; }
-h2 small { font-size: 7pt; font-weight: 400; text-align: right; }
+h2 small { flex: none; max-width: 40%; font-size: 7pt; font-weight: 400; text-align: right; }
 .omitted { border: 1pt solid #000; padding: 2pt 4pt; margin: 3pt 0; }
 .end-mark { font-size: 9.5pt; font-weight: 700; text-align: center; margin-top: 3pt; }
 .reminder { font-size: 7.5pt; font-style: italic; margin-top: 2pt; }
@@ -51,7 +51,7 @@ const ROW_CSS = `
 .has-marks .number { width: 42pt; }
 .body, .work { flex: 1; min-width: 0; }
 .cells { display: flex; gap: 6pt; }
-.cue { width: 52pt; }
+.cue { flex: none; width: min-content; min-width: 52pt; max-width: 9em; overflow-wrap: break-word; }
 .who { width: 106pt; }
 .where { width: 86pt; }
 .time { width: 64pt; font-size: 0.95em; }
@@ -74,7 +74,7 @@ const ROW_CSS = `
 .stations { font-size: 11pt; }
 .stations h1 { font-size: 30pt; }
 .stations .key { font-size: 1.4em; }
-.stations .cue, .stations .time { width: 76pt; }
+.stations .cue, .stations .time { min-width: 76pt; }
 .stations .below { margin-left: 82pt; }
 `;
 
