@@ -92,3 +92,15 @@ test('a production whose only workspace is one byte short opens, and the loss is
   await app.openProduction('Every field 🎭');
   await expect(page.getByRole('alert')).toContainText('Damaged and lost: the run-through');
 });
+
+test('dismissing the report of a loss moves no control', async ({ app, page }) => {
+  await relaunchWithEntries(page, { ...storageV1, [workspaceV1Key]: '{' });
+  await app.openProduction('Every field 🎭');
+  const listCenters = async () => [
+    await app.getCenter(app.getControl('Select')),
+    await app.getCenter(app.getControl('Add change')),
+  ];
+  const centersWithBanner = await listCenters();
+  await app.tap('OK');
+  expect(await listCenters()).toEqual(centersWithBanner);
+});

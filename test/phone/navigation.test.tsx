@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { ConflictsTab } from '../../src/screens/conflicts/ConflictsTab';
 import { PRELOAD_DELAY_MS } from '../../src/screens/home/usePreloadedTabs';
@@ -13,6 +14,17 @@ test('no screen goes back on a swipe that starts away from the edge', async () =
     .UNSAFE_getAllByType(ScreenStackItem)
     .map(({ props }) => props.fullScreenSwipeEnabled ?? true);
   expect(isEnabledByScreen).toEqual([false, false, false]);
+});
+
+test.each([
+  ['a phone stays upright', { width: 844, height: 390 }, 'portrait_up'],
+  ['a tablet rotates', { width: 820, height: 1180 }, undefined],
+])('%s', async (_name, size, expectedOrientation) => {
+  Dimensions.set({ window: Dimensions.get('window'), screen: { ...Dimensions.get('screen'), ...size } });
+  await launchApp(buildSmallShow());
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.screenOrientation).toBe(
+    expectedOrientation,
+  );
 });
 
 test('the other tabs are mounted in the background after a production opens', async () => {

@@ -50,9 +50,16 @@ export function HomeScreen(): ReactElement | null {
 
   if (title === undefined) return null;
   return (
-    <Screen title={title} actions={<HeaderActions />}>
-      <RecoveryBanner />
-      <FieldFailureBanner />
+    <Screen
+      title={title}
+      actions={<HeaderActions />}
+      banners={
+        <>
+          <RecoveryBanner />
+          <FieldFailureBanner />
+        </>
+      }
+    >
       <RunThroughBanner />
       <Tabs.Navigator
         key={productionId}
