@@ -1,24 +1,43 @@
-import { getChangeName } from '../production/changeNames';
+import { partition } from 'es-toolkit/array';
+import { formatCount } from '../format/text';
+import { formatChangeNames, getChangeName } from '../production/changeNames';
 import { describeApprovalBlock, isApprovable } from '../production/completeness';
 import type { Production, QuickChange } from '../production/schema';
-import { hasApprovalIssues, listApprovalIssues } from '../schedule/changeIssues';
+import { describeMissingTimes, hasApprovalIssues, listApprovalIssues } from '../schedule/changeIssues';
 import type { QuestionDetail } from '../ui/QuestionDialog';
 
-/** Builds the list of an approval confirmation: blocked changes first, then those with issues. */
+/** More changes than this that lack only times are folded into one entry, so that they cannot bury a real problem. */
+const MAX_UNFOLDED_UNTIMED_COUNT = 3;
+
+function lacksOnlyTimes(production: Production, change: QuickChange): boolean {
+  const missingTimeCount = describeMissingTimes(production, change).length;
+  return missingTimeCount > 0 && missingTimeCount === listApprovalIssues(production, change).length;
+}
+
+/** Builds the list of an approval confirmation: blocked changes, then those with problems, then untimed ones. */
 export function listApprovalDetails(
   production: Production,
   changes: readonly QuickChange[],
 ): QuestionDetail[] {
-  const blocked = changes.filter((change) => !isApprovable(change));
-  const flagged = changes.filter((change) => isApprovable(change) && hasApprovalIssues(production, change));
+  const [approvable, blocked] = partition(changes, isApprovable);
+  const [untimed, flagged] = partition(
+    approvable.filter((change) => hasApprovalIssues(production, change)),
+    (change) => lacksOnlyTimes(production, change),
+  );
+  const describeIssues = (change: QuickChange): QuestionDetail => ({
+    heading: getChangeName(production, change),
+    listLines: () => listApprovalIssues(production, change),
+  });
+  const untimedSummary = {
+    heading: `${formatCount(untimed.length, 'change')} not fully timed, so not fully checked`,
+    listLines: () => [formatChangeNames(production, untimed)],
+  };
   return [
     ...blocked.map((change) => ({
-      heading: `${getChangeName(production, change)} can’t be approved`,
-      listLines: () => [describeApprovalBlock(production, change)],
+      heading: describeApprovalBlock(production, change),
+      listLines: () => ['It stays a draft.'],
     })),
-    ...flagged.map((change) => ({
-      heading: getChangeName(production, change),
-      listLines: () => listApprovalIssues(production, change),
-    })),
+    ...flagged.map(describeIssues),
+    ...(untimed.length > MAX_UNFOLDED_UNTIMED_COUNT ? [untimedSummary] : untimed.map(describeIssues)),
   ];
 }

@@ -6,8 +6,9 @@ import { IconButton } from '../ui/Button';
 import { KeyboardInsetView } from '../ui/KeyboardInsetView';
 import { Column, Row, useGutter } from '../ui/layout';
 import { MessageHost } from '../ui/MessageSlot';
+import { useIsWide } from '../ui/SplitView';
 import { Text } from '../ui/Text';
-import { ColorSchemeContext, createStyleHook, MAX_BAR_FONT_SCALE, SPACE } from '../ui/theme';
+import { ColorSchemeContext, createStyleHook, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACE } from '../ui/theme';
 import { NotSavedBanner } from './NotSavedBanner';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -27,6 +28,7 @@ export function Screen({ title, subtitle, actions, banners, isRoot, children }: 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const isWide = useIsWide();
   const navigation = useRootNavigation();
   const colorScheme = useContext(ColorSchemeContext);
   const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
@@ -38,7 +40,14 @@ export function Screen({ title, subtitle, actions, banners, isRoot, children }: 
       ]}
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Row gap="none" style={[styles.header, isRoot && { paddingHorizontal: gutter - SPACE.md }]}>
+      <Row
+        gap="none"
+        style={[
+          styles.header,
+          isWide && styles.wideHeader,
+          isRoot && { paddingHorizontal: gutter - SPACE.md },
+        ]}
+      >
         {!isRoot && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
         <Column grows gap="none" style={isRoot && styles.rootTitle}>
           <Text
@@ -79,5 +88,6 @@ export function Screen({ title, subtitle, actions, banners, isRoot, children }: 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { minHeight: 56, paddingHorizontal: SPACE.xs },
+  wideHeader: { minHeight: MIN_TARGET_SIZE },
   rootTitle: { paddingLeft: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
 }));

@@ -1,12 +1,11 @@
 import { findChange } from '../production/records';
 import type { QuickChange } from '../production/schema';
-import { createStep } from '../production/steps';
+import { createStep, WHOLE_CHANGE_DESCRIPTION } from '../production/steps';
 import { patchChanges, type ChangePatch } from './changes';
 import type { Edit, EditContext } from './edit';
 import { replaceTeam } from './teams';
 
 /** The description of the one step of a change whose parts have not been planned. */
-const WHOLE_CHANGE_DESCRIPTION = 'Whole change';
 
 /** Returns the fields to set on one of the selected changes. */
 export type BulkPatch = (change: QuickChange, context: EditContext) => Omit<ChangePatch, 'id'>;

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsAfterFirstPaint } from './AfterFirstPaint';
 import { useGutter } from './layout';
 import { ListCell } from './ListCell';
 import { SPACE } from './theme';
@@ -40,7 +41,8 @@ export function List<Item>({
   const gutter = useGutter();
   useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => listRef.current);
   // Left alone, FlashList mounts its off-screen rows before the first paint, which doubles the cost.
-  const drawDistance = useValueAfterPaint(DRAW_DISTANCE, 0);
+  // They wait for a second paint, so that rows which are in view but deferred come first.
+  const drawDistance = useValueAfterPaint(useIsAfterFirstPaint() ? DRAW_DISTANCE : 0);
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);

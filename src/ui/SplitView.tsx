@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PaneWidthContext, useSafeWidth } from './layout';
@@ -5,7 +6,8 @@ import { createStyleHook } from './theme';
 
 /** The smallest tablets are 744 points wide when upright. A phone on its side is as wide, but too short. */
 const MIN_WIDE_SIZE = { width: 740, height: 500 };
-const SIDE_PANE_FRACTION = 0.45;
+const SIDE_PANE_FRACTION = 0.4;
+const MIN_SIDE_PANE_WIDTH = 340;
 const MAX_SIDE_PANE_WIDTH = 440;
 
 /** True on a tablet in either orientation, and in a wide window. */
@@ -29,7 +31,9 @@ export function SplitView({ main, side, sidePosition = 'end' }: Props): ReactEle
   const isWide = useIsWide();
   const isMainCovered = Boolean(side) && !isWide;
   const splitWidth =
-    side && isWide ? Math.min(MAX_SIDE_PANE_WIDTH, Math.round(width * SIDE_PANE_FRACTION)) : 0;
+    side && isWide
+      ? clamp(Math.round(width * SIDE_PANE_FRACTION), MIN_SIDE_PANE_WIDTH, MAX_SIDE_PANE_WIDTH)
+      : 0;
   const sidePane = side ? (
     <View style={isMainCovered ? styles.covering : [styles[sidePosition], { width: splitWidth }]}>
       <PaneWidthContext value={isMainCovered ? width : splitWidth}>{side}</PaneWidthContext>

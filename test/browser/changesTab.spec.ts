@@ -33,22 +33,24 @@ for (const fileName of ['plays/dream.xlsx', 'plays/dream-for-eight.csv']) {
     await app.seedProduction(await importSample(fileName));
     await expect.poll(() => countRowsInView(app)).toBeGreaterThanOrEqual(7);
   });
+}
 
-  for (const [width, height] of [
-    [820, 1180],
-    [1180, 820],
-  ]) {
-    test(`a ${width} × ${height} tablet shows at least 14 changes of ${fileName} beside the editor`, async ({
-      app,
-      page,
-    }) => {
-      await page.setViewportSize({ width, height });
-      await app.seedProduction(await importSample(fileName));
-      await app.tapLocator(getRows(app).first());
-      await expect(app.getControl('Save')).toBeInViewport();
-      await expect.poll(() => countRowsInView(app)).toBeGreaterThanOrEqual(14);
-    });
-  }
+for (const [width, height, fileName] of [
+  [820, 1180, 'plays/dream.xlsx'],
+  [1180, 820, 'plays/dream.xlsx'],
+  [768, 1024, 'plays/dream-for-eight.csv'],
+  [1024, 768, 'plays/dream-for-eight.csv'],
+]) {
+  test(`a ${width} × ${height} tablet shows at least 14 changes of ${fileName} beside the editor`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.seedProduction(await importSample(fileName));
+    await app.tapLocator(getRows(app).first());
+    await expect(app.getControl('Save')).toBeInViewport();
+    await expect.poll(() => countRowsInView(app)).toBeGreaterThanOrEqual(14);
+  });
 }
 
 test('sections are headings', async ({ app }) => {

@@ -45,8 +45,8 @@ export function useSaveChange(production: Production): SaveChange {
     const duplicate = findCueOrderDuplicate(production.changes, fields);
     if (!duplicate) return true;
     return dialogs.confirm({
-      title: `Cue order ${fields.cueOrder} is taken`,
-      message: `${getChangeName(production, duplicate)} already has that number.`,
+      title: `Insert as no. ${fields.cueOrder}?`,
+      message: `It goes before ${getChangeName(production, duplicate)}, which has that cue order now.`,
       confirmLabel: 'Insert and shift later cues by 1',
     });
   }

@@ -66,7 +66,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tableRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
+  tableRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 3 },
   indented: { paddingLeft: CHECKBOX_INDENT },
   highlighted: { backgroundColor: colors.accentSoft },
   checkbox: { position: 'absolute', left: 10, top: 0, bottom: 0, justifyContent: 'center' },

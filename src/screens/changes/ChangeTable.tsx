@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatStatus, InlineMarks, TotalBar } from '../../components/ChangeLines';
 import { BufferBadge } from '../../components/changeParts';
 import type { ChangeRowText } from '../../components/changeRowText';
+import { joinParts } from '../../format/text';
 import type { QuickChange } from '../../production/schema';
 import type { Timing } from '../../schedule/timing';
 import { Text } from '../../ui/Text';
@@ -20,10 +21,12 @@ function Cell({ name, change, text, timing }: Content & { name: CellName }): Rea
       return <Text variant="strong">{change.cueLabel}</Text>;
     case 'performer':
       return (
-        <Text variant="strong">
-          {text.performer + (text.hasLongMarks ? '\n' : '  ')}
-          <InlineMarks dangerMarks={text.dangerMarks} warningMarks={text.warningMarks} />
-        </Text>
+        <View style={styles.performer}>
+          <Text variant="strong">{text.performer}</Text>
+          <Text variant="badge">
+            <InlineMarks dangerMarks={text.dangerMarks} warningMarks={text.warningMarks} />
+          </Text>
+        </View>
       );
     case 'status':
       return (
@@ -43,6 +46,12 @@ function Cell({ name, change, text, timing }: Content & { name: CellName }): Rea
     case 'looks':
     case 'station':
       return <Text variant="caption">{text[name]}</Text>;
+    case 'stationAndTeam':
+      return (
+        <Text variant="footnote" color="muted">
+          {joinParts([text.station, text.team])}
+        </Text>
+      );
     case 'team':
     case 'totals':
       return text[name] === '' ? null : (
@@ -83,6 +92,7 @@ export function TableHeading({ section, columns, isIndented }: HeadingProps): Re
 }
 
 const styles = StyleSheet.create({
+  performer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   badgeColumn: { alignItems: 'flex-start', gap: 1 },
   bar: { paddingBottom: SPACE.xs, paddingRight: SPACE.sm },
   heading: {

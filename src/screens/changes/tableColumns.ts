@@ -1,5 +1,15 @@
 export type CellName =
-  'cue' | 'start' | 'status' | 'performer' | 'looks' | 'station' | 'team' | 'bar' | 'totals' | 'buffer';
+  | 'cue'
+  | 'start'
+  | 'status'
+  | 'performer'
+  | 'looks'
+  | 'station'
+  | 'team'
+  | 'stationAndTeam'
+  | 'bar'
+  | 'totals'
+  | 'buffer';
 
 /** `cells` are stacked. Columns share the width in proportion to `weight`. */
 export type TableColumn = { title: string; weight: number; cells: CellName[] };
@@ -31,12 +41,21 @@ const LAYOUTS: { minWidth: number; columns: TableColumn[] }[] = [
     ],
   },
   {
+    minWidth: 560,
+    columns: [
+      { title: 'Cue', weight: 82, cells: ['cue', 'status'] },
+      { title: 'Exit', weight: 48, cells: ['start'] },
+      { title: 'Performer', weight: 204, cells: ['performer', 'looks'] },
+      { title: 'Where, who', weight: 92, cells: ['station', 'team'] },
+      { title: 'Buffer', weight: 104, cells: ['buffer', 'totals'] },
+    ],
+  },
+  {
     minWidth: 400,
     columns: [
-      { title: 'Cue', weight: 78, cells: ['cue', 'start', 'status'] },
-      { title: 'Performer', weight: 140, cells: ['performer', 'looks'] },
-      { title: 'Where, who', weight: 92, cells: ['station', 'team'] },
-      { title: 'Buffer', weight: 96, cells: ['buffer', 'totals'] },
+      { title: 'Cue', weight: 82, cells: ['cue', 'start', 'status'] },
+      { title: 'Performer, where', weight: 192, cells: ['performer', 'looks', 'stationAndTeam'] },
+      { title: 'Buffer', weight: 104, cells: ['buffer', 'totals'] },
     ],
   },
 ];

@@ -2,9 +2,7 @@ import { approveAll } from '../../support/builders';
 import { importSample } from '../../support/samples';
 import { expect, test } from '../fixtures';
 
-test('moving 80 approved changes by two minutes and re-approving them takes 7 taps', async ({
-  app,
-}) => {
+test('moving 80 approved changes by two minutes and re-approving them takes 7 taps', async ({ app }) => {
   const production = approveAll(await importSample('farce.csv'));
   await app.seedProduction(production);
   app.resetCounts();

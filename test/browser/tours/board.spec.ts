@@ -31,7 +31,12 @@ async function visitAbsences(app, inspectScreen) {
   await inspectScreen('substitute');
   await app.tap('Back');
   await pickFirstAbsentPerson(app, 'A performer is out');
-  await app.tapLocator(app.getControl(/^Who covers/, 'group').getByRole('radio').first());
+  await app.tapLocator(
+    app
+      .getControl(/^Who covers/, 'group')
+      .getByRole('radio')
+      .first(),
+  );
   await inspectScreen('cover-question');
   await app.tap(/does both$/, 'radio');
   await inspectScreen('cover');
