@@ -80,8 +80,10 @@ export function RecordDialog({
 
   async function saveValues(values: NamedRecord): Promise<boolean> {
     const message = findDuplicateNameError(production, type, values);
-    if (message) form.setError('name', { message }, { shouldFocus: true });
-    if (message) return false;
+    if (message) {
+      form.setError('name', { message }, { shouldFocus: true });
+      return false;
+    }
     const edit: Edit = (current, context) => saveRecord(current, type, values, context);
     const isConfirmed = await (type === 'station'
       ? confirmNewProblems(edit, 'Save anyway')

@@ -62,3 +62,23 @@ test('a board with no conflicts points to the untimed back-to-back changes', () 
   const production = buildProduction([{ windowLengthSec: null, isBackToBack: true }]);
   expect(summarizeBoard(production, undefined).detail).toContain('Start with the 1 back-to-back change.');
 });
+
+test('a plan is offered for a change that waits and overruns', () => {
+  expect(canPlanHelp(buildProduction([{ waitSec: 50 }]), undefined)).toBe(true);
+});
+
+test.each([[[]], [[{ steps: [61] }]]])(
+  'a board with no conflicts names a performer in two places, beside %j',
+  (others) => {
+    const overlapping = ['SL', 'SR'].map((station) => ({
+      station,
+      performer: 'Ada',
+      windowStartSec: 0,
+      dressers: [],
+      isSelfChange: true,
+    }));
+    expect(summarizeBoard(buildProduction([...overlapping, ...others]), undefined).detail).toContain(
+      'A performer is in two places at once',
+    );
+  },
+);

@@ -56,12 +56,17 @@ function describeUnchecked(production: Production): string {
   );
 }
 
+function describeWarnings(production: Production): string {
+  const warnings = getWarnings(production);
+  if (warnings.length === 0) return '';
+  const countText = formatCount(warnings.length, 'warning');
+  return warnings.some(({ type }) => type === 'performerOverlap')
+    ? `A performer is in two places at once: see ${countText} below.`
+    : `See ${countText} below.`;
+}
+
 function summarizeEmptyBoard(production: Production): BoardSummary {
-  const warningCount = getWarnings(production).length;
-  const detail = joinParts(
-    [describeUnchecked(production), warningCount > 0 && `See ${formatCount(warningCount, 'warning')} below.`],
-    ' ',
-  );
+  const detail = joinParts([describeUnchecked(production), describeWarnings(production)], ' ');
   return { title: 'No conflicts found in entered data', detail, isAllClear: detail === '' };
 }
 
@@ -82,7 +87,7 @@ export function summarizeBoard(production: Production, verdict: Verdict | undefi
   if (pairCount === 0)
     return {
       title: `Still to settle: ${othersText}`,
-      detail: describeConflictCheck(production),
+      detail: joinParts([describeConflictCheck(production), describeWarnings(production)], ' '),
       isAllClear: false,
     };
   const [title, detail] = describeVerdict(pairCount, verdict);
@@ -96,9 +101,11 @@ export function summarizeBoard(production: Production, verdict: Verdict | undefi
 /** True when new turns or teams might clear something. Without `verdict`, any conflict might clear. */
 export function canPlanHelp(production: Production, verdict: Verdict | undefined): boolean {
   const { groups } = getConflicts(production);
+  const { overruns, understaffed } = getSchedule(production);
   return (
     groups.some((group) => group.resourceType === 'dresser' || verdict?.clearedCount !== 0) ||
-    getSchedule(production).understaffed.some((change) => change.teamSize > 0 && getWindow(change)) ||
+    overruns.some((change) => change.waitSec && getWindow(change)) ||
+    understaffed.some((change) => change.teamSize > 0 && getWindow(change)) ||
     getWarnings(production).some(({ type }) => type === 'shortTravel' || type === 'overrunDelay')
   );
 }

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { findChange, listPresentDressers } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
 import type { Interval } from '../schedule/intervals';
-import { getCapacity, getSchedule, getTiming } from '../schedule/schedule';
+import { getCapacity, getHeldInterval, getSchedule, getTiming } from '../schedule/schedule';
 import { MIN_SPARE_BUFFER_SEC } from '../schedule/timing';
 
 /** What a plan pays for each of the things that `PlanEvaluation` lists. */
@@ -45,7 +45,7 @@ export function findExcessIntervals<Item extends Interval>(
 function listCrowdedChanges(production: Production): QuickChange[] {
   return [...getSchedule(production).byResource.station].flatMap(([stationId, bookings]) =>
     findExcessIntervals(
-      bookings.map(({ startSec, releaseSec, change }) => ({ startSec, endSec: releaseSec, change })),
+      bookings.map((booking) => ({ ...getHeldInterval(booking), change: booking.change })),
       getCapacity(production, 'station', stationId),
     ).map(({ change }) => change),
   );

@@ -45,21 +45,24 @@ export function describeDifferences(previous: Production, next: Production, chan
   ].filter(Boolean);
 }
 
-/** Formats "From 43 conflicts to 1, but 2 changes lose a dresser". Empty when the count of conflicts is the same. */
-export function describeOutcome(previous: Production, next: Production): string {
-  const [oldCount, newCount] = [previous, next].map((production) => getConflicts(production).pairCount);
-  if (oldCount === newCount) return '';
+function describeDrawbacks(previous: Production, next: Production): string {
   const { understaffed, overruns } = findNewProblems(previous, next);
-  const drawbacks = [
-    understaffed.length > 0 &&
-      `${formatCount(understaffed.length, 'change loses', 'changes lose')} a dresser`,
-    overruns.length > 0 && formatCount(overruns.length, 'now overruns', 'now overrun'),
-  ];
   return joinParts(
     [
-      `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount}`,
-      joinParts(drawbacks, ' and '),
+      understaffed.length > 0 &&
+        `${formatCount(understaffed.length, 'change loses', 'changes lose')} a dresser`,
+      overruns.length > 0 && formatCount(overruns.length, 'now overruns', 'now overrun'),
     ],
+    ' and ',
+  );
+}
+
+/** Formats "From 43 conflicts to 1, but 2 changes lose a dresser". A part that does not apply is left out. */
+export function describeOutcome(previous: Production, next: Production): string {
+  const [oldCount, newCount] = [previous, next].map((production) => getConflicts(production).pairCount);
+  const countsText = `From ${formatCount(oldCount, 'conflict')} to ${newCount === 0 ? 'none' : newCount}`;
+  return joinParts(
+    [oldCount !== newCount && countsText, describeDrawbacks(previous, next)],
     newCount < oldCount ? ', but ' : '; ',
   );
 }

@@ -1,15 +1,6 @@
 import type { Production, QuickChange } from '../production/schema';
-import { isOverlapping } from './intervals';
-import { getBooking, getCapacity, getSchedule, type Booking, type ResourceType } from './schedule';
-
-/** True when `bookings`, which are sorted by start, leave no room at some second. */
-function isFull(bookings: readonly Booking[], capacity: number): boolean {
-  let open: Booking[] = [];
-  return bookings.some((booking) => {
-    open = [...open.filter((other) => other.endSec > booking.startSec), booking];
-    return open.length >= capacity;
-  });
-}
+import { findOverloads, isOverlapping } from './intervals';
+import { getBooking, getCapacity, getSchedule, type ResourceType } from './schedule';
 
 /**
  * Maps each of `resourceIds` that has no room when `change` needs it to the first other change that books
@@ -30,7 +21,8 @@ export function findBusyResources(
     const others = (bookingsByResourceId.get(id) ?? []).filter(
       (other) => isOverlapping(other, interval) && other.change.id !== change.id,
     );
-    if (isFull(others, getCapacity(production, type, id))) changesByResourceId.set(id, others[0].change);
+    const isFull = findOverloads(others, getCapacity(production, type, id) - 1).length > 0;
+    if (isFull) changesByResourceId.set(id, others[0].change);
   }
   return changesByResourceId;
 }

@@ -11,7 +11,7 @@ const MAX_UNFOLDED_PAIR_COUNT = 3;
 const MAX_ENUMERATED_PAIR_COUNT = 100;
 
 /** `needsDecision` is true when taking turns is known not to clear the pair. */
-export type PairItem = { type: 'pair'; pair: ConflictPair; needsDecision: boolean };
+type PairItem = { type: 'pair'; pair: ConflictPair; needsDecision: boolean };
 /** Folds `pairCount` of the conflicts of `group`, which involve `changes`. */
 export type GroupItem = {
   type: 'group';
@@ -30,7 +30,7 @@ export type BoardItem =
 /** `category` names the filter that shows the section. `count` counts every pair of a folded group. */
 export type BoardSection = { category: string; title: string; count: number; items: BoardItem[] };
 
-export const CONFLICTS_CATEGORY = 'Conflicts';
+const CONFLICTS_CATEGORY = 'Conflicts';
 
 function foldGroup(group: ConflictGroup): GroupItem {
   const changes = group.claims.map(({ booking }) => booking.change);

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { formatOptionalClock } from '../format/showClock';
 import { formatList } from '../format/text';
 import { getChangeName, getPerformerLabel } from '../production/changeNames';
@@ -19,7 +20,10 @@ export function describeWarning(production: Production, warning: Warning): strin
   switch (warning.type) {
     case 'performerOverlap': {
       const performer = getRecordName(production, 'performer', warning.performerId);
-      return `${performer} is in ${formatList(warning.changes, (change) => change.cueLabel)}, which overlap`;
+      const cueLabels = uniq(warning.changes.map((change) => change.cueLabel));
+      return cueLabels.length === warning.changes.length
+        ? `${performer} is in ${formatList(cueLabels)}, which overlap`
+        : `${performer} has ${warning.changes.length} changes at ${formatList(cueLabels)}, which overlap`;
     }
     case 'overrunDelay': {
       const resource = getRecordName(production, warning.resourceType, warning.resourceId);

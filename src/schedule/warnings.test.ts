@@ -10,6 +10,12 @@ test.each([
     { performer: 'Ada', windowStartSec: 659 },
     ['Ada is in QC 1 and QC 2, which overlap'],
   ],
+  [
+    'a performer in two changes of one cue',
+    { performer: 'Ada' },
+    { performer: 'Ada', cueLabel: 'QC 1', windowStartSec: 659 },
+    ['Ada has 2 changes at QC 1, which overlap'],
+  ],
   ['a performer in touching changes', { performer: 'Ada' }, { performer: 'Ada', windowStartSec: 660 }, []],
   [
     'an overrun into the next change',

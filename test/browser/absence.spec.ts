@@ -75,6 +75,13 @@ test('the preview says what one more dresser would clear', async ({ app }) => {
   ).toBeVisible();
 });
 
+test('the preview says that it cannot share out an untimed change', async ({ app }) => {
+  await app.seedProduction(buildProduction([{ windowStartSec: null }, { dressers: ['Sam'] }], 'Untimed'));
+  await app.openTab('Conflicts');
+  await planWithoutKim(app);
+  await expect(app.getText(/^1 change is not timed, so a plan can’t tell who is free/)).toBeVisible();
+});
+
 test('a double tap makes one copy for tonight, and stays on its board', async ({ app }) => {
   await planWithoutKim(app);
   await app.doubleTap('Make a copy for tonight');

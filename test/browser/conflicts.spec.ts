@@ -91,6 +91,16 @@ test('one tap marks the nine changes of the play that have no dresser as self-ch
   await expect(app.getControl('Conflicts, 43 problems', 'tab')).toBeVisible();
 });
 
+for (const fixLabel of ['Let them take turns', 'SR holds 4']) {
+  test(`“${fixLabel}” clears a folded card`, async ({ app }) => {
+    const change = { windowStartSec: 0, dressers: [], isSelfChange: true, steps: [10] };
+    await app.seedProduction(buildProduction(Array(4).fill(change)));
+    await app.openTab('Conflicts');
+    await app.tap(fixLabel);
+    await expect(app.getText(ALL_CLEAR)).toBeVisible();
+  });
+}
+
 test('a double tap on a fix does not apply the fix of the next card', async ({ app }) => {
   const changes = [0, 0, 600, 600].map((windowStartSec) => ({ windowStartSec, station: '' }));
   await app.seedProduction(buildProduction(changes));

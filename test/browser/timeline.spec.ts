@@ -73,6 +73,14 @@ for (const viewport of [
   test.describe(`on a tablet ${viewport.width} points wide`, () => {
     test.use({ viewport });
 
+    test('the lanes fill the height of the pane', async ({ app }) => {
+      await app.seedProduction(buildShow());
+      await app.openTab('Conflicts');
+      const getTop = async (locator) => (await locator.boundingBox()).y;
+      const controlsTop = await getTop(app.getControl('Next problem'));
+      await expect.poll(() => getTop(app.page.getByText('Tap to zoom'))).toBeGreaterThan(controlsTop - 80);
+    });
+
     test('a fix on the board does not send Next problem backwards', async ({ app }) => {
       await app.seedProduction(
         buildProduction([0, 10, 20].map((windowStartSec) => ({ windowStartSec, station: '', dressers: [] }))),

@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildProduction } from '../support/builders';
 import { buildSmallShow, launchApp, pressControl } from './phoneDriver';
+
+const TURN_FIX_LABEL = 'Performer 1 first, then Performer 2';
+
+const getTurnFix = () => screen.getByRole('button', { name: TURN_FIX_LABEL });
+const buildTwoConflicts = () =>
+  buildProduction([0, 0, 600, 600].map((windowStartSec) => ({ windowStartSec, station: '' })));
 
 async function openBoard(production) {
   await launchApp(production);
@@ -13,12 +19,15 @@ test('the cards are shown before the verdict is known', async () => {
   expect(screen.getByText('20 s overlap')).toBeOnTheScreen();
 });
 
+test('a fix is disabled while the verdict may still move its card', async () => {
+  await openBoard(buildTwoConflicts());
+  expect(getTurnFix()).toBeDisabled();
+});
+
 test('an edit withdraws the verdict until it is worked out again', async () => {
-  await openBoard(
-    buildProduction([0, 0, 600, 600].map((windowStartSec) => ({ windowStartSec, station: '' }))),
-  );
-  await screen.findByText('All 2 conflicts clear if changes take turns');
-  await pressControl('Performer 1 first, then Performer 2');
+  await openBoard(buildTwoConflicts());
+  await waitFor(() => expect(getTurnFix()).toBeEnabled());
+  await pressControl(TURN_FIX_LABEL);
   expect(screen.queryByText(/clears? if changes take turns|Clear by taking turns/)).toBeNull();
   expect(await screen.findByText('1 conflict clears if changes take turns')).toBeOnTheScreen();
 });

@@ -1,8 +1,12 @@
 import * as fc from 'fast-check';
+import { completeSearch } from '../../scripts/completeSearch';
 import { saveRecord } from '../../src/edits/recordEdits';
 import { getConflictAdvice } from '../../src/planning/fixes/conflictAdvice';
 import { applyFix } from '../../src/planning/fixes/fix';
+import { listGroupFixes } from '../../src/planning/fixes/groupFixes';
 import { getStaffingAdvice } from '../../src/planning/fixes/staffingFixes';
+import { searchVerdict } from '../../src/planning/verdict';
+import { buildBoard } from '../../src/schedule/conflictBoard';
 import { getConflicts, listPairs } from '../../src/schedule/conflicts';
 import { getSchedule } from '../../src/schedule/schedule';
 import { context, editChange } from '../support/builders';
@@ -59,7 +63,12 @@ function assertForEveryFix(assertFix) {
   let fixCount = 0;
   fc.assert(
     fc.property(productionArbitrary, (previous) => {
+      const verdict = completeSearch(searchVerdict(previous));
       const offers = [
+        ...buildBoard(previous, verdict)
+          .flatMap((section) => section.items)
+          .filter((item) => item.type === 'group')
+          .map((item) => ({ fixes: listGroupFixes(previous, item, verdict.planned) })),
         ...listPairs(getConflicts(previous).groups).flatMap((pair) =>
           [false, true].map((needsDecision) => ({
             pair,

@@ -3,8 +3,8 @@ import { findChange } from '../../production/records';
 import type { Production, QuickChange } from '../../production/schema';
 import { getBooking, getResourceIds } from '../../schedule/schedule';
 import { getDresserWalkSec } from '../../schedule/walks';
-import { getFit, listHolders } from './fit';
 import { getTurnRange } from '../turnRange';
+import { getFit, listHolders } from './fit';
 
 /** Bounds the work for one card when hundreds of changes overlap. */
 const MAX_TURN_COUNT = 12;

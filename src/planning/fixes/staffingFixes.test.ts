@@ -24,3 +24,8 @@ test('marking self-changes in bulk leaves out a change that lost its dresser', (
   const fixed = applyFix(production, findBulkSelfChangeFix(production), context);
   expect(fixed.changes.map((change) => change.isSelfChange)).toEqual([true, true, false]);
 });
+
+test('a show with no dressers is told where to add one', () => {
+  const production = buildProduction([{ dressers: [] }]);
+  expect(getStaffingAdvice(production, production.changes[0]).note).toBe('Add a dresser under Setup.');
+});

@@ -62,6 +62,8 @@ export function getStaffingAdvice(
     change.dresserIds.length === 0
       ? [createSelfChangeFix(SELF_LABEL, getChangeName(production, change), [change])]
       : [];
+  if (listPresentDressers(production).length === 0)
+    return { note: 'Add a dresser under Setup.', fixes: selfFixes };
   if (!getBooking(production, change))
     return { note: 'Give it a time to see who is free.', fixes: selfFixes };
   const coverFix = findCoverFix(production, change);

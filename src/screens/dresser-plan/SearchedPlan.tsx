@@ -20,6 +20,7 @@ type Props = { production: Production; absentId?: string; keepsTeams?: boolean; 
 /** Searches for turns and teams in the background, then previews them. */
 export function SearchedPlan({ production, absentId, keepsTeams = false, controls }: Props): ReactElement {
   const navigation = useRootNavigation();
+  const absentName = getRecordName(production, 'dresser', absentId ?? null);
   const [progress, setProgress] = useState(0);
   const { result: plan } = usePlanSearch(searchPlan, {
     production,
@@ -58,8 +59,8 @@ export function SearchedPlan({ production, absentId, keepsTeams = false, control
     <PlanPreview
       production={production}
       edit={(current, context) => applyPlan(current, plan, context)}
-      absentName={getRecordName(production, 'dresser', absentId ?? null)}
-      description="Applied the dresser plan"
+      absentName={absentName}
+      description={absentName ? `Planned without ${absentName}` : 'Applied the dresser plan'}
       controls={controls}
       note={describePlanScope(production, plan)}
       renderAdvice={keepsTeams ? undefined : renderAdvice}

@@ -18,6 +18,7 @@ import { StationFields } from './StationFields';
 import { useMergeRecords } from './useMergeRecords';
 import { useRemoveRecord } from './useRemoveRecord';
 import { WalkDialog } from './WalkDialog';
+
 export type SetupCommands = {
   addRecord: (type: RecordType) => void;
   pasteNames: (type: RecordType) => void;
