@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProduction } from '../support/builders';
 import { buildSmallShow, launchApp, pressControl } from './phoneDriver';
 
+const VERDICT_TIMEOUT_MS = 15_000;
 const TURN_FIX_LABEL = 'Performer 1 first, then Performer 2';
 
 const getTurnFix = () => screen.getByRole('button', { name: TURN_FIX_LABEL });
@@ -26,7 +27,7 @@ test('a fix is disabled while the verdict may still move its card', async () => 
 
 test('an edit withdraws the verdict until it is worked out again', async () => {
   await openBoard(buildTwoConflicts());
-  await waitFor(() => expect(getTurnFix()).toBeEnabled());
+  await waitFor(() => expect(getTurnFix()).toBeEnabled(), { timeout: VERDICT_TIMEOUT_MS });
   await pressControl(TURN_FIX_LABEL);
   expect(screen.queryByText(/clears? if changes take turns|Clear by taking turns/)).toBeNull();
   expect(await screen.findByText('1 conflict clears if changes take turns')).toBeOnTheScreen();

@@ -5,13 +5,27 @@ import type { Production } from '../../production/schema';
 import type { GroupItem } from '../../schedule/conflictBoard';
 import { getConflicts } from '../../schedule/conflicts';
 import { findNewProblems } from '../../schedule/problemDiff';
+import { listAlteredChanges } from '../planDifferences';
 import { findGroupCapacityFix } from './capacityFixes';
 import { findDresserFix } from './conflictFixes';
+import { getFit } from './fit';
 import { applyFix, type Fix } from './fix';
 
 function countResourcePairs(production: Production, resourceId: string): number {
   return sumBy(getConflicts(production).groups, (group) =>
     group.resourceId === resourceId ? group.pairCount : 0,
+  );
+}
+
+/** True when `next` has a new problem, or moves a stored turn to another time at which it clashes. */
+function isAnythingWorse(previous: Production, next: Production): boolean {
+  const { pairCount, overruns, warnings } = findNewProblems(previous, next);
+  const retimed = listAlteredChanges(previous, next).filter(
+    ({ id }) => findChange(previous, id)?.waitSec !== null,
+  );
+  return (
+    pairCount + overruns.length + warnings.length > 0 ||
+    retimed.some((change) => getFit(next, change) !== 'free')
   );
 }
 
@@ -27,9 +41,7 @@ function findGroupTurnFix(production: Production, item: GroupItem, planned: Prod
   if (!preview.ok) return undefined;
   const clearedCount =
     countResourcePairs(production, group.resourceId) - countResourcePairs(preview.value, group.resourceId);
-  const added = findNewProblems(production, preview.value);
-  const addedCount = added.pairCount + added.overruns.length + added.warnings.length;
-  return clearedCount >= pairCount && addedCount === 0 ? fix : undefined;
+  return clearedCount >= pairCount && !isAnythingWorse(production, preview.value) ? fix : undefined;
 }
 
 /** Lists the fixes of a folded card. `planned` is `production` after a plan of turns only, once that is known. */
