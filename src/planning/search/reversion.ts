@@ -20,10 +20,10 @@ function countAvoidedConflicts(model: Model, task: Task): number {
 function shouldRevertTurn(model: Model, task: Task): boolean {
   const avoidedCount = countAvoidedConflicts(model, task);
   if (avoidedCount <= 0 && task.booking.change.waitSec === null) return true;
+  const others = listNewNearConflicts(model, task, task.placement);
+  if (others.length !== 1) return others.length > 1;
   // Of two new turns in a near conflict, the less useful is reverted.
-  return listNewNearConflicts(model, task, task.placement).some(
-    (other) => !hasNewTurn(other) || avoidedCount <= countAvoidedConflicts(model, other),
-  );
+  return !hasNewTurn(others[0]) || avoidedCount <= countAvoidedConflicts(model, others[0]);
 }
 
 /** Restores the stored `waitSec` of every task whose new turn avoids no conflict, or only hides one. */
