@@ -51,7 +51,7 @@ const withStorageSize: ConfigPlugin = (baseConfig) =>
 const config: ExpoConfig = {
   name: 'Quick Change',
   slug: 'quick-change-planning',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { getLaunchOptions } from './scripts/chromium';
 
 const PORT = Number(process.env.PORT ?? 4173);
@@ -6,6 +7,7 @@ const PORT = Number(process.env.PORT ?? 4173);
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

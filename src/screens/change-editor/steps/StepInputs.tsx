@@ -67,7 +67,7 @@ export function StepInputs({ step, index, activeInput }: Props): ReactElement {
           value={durationSec}
           onChangeText={(text) => editForm(patchStep(id, { durationSec: text }))}
           inputMode="numeric"
-          selectTextOnFocus
+          selectTextOnFocus={durationSec !== ''}
           style={[
             styles.input,
             styles.duration,
