@@ -1,18 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useRootNavigation } from '../../commands/routes';
 import { usePlanSearch } from '../../commands/usePlanSearch';
-import { formatCount } from '../../format/text';
-import { applyPlan, listUnplannableChanges, searchPlan } from '../../planning/plan';
+import { applyPlan, searchPlan } from '../../planning/plan';
 import { describePlanScope } from '../../planning/planDifferences';
 import { getRecordName } from '../../production/records';
 import type { Production } from '../../production/schema';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { Notice } from '../../ui/Notice';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { ExtraDresserNotice } from './ExtraDresserNotice';
+import { PlanAdvice } from './PlanAdvice';
 import { PlanPreview } from './PlanPreview';
 
 type Props = { production: Production; absentId?: string; keepsTeams?: boolean; controls: ReactNode };
@@ -41,20 +39,6 @@ export function SearchedPlan({ production, absentId, keepsTeams = false, control
         <Footer />
       </>
     );
-
-  function renderAdvice(planned: Production): ReactElement {
-    const unplannableCount = listUnplannableChanges(planned).length;
-    if (unplannableCount === 0)
-      return <ExtraDresserNotice production={production} planned={planned} absentId={absentId} />;
-    const subject = formatCount(unplannableCount, 'change is', 'changes are');
-    const remedy = absentId
-      ? 'Choose “One substitute”, or pick the dressers yourself.'
-      : 'Pick the dressers yourself.';
-    return (
-      <Notice tone="accent" text={`${subject} not timed, so a plan can’t tell who is free. ${remedy}`} />
-    );
-  }
-
   return (
     <PlanPreview
       production={production}
@@ -63,7 +47,9 @@ export function SearchedPlan({ production, absentId, keepsTeams = false, control
       description={absentName ? `Planned without ${absentName}` : 'Applied the dresser plan'}
       controls={controls}
       note={describePlanScope(production, plan)}
-      renderAdvice={keepsTeams ? undefined : renderAdvice}
+      renderAdvice={(planned) =>
+        !keepsTeams && <PlanAdvice production={production} planned={planned} absentId={absentId} />
+      }
     />
   );
 }
