@@ -1,4 +1,4 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference, partition, union } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { normalizeSearchText, splitParts } from '../format/text';
@@ -30,14 +30,16 @@ export type PickerRequest = {
   createOption?: (query: string) => Promise<PickerOption | undefined>;
 };
 
-/** Keeps the options whose label or detail holds every word of `query`. */
+/** Keeps the options whose label or detail holds every word of `query`. Those whose label holds all of it come first. */
 function filterOptions(options: PickerOption[], query: string): PickerOption[] {
-  const words = splitParts(normalizeSearchText(query), ' ');
+  const searchText = normalizeSearchText(query);
+  const words = splitParts(searchText, ' ');
   if (words.length === 0) return options;
-  return options.filter(({ label, detail = '' }) => {
+  const matches = options.filter(({ label, detail = '' }) => {
     const text = normalizeSearchText(`${label} ${detail}`);
     return words.every((word) => text.includes(word));
   });
+  return partition(matches, ({ label }) => normalizeSearchText(label).includes(searchText)).flat();
 }
 
 export function PickerDialog({

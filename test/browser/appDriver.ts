@@ -24,7 +24,7 @@ export class AppDriver {
   readonly page: Page;
   tapCount = 0;
   keystrokeCount = 0;
-  lastTap = { x: 0, y: 0, timeMs: 0 };
+  taps = [];
 
   constructor(page: Page) {
     this.page = page;
@@ -58,11 +58,12 @@ export class AppDriver {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
-  /** A tap near the previous one waits, as a finger would, so that the app does not take it for a double tap. */
+  /** A tap near a recent one waits, as a finger would, so that the app does not take it for a double tap. */
   async waitForTapGuard(point) {
-    const { x, y, timeMs } = this.lastTap;
-    if (Math.hypot(point.x - x, point.y - y) > DOUBLE_TAP_RADIUS + 2) return;
-    await delay(Math.max(0, timeMs + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+    const nearbyTap = this.taps.findLast(
+      ({ x, y }) => Math.hypot(point.x - x, point.y - y) < 2 * DOUBLE_TAP_RADIUS,
+    );
+    if (nearbyTap) await delay(Math.max(0, nearbyTap.timeMs + DOUBLE_TAP_INTERVAL_MS - Date.now()));
   }
 
   async tapLocator(locator: Locator) {
@@ -70,7 +71,7 @@ export class AppDriver {
     const point = await this.getCenter(locator);
     await this.waitForTapGuard(point);
     await locator.click();
-    this.lastTap = { ...point, timeMs: Date.now() };
+    this.taps.push({ ...point, timeMs: Date.now() });
   }
 
   /** Clicks one point twice. The events are stamped 150 ms apart, however slowly the machine delivers them. */
@@ -90,7 +91,7 @@ export class AppDriver {
       await session.send('Input.dispatchMouseEvent', { ...event, type: 'mouseReleased' });
       await delay(DOUBLE_TAP_GAP_MS);
     }
-    this.lastTap = { ...point, timeMs: Date.now() };
+    this.taps.push({ ...point, timeMs: Date.now() });
   }
 
   doubleTap(name: Name, role: Role = 'button') {

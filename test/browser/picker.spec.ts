@@ -27,3 +27,12 @@ for (const [optionCount, cueNumber, otherCueNumber] of [
     await expect(getOption(app, otherCueNumber)).toBeInViewport();
   });
 }
+
+test('a cue that is searched for by name comes before cues at a matching time', async ({ app }) => {
+  await app.seedProduction(buildProduction(Array(12).fill({})));
+  await app.tap('Shift times');
+  await app.tap(/^First cue after/);
+  await app.getControl('Search', 'searchbox').fill('QC 12');
+  const getTop = async (cueNumber) => (await getOption(app, cueNumber).boundingBox()).y;
+  await expect.poll(async () => (await getTop(2)) - (await getTop(12))).toBeGreaterThan(0);
+});
