@@ -4,7 +4,7 @@ import type { Production, QuickChange } from '../production/schema';
 import { getConflicts } from './conflicts';
 import { describeChangeConflicts } from './conflictText';
 import { getSchedule, getTiming } from './schedule';
-import { getStaffingProblem, STAFFING_LABELS } from './staffing';
+import { describeShortage, getStaffingProblem, STAFFING_LABELS } from './staffing';
 import { describeUntimedParts } from './timingText';
 import { indexWarningsByChangeId } from './warnings';
 import { describeWarning } from './warningText';
@@ -37,9 +37,7 @@ export function listApprovalIssues(production: Production, change: QuickChange):
   const warnings = indexWarningsByChangeId(production).get(change.id) ?? [];
   return [
     ...(isOverrun && bufferSec !== null ? [`Overrun by ${formatClock(-bufferSec)}`] : []),
-    ...(getStaffingProblem(change) === 'shortHanded'
-      ? [`${STAFFING_LABELS.shortHanded}: ${change.dresserIds.length} of ${change.teamSize} dressers`]
-      : []),
+    ...(getStaffingProblem(change) === 'shortHanded' ? [describeShortage(change)] : []),
     ...describeChangeConflicts(production, change),
     ...warnings.map((warning) => `Warning: ${describeWarning(production, warning)}`),
     ...describeMissingTimes(production, change),

@@ -23,3 +23,10 @@ export function describeTeam(dresserNames: readonly string[], isSelfChange = fal
   if (dresserNames.length > MAX_TEAM_SIZE) return formatList(dresserNames);
   return dresserNames.join(', ') || STAFFING_LABELS.noDresser;
 }
+
+export function describeShortage({
+  dresserIds,
+  teamSize,
+}: Pick<ChangeFields, 'dresserIds' | 'teamSize'>): string {
+  return `${STAFFING_LABELS.shortHanded}: ${dresserIds.length} of ${teamSize} dressers`;
+}

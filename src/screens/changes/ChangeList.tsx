@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsNarrow } from '../../components/ChangeLines';
 import type { Production, QuickChange } from '../../production/schema';
@@ -6,7 +6,7 @@ import { useIsAfterFirstPaint } from '../../ui/AfterFirstPaint';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/FloatingButton';
-import { useSafeWidth } from '../../ui/layout';
+import { Column, useSafeWidth } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { useIsWide } from '../../ui/SplitView';
@@ -68,10 +68,20 @@ export function ChangeList({
     return <SectionHeading style={styles.heading}>{item.section}</SectionHeading>;
   }
 
+  // The list measures itself in several passes before it shows a row, so the first frame does without it.
+  if (!isAfterFirstPaint) {
+    return (
+      <Column grows gap="none">
+        {items.slice(0, FIRST_PAINT_ITEM_COUNT).map((item) => (
+          <Fragment key={item.key}>{renderItem({ item })}</Fragment>
+        ))}
+      </Column>
+    );
+  }
   return (
     <List
       ref={listRef}
-      data={isAfterFirstPaint ? items : items.slice(0, FIRST_PAINT_ITEM_COUNT)}
+      data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}

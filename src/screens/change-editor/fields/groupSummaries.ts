@@ -7,7 +7,7 @@ import { getRecordName } from '../../../production/records';
 import type { Production, QuickChange } from '../../../production/schema';
 import { findBusyResources } from '../../../schedule/busyResources';
 import { getResourceIds, type ResourceType } from '../../../schedule/schedule';
-import { getStaffingProblem, STAFFING_LABELS } from '../../../schedule/staffing';
+import { describeShortage, getStaffingProblem, STAFFING_LABELS } from '../../../schedule/staffing';
 import type { FieldGroup } from '../useEditorFocus';
 
 /** `problem` is empty when the group has none. */
@@ -19,10 +19,6 @@ function describeBusyResource(production: Production, change: QuickChange, type:
   if (busyChanges.size === 0) return '';
   const names = formatList([...busyChanges.keys()], (id) => getRecordName(production, type, id));
   return `${type === 'dresser' ? `${names} busy` : 'Busy'}: ${formatChangeNames(production, [...new Set(busyChanges.values())])}`;
-}
-
-function describeShortage({ dresserIds, teamSize }: Pick<QuickChange, 'dresserIds' | 'teamSize'>): string {
-  return `${STAFFING_LABELS.shortHanded}: ${dresserIds.length} of ${teamSize} dressers`;
 }
 
 export function summarizeGroups(
