@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Row, useGutter } from './layout';
 import { Text } from './Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACE } from './theme';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -20,6 +21,8 @@ export function useSetToast(): SetToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<ToastMessage | null>(null);
+  // The result of an action is painted before the message about it.
+  const paintedMessage = useValueAfterPaint(message);
   useEffect(() => {
     if (!message) return undefined;
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -28,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [message]);
   return (
     <SetToastContext value={setMessage}>
-      <ToastContext value={message}>{children}</ToastContext>
+      <ToastContext value={paintedMessage === message ? message : null}>{children}</ToastContext>
     </SetToastContext>
   );
 }

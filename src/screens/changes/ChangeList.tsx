@@ -54,7 +54,7 @@ export function ChangeList({
     if (item.type === 'change') {
       return (
         <ChangeRow
-          change={item.change}
+          changeId={item.change.id}
           columns={columns}
           isNarrow={isNarrow}
           isOpen={item.key === openChangeId}

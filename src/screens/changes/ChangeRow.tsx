@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChangeLines } from '../../components/ChangeLines';
 import { describeChangeRow } from '../../components/changeRowText';
-import type { QuickChange } from '../../production/schema';
+import { findChange } from '../../production/records';
 import { getTiming } from '../../schedule/schedule';
 import { useProduction } from '../../store/storeHooks';
 import { Icon } from '../../ui/Icon';
@@ -13,7 +13,7 @@ import { CHECKBOX_INDENT, TableCells } from './ChangeTable';
 import type { TableColumn } from './tableColumns';
 
 type Props = {
-  change: QuickChange;
+  changeId: string;
   /** Undefined outside a table. */
   columns: TableColumn[] | undefined;
   isNarrow: boolean;
@@ -24,9 +24,19 @@ type Props = {
 };
 
 /** It reads the production itself, so that an edit does not re-render the list cell around every row. */
-export function ChangeRow({ change, columns, isNarrow, isOpen, isSelected, onPress }: Props): ReactElement {
+export function ChangeRow({
+  changeId,
+  columns,
+  isNarrow,
+  isOpen,
+  isSelected,
+  onPress,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const production = useProduction();
+  const change = findChange(production, changeId);
+  // The list drops the row of a deleted change one frame later.
+  if (!change) return null;
   const text = describeChangeRow(production, change);
   const timing = getTiming(production, change);
   const isCheckbox = isSelected !== undefined;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useRootNavigation, type TabParams } from '../../commands/routes';
 import { useProduction } from '../../store/storeHooks';
 import { SplitView, useIsWide } from '../../ui/SplitView';
+import { useValueAfterPaint } from '../../ui/useValueAfterPaint';
 import { ChangeEditor } from '../change-editor/ChangeEditor';
 import { ChangesPane } from './ChangesPane';
 import { useChangeCriteria } from './useChangeCriteria';
@@ -13,6 +14,8 @@ type Props = BottomTabScreenProps<TabParams, 'Changes'>;
 /** The list of changes. On a tablet the editor opens beside it, and on a phone as a screen. */
 export function ChangesTab({ route, navigation }: Props): ReactElement {
   const production = useProduction();
+  // An edited row updates itself. The counts and the order of the rows follow once that is painted.
+  const paintedProduction = useValueAfterPaint(production);
   const rootNavigation = useRootNavigation();
   const isWide = useIsWide();
   const { target, guardRef, setTarget, requestTarget } = useEditorPane(navigation);
@@ -27,7 +30,7 @@ export function ChangesTab({ route, navigation }: Props): ReactElement {
     <SplitView
       main={
         <ChangesPane
-          production={production}
+          production={paintedProduction}
           criteria={criteria}
           openChangeId={target?.changeId}
           onCriteriaChange={setCriteria}
