@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { describeCrew, describeSides, describeStationName, describeTimeUsed } from '../paperwork/entryText';
+import { describeCrew, describeSides, describeTimeUsed } from '../paperwork/entryText';
 import { getRowText, type ChangeRow } from '../paperwork/parts/sheetRows';
 import { describeRevisionMark } from '../paperwork/revisions/revisionMarks';
 import type { Sheet, SheetLine, SheetPart } from '../paperwork/sheet';
 import { getSheetEntry, type SheetEntry } from '../paperwork/sheetEntry';
 import { summarizeSteps } from '../paperwork/stepText';
+import { describeStationName } from '../production/changeNames';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatOptionalClock } from '../format/showClock';
-import type { ChangeNames } from '../production/changeNames';
+import { describePerformer, type ChangeNames } from '../production/changeNames';
 import { describeLooks } from '../production/looks';
 import type { QuickChange } from '../production/schema';
 import type { BufferBand, Timing } from '../schedule/timing';
@@ -55,7 +55,7 @@ export function PerformerLine({
   return (
     <Text>
       <Text variant="strong" color={names.performer ? 'text' : 'muted'}>
-        {names.performer || 'No performer'}
+        {describePerformer(names)}
       </Text>
       {looks && ` · ${looks}`}
     </Text>

@@ -1,7 +1,12 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { formatClock, formatOptionalClock } from '../format/showClock';
 import { joinParts } from '../format/text';
-import { getPerformerLabel, resolveNames } from '../production/changeNames';
+import {
+  describePerformer,
+  describeStationName,
+  getPerformerLabel,
+  resolveNames,
+} from '../production/changeNames';
 import { describeLooks } from '../production/looks';
 import { getRecordName } from '../production/records';
 import type { Production, QuickChange } from '../production/schema';
@@ -76,9 +81,9 @@ function buildRowText(production: Production, change: QuickChange): ChangeRowTex
     marks.filter((mark) => mark.severity === severity).map((mark) => mark.text);
   const text = {
     start: formatOptionalClock(change.windowStartSec),
-    performer: names.performer || 'No performer',
+    performer: describePerformer(names),
     looks: describeLooks(names),
-    station: names.station || 'No station',
+    station: describeStationName(names),
     team: describeTeamAndTurn(production, change),
     totals: formatTotalOfWindow(timing),
     dangerMarks: joinParts(listMarks('danger')),

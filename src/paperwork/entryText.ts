@@ -1,17 +1,10 @@
 import { formatClock } from '../format/showClock';
 import { formatList, joinParts, MAX_LISTED_ITEM_COUNT } from '../format/text';
+import { describeStationName } from '../production/changeNames';
 import { SELF_OWNER_ID } from '../production/schema';
 import { describeTeam, getStaffingProblem } from '../schedule/staffing';
 import { formatTotal } from '../schedule/timingText';
 import type { SheetEntry } from './sheetEntry';
-
-export function describePerformer({ performer }: SheetEntry): string {
-  return performer || 'No performer';
-}
-
-export function describeStationName({ station }: SheetEntry): string {
-  return station || 'No station';
-}
 
 export function describeStation(entry: SheetEntry): string {
   return joinParts([describeStationName(entry), entry.stationLocation && `(${entry.stationLocation})`], ' ');

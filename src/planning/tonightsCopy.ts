@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import type { Edit, EditContext } from '../edits/edit';
 import { createDistinctTitle } from '../edits/productions';
 import { formatList, splitParts } from '../format/text';
-import { findRecordByName } from '../production/records';
+import { findRecordByName, listAbsentDresserNames } from '../production/records';
 import type { Production } from '../production/schema';
 
 /** `absentName` is the dresser or performer who is out, or empty. */
@@ -23,7 +23,7 @@ function createCopyTitle(
   const people = [...production.dressers, ...production.performers];
   const absentNames = uniq([
     ...splitParts(namesText, /, | and /).filter((name) => !findRecordByName(people, name)),
-    ...production.dressers.filter((dresser) => dresser.isOut).map((dresser) => dresser.name),
+    ...listAbsentDresserNames(production),
     absentName,
   ]).filter(Boolean);
   const reason = absentNames.length > 0 ? `without ${formatList(absentNames)}` : 'new plan';

@@ -50,3 +50,11 @@ export function resolveNames(production: Production, change: ChangeFields): Chan
     entranceArea: getRecordName(production, 'area', change.entranceAreaId),
   };
 }
+
+export function describePerformer({ performer }: Pick<ChangeNames, 'performer'>): string {
+  return performer || 'No performer';
+}
+
+export function describeStationName({ station }: Pick<ChangeNames, 'station'>): string {
+  return station || 'No station';
+}

@@ -69,6 +69,10 @@ export function listPresentDressers(production: Production): Dresser[] {
   return production.dressers.filter((dresser) => !dresser.isOut);
 }
 
+export function listAbsentDresserNames(production: Production): string[] {
+  return production.dressers.filter((dresser) => dresser.isOut).map((dresser) => dresser.name);
+}
+
 export function listChangesUsing(production: Production, type: RecordType, id: string): QuickChange[] {
   return production.changes.filter((change) => listReferencedIds(change, type).includes(id));
 }

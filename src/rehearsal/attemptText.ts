@@ -8,13 +8,11 @@ import type { Timing } from '../schedule/timing';
 
 /** Formats the window and what the walks and the turn take from it. Returns an empty string if they take nothing. */
 export function describeDeductions(timing: Timing): string {
-  const { windowLengthSec, walkInSec, walkOutSec, leadSec, hasUntimedWalk } = timing;
-  const walkSec = (walkInSec ?? 0) + (walkOutSec ?? 0);
-  const waitSec = leadSec - (walkInSec ?? 0);
+  const { windowLengthSec, hasUntimedWalk, walkSec, waitingSec } = timing;
   const deductions = joinParts(
     [
       walkSec > 0 && `${formatClock(walkSec)} walking`,
-      waitSec > 0 && `${formatClock(waitSec)} waiting`,
+      waitingSec > 0 && `${formatClock(waitingSec)} waiting`,
       hasUntimedWalk && 'a walk not timed',
     ],
     ' and ',

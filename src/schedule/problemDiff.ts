@@ -6,7 +6,7 @@ import { countAtMost, isOverlapping, type Interval } from './intervals';
 import { getSchedule } from './schedule';
 import { getWarnings, type Warning } from './warnings';
 
-const MAX_LISTED_PAIR_COUNT = 200;
+export const MAX_LISTED_PAIR_COUNT = 200;
 
 /** `pairs` holds at most MAX_LISTED_PAIR_COUNT of the `pairCount` conflicts. */
 export type NewConflicts = { pairs: ConflictPair[]; pairCount: number };

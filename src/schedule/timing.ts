@@ -15,6 +15,10 @@ export type TimingInput = Partial<PerformerWalks> & {
 
 export type Timing = PerformerWalks & {
   windowLengthSec: number | null;
+  /** The sum of the walks that are timed. */
+  walkSec: number;
+  /** 0 without a turn. */
+  waitingSec: number;
   /** Seconds from the exit to the first step: the walk in and the wait. */
   leadSec: number;
   stepSpans: StepSpan[];
@@ -49,15 +53,18 @@ export function computeTiming({
   const { stepSpans, totalSec } = timeSteps(steps);
   const untimedStepCount = steps.filter((step) => step.durationSec === null).length;
   const hasUntimedWalk = walkInSec === null || walkOutSec === null;
-  const leadSec = (walkInSec ?? 0) + (waitSec ?? 0);
-  const bufferSec =
-    windowLengthSec === null ? null : windowLengthSec - leadSec - totalSec - (walkOutSec ?? 0);
+  const walkSec = (walkInSec ?? 0) + (walkOutSec ?? 0);
+  const waitingSec = waitSec ?? 0;
+  const leadSec = (walkInSec ?? 0) + waitingSec;
+  const bufferSec = windowLengthSec === null ? null : windowLengthSec - walkSec - waitingSec - totalSec;
   const isFullyTimed = steps.length > 0 && untimedStepCount === 0 && !hasUntimedWalk;
   const band = getBufferBand(bufferSec, isFullyTimed, isUnderstaffed);
   return {
     windowLengthSec,
     walkInSec,
     walkOutSec,
+    walkSec,
+    waitingSec,
     leadSec,
     stepSpans,
     totalSec,

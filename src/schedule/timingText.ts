@@ -25,12 +25,11 @@ export function formatTotal({ totalSec, untimedStepCount }: Timing, fallback = '
 }
 
 export function describeTotals(timing: Timing): string {
-  const walkSec = (timing.walkInSec ?? 0) + (timing.walkOutSec ?? 0);
-  const waitSec = timing.leadSec - (timing.walkInSec ?? 0);
+  const { walkSec, waitingSec } = timing;
   return joinParts([
     `Total ${formatTotal(timing)}`,
     walkSec > 0 && `Walk ${formatClock(walkSec)}`,
-    waitSec > 0 && `Wait ${formatClock(waitSec)}`,
+    waitingSec > 0 && `Wait ${formatClock(waitingSec)}`,
     `Window ${formatOptionalClock(timing.windowLengthSec, 'not timed')}`,
   ]);
 }

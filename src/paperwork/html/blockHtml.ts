@@ -1,9 +1,10 @@
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
+import { describePerformer } from '../../production/changeNames';
 import { describeLooks } from '../../production/looks';
 import { describeTeam } from '../../schedule/staffing';
 import { describeBuffer, describeTotals } from '../../schedule/timingText';
-import { describePerformer, describeSides, describeStation } from '../entryText';
+import { describeSides, describeStation } from '../entryText';
 import type { ChangeRow } from '../parts/sheetRows';
 import { describeRevisionMark } from '../revisions/revisionMarks';
 import type { Sheet, SheetLine, SheetPart } from '../sheet';

@@ -1,5 +1,5 @@
 import { formatOptionalClock, formatStepDuration } from '../../format/showClock';
-import { describePerformer } from '../entryText';
+import { describePerformer } from '../../production/changeNames';
 import type { ChangeRow, SheetRow, TaskRow } from '../parts/sheetRows';
 import type { SheetEntry, SheetStep } from '../sheetEntry';
 import { describeStepOwner } from '../stepText';

@@ -1,14 +1,9 @@
 import { range } from 'es-toolkit/math';
 import { formatOptionalClock } from '../../format/showClock';
+import { describePerformer, describeStationName } from '../../production/changeNames';
 import { describeLooks } from '../../production/looks';
 import { describeBuffer } from '../../schedule/timingText';
-import {
-  describeCrew,
-  describePerformer,
-  describeSides,
-  describeStationName,
-  describeTimeUsed,
-} from '../entryText';
+import { describeCrew, describeSides, describeTimeUsed } from '../entryText';
 import type { ChangeRow, CheckInRow } from '../parts/sheetRows';
 import { describeRevisionMark, type RevisionMark } from '../revisions/revisionMarks';
 import type { Sheet, SheetLine, SheetPart } from '../sheet';

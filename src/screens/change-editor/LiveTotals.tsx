@@ -38,7 +38,7 @@ export function LiveTotals({ hasRoomForLanes, isLarge }: Props): ReactElement {
   const { production } = useChangeForm();
   const change = usePreviewChange();
   const timing = computePreviewTiming(production, change);
-  const walkSec = (timing.walkInSec ?? 0) + (timing.walkOutSec ?? 0);
+  const { walkSec } = timing;
   const hasLanes = hasRoomForLanes && listStepLanes(change.steps).length <= MAX_LANE_COUNT;
   return (
     <>

@@ -54,7 +54,7 @@ export function ChangeList({
     if (item.type === 'change') {
       return (
         <ChangeRow
-          changeId={item.change.id}
+          changeId={item.key}
           columns={columns}
           isNarrow={isNarrow}
           isOpen={item.key === openChangeId}

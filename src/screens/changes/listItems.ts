@@ -3,13 +3,12 @@ import type { QuickChange } from '../../production/schema';
 import { groupBySection } from '../../schedule/sections';
 
 export type ChangeListItem =
-  { type: 'heading'; key: string; section: string } | { type: 'change'; key: string; change: QuickChange };
+  { type: 'heading'; key: string; section: string } | { type: 'change'; key: string };
 
 /** The list skips a cell whose item keeps its identity. */
 const getChangeItem = memoizeByIdentity((change: QuickChange): ChangeListItem => ({
   type: 'change',
   key: change.id,
-  change,
 }));
 
 /** A change's key is its id. Changes before the first section get a heading only in a table, for its column titles. */

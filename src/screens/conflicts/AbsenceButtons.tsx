@@ -3,7 +3,7 @@ import { useRootNavigation } from '../../commands/routes';
 import { listRecordOptions } from '../../components/pickerOptions';
 import { usePicker } from '../../components/usePicker';
 import { formatList } from '../../format/text';
-import { listPresentDressers } from '../../production/records';
+import { listAbsentDresserNames, listPresentDressers } from '../../production/records';
 import type { NamedRecord, Production } from '../../production/schema';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -12,7 +12,7 @@ export function AbsenceButtons({ production }: { production: Production }): Reac
   const navigation = useRootNavigation();
   const picker = usePicker();
   const dressers = listPresentDressers(production);
-  const absentNames = production.dressers.filter((dresser) => dresser.isOut).map((dresser) => dresser.name);
+  const absentNames = listAbsentDresserNames(production);
   const castIds = new Set(production.changes.map((change) => change.performerId));
   const performers = production.performers.filter(({ id }) => castIds.has(id));
 

@@ -8,6 +8,7 @@ import type { Production, QuickChange } from '../../production/schema';
 import { countProblems } from '../../schedule/changeIssues';
 import { getConflicts, listPairs } from '../../schedule/conflicts';
 import { describeConflict } from '../../schedule/conflictText';
+import { MAX_LISTED_PAIR_COUNT } from '../../schedule/problemDiff';
 import { getSchedule, getTiming } from '../../schedule/schedule';
 import { getStaffingProblem } from '../../schedule/staffing';
 import { describeBuffer } from '../../schedule/timingText';
@@ -15,8 +16,6 @@ import { getWarnings } from '../../schedule/warnings';
 import { describeWarning } from '../../schedule/warningText';
 import { Notice } from '../../ui/Notice';
 import { SectionHeading } from '../../ui/SectionHeading';
-
-const MAX_LISTED_PAIR_COUNT = 200;
 
 /** `children` follow the list when it has a conflict, overrun or shortage of dressers. */
 type Props = { previous: Production; next: Production; children?: ReactNode };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CueLine, PerformerLine } from '../../components/changeParts';
 import { formatStepDuration } from '../../format/showClock';
 import { joinParts } from '../../format/text';
-import { resolveNames } from '../../production/changeNames';
+import { describeStationName, resolveNames } from '../../production/changeNames';
 import type { Production, QuickChange } from '../../production/schema';
 import { getTiming } from '../../schedule/schedule';
 import { describeTeam } from '../../schedule/staffing';
@@ -27,7 +27,7 @@ export function ProposedChangeCard({ production, change }: Props): ReactElement 
       <CueLine change={change} timing={timing} />
       <PerformerLine names={names} />
       <Text variant="caption">
-        {joinParts([names.station || 'No station', describeTeam(names.dressers, change.isSelfChange)])}
+        {joinParts([describeStationName(names), describeTeam(names.dressers, change.isSelfChange)])}
       </Text>
       <Text variant="caption" color="muted">
         {details}

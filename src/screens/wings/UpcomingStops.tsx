@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { EntrySummary } from '../../components/sheetEntryParts';
 import { formatCount } from '../../format/text';
-import { describeStationName } from '../../paperwork/entryText';
 import { getSheetEntry } from '../../paperwork/sheetEntry';
 import type { Track } from '../../paperwork/tracks/track';
-import { getChangeName } from '../../production/changeNames';
+import { describeStationName, getChangeName } from '../../production/changeNames';
 import type { Production } from '../../production/schema';
 import { TouchableCard } from '../../ui/Card';
 import { ScrollArea } from '../../ui/ScrollArea';

@@ -4,11 +4,12 @@ import { EntryMarks, EntrySteps, IconLine } from '../../components/sheetEntryPar
 import { StepLanes } from '../../components/StepLanes';
 import { formatOptionalClock } from '../../format/showClock';
 import { joinParts } from '../../format/text';
-import { describeCrew, describePerformer, describeSides, describeStation } from '../../paperwork/entryText';
+import { describeCrew, describeSides, describeStation } from '../../paperwork/entryText';
 import { getRowText } from '../../paperwork/parts/sheetRows';
 import { createDeliveryRow } from '../../paperwork/parts/taskRows';
 import { getSheetEntry } from '../../paperwork/sheetEntry';
 import type { AssignedCarry } from '../../paperwork/tracks/carryAssignment';
+import { describePerformer } from '../../production/changeNames';
 import { describeLooks } from '../../production/looks';
 import type { Production, QuickChange } from '../../production/schema';
 import { describeTotals } from '../../schedule/timingText';

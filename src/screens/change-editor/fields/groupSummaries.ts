@@ -1,7 +1,12 @@
 import { describeTeamAndTurn } from '../../../components/changeRowText';
 import { formatWindow, NOT_TIMED } from '../../../format/showClock';
 import { formatList, joinParts } from '../../../format/text';
-import { formatChangeNames, resolveNames } from '../../../production/changeNames';
+import {
+  describePerformer,
+  describeStationName,
+  formatChangeNames,
+  resolveNames,
+} from '../../../production/changeNames';
 import { describeLooks } from '../../../production/looks';
 import { getRecordName } from '../../../production/records';
 import type { Production, QuickChange } from '../../../production/schema';
@@ -44,11 +49,11 @@ export function summarizeGroups(
       problem: '',
     },
     Who: {
-      text: joinParts([names.performer || 'No performer', describeLooks(names)]),
+      text: joinParts([describePerformer(names), describeLooks(names)]),
       problem: describeBusyResource(production, change, 'performer'),
     },
     Where: {
-      text: names.station || 'No station',
+      text: describeStationName(names),
       problem: describeBusyResource(production, change, 'station'),
     },
     Dressers: {
